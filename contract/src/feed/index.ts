@@ -1,0 +1,3 @@
+export * from './messages';
+export * from './record-type';
+export * from './routes';

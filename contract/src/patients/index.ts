@@ -1,0 +1,3 @@
+export * from './identity';
+export * from './routes';
+export * from './schemas';
