@@ -1,0 +1,30 @@
+import { authRoutes } from '@tele/contract/auth';
+import type { ServerFeature } from '../platform/feature';
+import { handlePublicRoute, handleUserRoute } from '../platform/http/handlers';
+import { authRetentionJob } from './retention';
+import { refreshTokens, signOut, type SessionLifetimes } from './sessions';
+import { startSignIn } from './start-sign-in';
+import { verifyCode } from './verify-code';
+
+export interface AuthServices {
+  sessionLifetimesMs: SessionLifetimes;
+}
+
+export function createAuthFeature({ sessionLifetimesMs }: AuthServices): ServerFeature {
+  return {
+    routes: [
+      handlePublicRoute(authRoutes.startSignIn, ({ context, input }) => startSignIn(context, input)),
+      handlePublicRoute(authRoutes.verifyCode, ({ context, input }) =>
+        verifyCode(context, input, sessionLifetimesMs),
+      ),
+      handlePublicRoute(authRoutes.refreshTokens, ({ context, input }) =>
+        refreshTokens(context, input),
+      ),
+      handleUserRoute(authRoutes.signOut, async ({ context, user }) => {
+        await signOut(context, user);
+        return {};
+      }),
+    ],
+    jobs: [authRetentionJob],
+  };
+}

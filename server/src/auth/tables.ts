@@ -1,0 +1,14 @@
+import type { Language } from '@tele/contract/common';
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    signInAttempts: { identifierHash: string; failureCount: number; lastAttemptAt: Date };
+    signInChallenges: {
+      id: string;
+      userId: string;
+      codeHash: string | null;
+      language: Language;
+      expiresAt: Date;
+    };
+  }
+}

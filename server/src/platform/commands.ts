@@ -1,0 +1,37 @@
+import { ApiError, type CommandResult } from '@tele/contract/api';
+import type { UserWork } from './context';
+import { computeSha256 } from './crypto';
+
+/**
+ * Calls `execute` once for each `input.commandId` of a user. A repeat returns the first receipt.
+ * A concurrent repeat blocks on the receipt's primary key until the first transaction ends.
+ */
+export async function executeCommandOnce(
+  work: UserWork,
+  command: { name: string; input: { commandId: string } },
+  execute: () => Promise<void>,
+): Promise<CommandResult['receipt']> {
+  const { commandId } = command.input;
+  const inputHash = computeSha256(JSON.stringify([command.name, command.input]));
+  const insertedReceipt = await work.db
+    .insertInto('commandReceipts')
+    .values({ userId: work.user.id, commandId, inputHash, acceptedAt: work.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('commandId')
+    .executeTakeFirst();
+  if (insertedReceipt) {
+    await execute();
+    return { commandId, acceptedAt: work.now.toISOString() };
+  }
+
+  const firstReceipt = await work.db
+    .selectFrom('commandReceipts')
+    .select(['inputHash', 'acceptedAt'])
+    .where('userId', '=', work.user.id)
+    .where('commandId', '=', commandId)
+    .executeTakeFirstOrThrow();
+  if (firstReceipt.inputHash !== inputHash) {
+    throw new ApiError(409, 'commandConflict', `commandId ${commandId} was used with other input`);
+  }
+  return { commandId, acceptedAt: firstReceipt.acceptedAt.toISOString() };
+}

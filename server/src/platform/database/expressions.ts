@@ -1,0 +1,11 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** For `where(column, '=', matchAnyId(ids))`. Unlike `in`, it accepts an empty array. */
+export function matchAnyId(ids: string[]): Expression<string> {
+  return sql<string>`any(${ids}::uuid[])`;
+}
+
+/** Formats a timestamptz `column` as `Date.prototype.toISOString` does. */
+export function formatInstant(column: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

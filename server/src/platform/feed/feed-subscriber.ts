@@ -1,0 +1,89 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { FeedCursor } from '@tele/contract/api';
+import { hasReachedCursor, SocketCloseCode, type FeedUpdate } from '@tele/contract/feed';
+import type { ServerContext } from '../context';
+import { matchAnyId } from '../database/expressions';
+import { selectActiveSessions, type SessionUser } from '../sessions/active-sessions';
+import { readFeedPage } from './read-feed';
+import type { RecordSource } from './sources';
+
+/** A client that does not read is disconnected at this backlog, and catches up over HTTP. */
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+
+/** Returns the latest feed cursor of each of `sessionIds` that is still active. */
+export async function readSessionCursors(
+  context: ServerContext,
+  sessionIds: string[],
+): Promise<Map<string, FeedCursor>> {
+  const rows = await selectActiveSessions(context.db, context.clock.now())
+    .innerJoin('feedCounters', 'feedCounters.userId', 'users.id')
+    .select(['sessions.id', 'epoch', 'sequence'])
+    .where('sessions.id', '=', matchAnyId(sessionIds))
+    .execute();
+  return new Map(rows.map(({ id, ...cursor }) => [id, cursor]));
+}
+
+/** One authenticated socket and its position in the feed. */
+export class FeedSubscriber {
+  private isSending = false;
+  private hasPendingChanges = false;
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly sources: RecordSource[],
+    private readonly socket: WebSocket,
+    readonly user: SessionUser,
+    private cursor: FeedCursor | undefined,
+  ) {}
+
+  sendUpdate(content: Omit<FeedUpdate, 'serverTime'>): void {
+    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+      this.socket.terminate();
+      return;
+    }
+    const update: FeedUpdate = { ...content, serverTime: this.context.clock.now().toISOString() };
+    this.socket.send(JSON.stringify(update));
+  }
+
+  /** `latestCursor` is undefined when the session has ended. */
+  sendHeartbeat(latestCursor: FeedCursor | undefined): void {
+    const { cursor } = this;
+    if (cursor && latestCursor && hasReachedCursor(cursor, latestCursor)) {
+      this.sendUpdate({ page: { previousCursor: cursor, cursor, changes: [], hasMore: false } });
+    } else {
+      void this.sendChanges();
+    }
+  }
+
+  /** Calls made during a send are merged into one further read, which keeps pages in order. */
+  async sendChanges(): Promise<void> {
+    this.hasPendingChanges = true;
+    if (this.isSending) return;
+    this.isSending = true;
+    try {
+      while (this.hasPendingChanges) {
+        this.hasPendingChanges = false;
+        await this.sendNextPage();
+      }
+    } catch (err) {
+      this.context.logger.error({ err }, 'feed delivery failed');
+      this.socket.terminate();
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  private async sendNextPage(): Promise<void> {
+    const { context, user } = this;
+    const latestCursor = (await readSessionCursors(context, [user.sessionId])).get(user.sessionId);
+    if (!latestCursor) {
+      this.socket.close(SocketCloseCode.unauthenticated);
+      return;
+    }
+    const reader = { db: context.db, userId: user.id, now: context.clock.now() };
+    const page = await readFeedPage(reader, this.sources, this.cursor, latestCursor);
+    this.cursor = page.cursor;
+    this.hasPendingChanges ||= page.hasMore;
+    this.sendUpdate({ page });
+  }
+}

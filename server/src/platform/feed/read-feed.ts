@@ -1,0 +1,93 @@
+import type { FeedCursor } from '@tele/contract/api';
+import type { FeedChange, FeedPage } from '@tele/contract/feed';
+import type { Database } from '../database/connection';
+import { startNewEpoch } from './feed-batch';
+import type { DocumentSource, Reader, RecordSource } from './sources';
+
+const MAX_ENTRIES_PER_PAGE = 500;
+
+/** Returns the changes after `cursor`, or a snapshot when the feed cannot continue from it. */
+export async function readFeedPage(
+  reader: Reader,
+  sources: RecordSource[],
+  cursor: FeedCursor | undefined,
+  latestCursor: FeedCursor,
+): Promise<FeedPage> {
+  if (cursor?.epoch !== latestCursor.epoch) return readSnapshot(reader, sources);
+  if (cursor.sequence === latestCursor.sequence) {
+    return { previousCursor: cursor, cursor, changes: [], hasMore: false };
+  }
+  if (cursor.sequence > latestCursor.sequence) {
+    // The database was restored from a backup, so this epoch's sequence numbers will be reused.
+    await startNewEpoch(reader.db, [reader.userId]);
+    return readSnapshot(reader, sources);
+  }
+
+  const lastSequence = Math.min(latestCursor.sequence, cursor.sequence + MAX_ENTRIES_PER_PAGE);
+  const entries = await reader.db
+    .selectFrom('feedEntries')
+    .select(['recordType', 'recordId'])
+    .where('userId', '=', reader.userId)
+    .where('sequence', '>', cursor.sequence)
+    .where('sequence', '<=', lastSequence)
+    .orderBy('sequence')
+    .execute();
+  const hasPrunedEntries = entries.length < lastSequence - cursor.sequence;
+  if (hasPrunedEntries) return readSnapshot(reader, sources);
+
+  const changesBySource = await Promise.all(
+    sources.map((source) => {
+      const sourceEntries = entries.filter((entry) => entry.recordType === source.type.name);
+      return loadChanges(reader, source, [...new Set(sourceEntries.map((entry) => entry.recordId))]);
+    }),
+  );
+  return {
+    previousCursor: cursor,
+    cursor: { epoch: cursor.epoch, sequence: lastSequence },
+    changes: changesBySource.flat(),
+    hasMore: lastSequence < latestCursor.sequence,
+  };
+}
+
+export function readLatestCursor(db: Database, userId: string): Promise<FeedCursor> {
+  return db
+    .selectFrom('feedCounters')
+    .select(['epoch', 'sequence'])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function readDocuments(
+  db: Database,
+  sources: DocumentSource[],
+  now: Date,
+): Promise<Record<string, unknown>> {
+  const documents: Record<string, unknown> = {};
+  for (const source of sources) {
+    documents[source.type.name] = await source.loadDocument(db, now);
+  }
+  return documents;
+}
+
+async function loadChanges(
+  reader: Reader,
+  source: RecordSource,
+  ids: string[],
+): Promise<FeedChange[]> {
+  if (ids.length === 0) return [];
+  const records = await source.loadRecords(reader, ids);
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  return ids.map((id) => ({ type: source.type.name, id, record: recordsById.get(id) ?? null }));
+}
+
+async function readSnapshot(reader: Reader, sources: RecordSource[]): Promise<FeedPage> {
+  // The cursor is read first: a concurrent change is then delivered twice rather than never.
+  const cursor = await readLatestCursor(reader.db, reader.userId);
+  const changes: FeedChange[] = [];
+  for (const source of sources) {
+    for (const record of await source.loadSnapshot(reader)) {
+      changes.push({ type: source.type.name, id: record.id, record });
+    }
+  }
+  return { previousCursor: null, cursor, changes, hasMore: false };
+}

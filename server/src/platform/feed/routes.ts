@@ -1,0 +1,35 @@
+import { feedRoutes, feedSubscriptionSchema } from '@tele/contract/feed';
+import { handleUserRoute } from '../http/handlers';
+import type { RouteHandler } from '../http/register-route';
+import { handleSocketRoute } from '../http/socket-handler';
+import { authenticateUser } from '../sessions/active-sessions';
+import type { FeedBroadcaster } from './feed-broadcaster';
+import { FeedSubscriber } from './feed-subscriber';
+import { readDocuments, readFeedPage, readLatestCursor } from './read-feed';
+import type { FeedSources } from './sources';
+
+export function createFeedRoutes(sources: FeedSources, broadcaster: FeedBroadcaster): RouteHandler[] {
+  return [
+    handleUserRoute(feedRoutes.readFeed, async ({ context, reader, input: { epoch, sequence } }) => {
+      const cursor = epoch ? { epoch, sequence } : undefined;
+      const latestCursor = await readLatestCursor(reader.db, reader.userId);
+      return {
+        page: await readFeedPage(reader, sources.records, cursor, latestCursor),
+        documents: await readDocuments(reader.db, sources.documents, reader.now),
+        serverTime: context.clock.now().toISOString(),
+      };
+    }),
+
+    handleSocketRoute(
+      feedRoutes.openFeedSocket,
+      feedSubscriptionSchema,
+      async (context, socket, { accessToken, cursor }) => {
+        const user = await authenticateUser(context, accessToken);
+        if (socket.readyState !== socket.OPEN) return;
+        const subscriber = new FeedSubscriber(context, sources.records, socket, user, cursor);
+        socket.once('close', () => broadcaster.removeSubscriber(subscriber));
+        broadcaster.addSubscriber(subscriber);
+      },
+    ),
+  ];
+}

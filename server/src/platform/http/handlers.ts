@@ -1,0 +1,77 @@
+import {
+  ApiError,
+  type CommandRoute,
+  type ParsedRouteInput,
+  type Route,
+  type RouteOutput,
+  type SessionAccess,
+} from '@tele/contract/api';
+import type { FastifyRequest } from 'fastify';
+import { executeCommandOnce } from '../commands';
+import type { UserWork } from '../context';
+import { readLatestCursor } from '../feed/read-feed';
+import type { Reader } from '../feed/sources';
+import { authenticateUser, type SessionUser } from '../sessions/active-sessions';
+import { runTransaction } from '../transaction';
+import {
+  createRouteHandler,
+  type Authenticator,
+  type RouteCall,
+  type RouteHandler,
+} from './register-route';
+
+export interface UserRouteCall<R extends Route> extends RouteCall<R> {
+  user: SessionUser;
+  reader: Reader;
+}
+
+export interface CommandWork extends UserWork {
+  user: SessionUser;
+}
+
+export function handlePublicRoute<R extends Route & { access: 'public' }>(
+  route: R,
+  respond: (call: RouteCall<R>) => Promise<RouteOutput<R>>,
+): RouteHandler {
+  return createRouteHandler(route, () => Promise.resolve(null), respond);
+}
+
+export function handleUserRoute<R extends Route & { access: SessionAccess }>(
+  route: R,
+  respond: (call: UserRouteCall<R>) => Promise<RouteOutput<R>>,
+): RouteHandler {
+  return createRouteHandler(route, createSessionAuthenticator(route.access), (call, user) => {
+    const reader = { db: call.context.db, userId: user.id, now: call.context.clock.now() };
+    return respond({ ...call, user, reader });
+  });
+}
+
+/** Runs `execute` in one transaction, at most once for each command id. */
+export function handleCommand<R extends CommandRoute>(
+  route: R,
+  execute: (work: CommandWork, input: ParsedRouteInput<R>) => Promise<void>,
+): RouteHandler {
+  return handleUserRoute<CommandRoute>(route, async ({ context, user, input }) => {
+    const receipt = await runTransaction(context, (unitOfWork) => {
+      const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
+      return executeCommandOnce(work, { name: route.name, input }, () =>
+        execute(work, input as ParsedRouteInput<R>),
+      );
+    });
+    return { receipt, cursor: await readLatestCursor(context.db, user.id) };
+  });
+}
+
+export function readBearerToken(request: FastifyRequest): string {
+  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+function createSessionAuthenticator(access: SessionAccess): Authenticator<SessionUser> {
+  return async (context, request) => {
+    const user = await authenticateUser(context, readBearerToken(request));
+    if (access !== 'user' && !user.roles.includes(access)) {
+      throw new ApiError(403, 'forbidden', `This route requires the role "${access}"`);
+    }
+    return user;
+  };
+}

@@ -1,0 +1,53 @@
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { routeTable } from '@tele/contract/routes';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, type RouteOptions } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { ServerContext } from '../context';
+import { sendErrorResponse } from './error-handler';
+import { serveWebApp } from './web-app';
+
+const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
+
+export async function createHttpServer(context: ServerContext): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const http = fastify({ loggerInstance, bodyLimit: DEFAULT_MAX_BODY_BYTES });
+  http.decorateRequest('caller', null);
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendErrorResponse);
+  http.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+  http.addHook('onRoute', assertRouteHasAccessRule);
+  http.addHook('onRequest', (request, reply, done) => {
+    if (request.routeOptions.config.contractRoute) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Tele-expertise API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await serveWebApp(http, context.webDirectory);
+  return http;
+}
+
+function assertRouteHasAccessRule({ url, config }: RouteOptions): void {
+  const isInRouteTable = routeTable.some((route) => route === config?.contractRoute);
+  if (url.startsWith('/api/') && !isInRouteTable) {
+    throw new Error(`Route ${url} has no access rule: add it to the contract's routeTable`);
+  }
+}

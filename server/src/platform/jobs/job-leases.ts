@@ -1,0 +1,76 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../database/connection';
+
+/** The job of a killed process is available to the others after at most this long. */
+export const LEASE_DURATION_MS = 9000;
+
+// Leases use the database's clock, which all servers share. Due times use the injected clock.
+const LEASE_EXPIRY = sql<Date>`now() + ${LEASE_DURATION_MS} * interval '1 millisecond'`;
+
+export interface LeasedJob {
+  id: number;
+  leaseId: string | null;
+  payload: object;
+  attemptCount: number;
+}
+
+function isAvailable(now: Date): Expression<SqlBool> {
+  return sql`run_at <= ${now} and (lease_expires_at is null or lease_expires_at < now())`;
+}
+
+function isLeaseHeld(job: LeasedJob): Expression<SqlBool> {
+  return sql`id = ${job.id} and lease_id = ${job.leaseId}`;
+}
+
+export async function listDueJobTypes(db: Database, now: Date): Promise<string[]> {
+  const rows = await db.selectFrom('jobs').select('type').distinct().where(isAvailable(now)).execute();
+  return rows.map((row) => row.type);
+}
+
+export function leaseNextJob(db: Database, type: string, now: Date): Promise<LeasedJob | undefined> {
+  const nextJobId = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('type', '=', type)
+    .where(isAvailable(now))
+    .orderBy('runAt')
+    .limit(1)
+    .forUpdate()
+    .skipLocked();
+  return db
+    .updateTable('jobs')
+    .set((eb) => ({
+      leaseId: sql`gen_random_uuid()`,
+      leaseExpiresAt: LEASE_EXPIRY,
+      attemptCount: eb('attemptCount', '+', 1),
+    }))
+    .where('id', '=', nextJobId)
+    .returning(['id', 'leaseId', 'payload', 'attemptCount'])
+    .executeTakeFirst();
+}
+
+/** Returns false when the job was replaced or another server has leased it. */
+export async function renewLease(db: Database, job: LeasedJob): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('jobs')
+    .set({ leaseExpiresAt: LEASE_EXPIRY })
+    .where(isLeaseHeld(job))
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
+export async function deleteLeasedJob(db: Database, job: LeasedJob): Promise<void> {
+  await db.deleteFrom('jobs').where(isLeaseHeld(job)).execute();
+}
+
+export async function rescheduleLeasedJob(
+  db: Database,
+  job: LeasedJob,
+  schedule: { runAt: Date; attemptCount: number },
+): Promise<void> {
+  await db
+    .updateTable('jobs')
+    .set({ ...schedule, leaseId: null, leaseExpiresAt: null })
+    .where(isLeaseHeld(job))
+    .execute();
+}

@@ -1,0 +1,54 @@
+import type { Role } from '@tele/contract/directory';
+import type { SelectQueryBuilder } from 'kysely';
+import type { ServerContext, UnitOfWork } from '../context';
+import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
+import { createUnauthenticatedError } from '../errors';
+
+export interface SessionUser {
+  id: string;
+  establishmentId: string;
+  roles: Role[];
+  sessionId: string;
+  deviceId: string;
+}
+
+/** Sessions, joined with their user, that are not expired, revoked or of a disabled account. */
+export function selectActiveSessions(
+  db: Database,
+  now: Date,
+): SelectQueryBuilder<Tables, 'sessions' | 'users', object> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .where('sessions.revokedAt', 'is', null)
+    .where('sessions.expiresAt', '>', now)
+    .where('users.disabledAt', 'is', null);
+}
+
+/** Reads the session on every call, so that a revocation applies before the token expires. */
+export async function authenticateUser(
+  context: ServerContext,
+  accessToken: string,
+): Promise<SessionUser> {
+  const sessionId = await context.accessTokens.readSessionId(accessToken);
+  if (!sessionId) throw createUnauthenticatedError();
+  return selectActiveSessions(context.db, context.clock.now())
+    .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(createUnauthenticatedError);
+}
+
+/** Revokes the sessions that match every field of `filter`, and closes their sockets. */
+export async function revokeSessions(
+  work: UnitOfWork,
+  filter: { userId: string; id?: string; deviceId?: string },
+): Promise<void> {
+  await work.db
+    .updateTable('sessions')
+    .set({ revokedAt: work.now })
+    .where((eb) => eb.and(filter))
+    .where('revokedAt', 'is', null)
+    .execute();
+  work.feed.notifyUser(filter.userId);
+}

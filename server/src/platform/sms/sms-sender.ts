@@ -1,0 +1,9 @@
+export interface Sms {
+  /** E.164 phone number. */
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  sendSms(sms: Sms): Promise<void>;
+}

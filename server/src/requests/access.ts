@@ -1,0 +1,33 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { lockGroupMemberIds } from '../directory/membership';
+import type { UnitOfWork, UserWork } from '../platform/context';
+import { createNotFoundError } from '../platform/errors';
+import type { RequestRow } from './tables';
+
+/** The access predicate of the `requests` table. It reads live membership, not token claims. */
+export function canReadRequest(userId: string): Expression<SqlBool> {
+  return sql`(
+    requests.requester_id = ${userId} or exists (
+      select from group_members
+      where group_members.user_id = ${userId}
+        and group_members.group_id in (requests.target_group_id, requests.escalation_group_id)
+    )
+  )`;
+}
+
+/** The users for whom `canReadRequest` holds: the recipients of the request's feed rows. */
+export async function listParticipantIds(work: UnitOfWork, request: RequestRow): Promise<string[]> {
+  const groupIds = [request.targetGroupId, request.escalationGroupId].filter((id) => id !== null);
+  return [...new Set([request.requesterId, ...(await lockGroupMemberIds(work, groupIds))])];
+}
+
+/** Loads a request that the user may read, and serialises the commands on it. */
+export function lockRequest(work: UserWork, requestId: string): Promise<RequestRow> {
+  return work.db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .where(canReadRequest(work.user.id))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Request'));
+}

@@ -1,0 +1,50 @@
+import { ApiError } from '@tele/contract/api';
+import {
+  ACTION_BY_REPLY_KIND,
+  getNextStatus,
+  type NewReply,
+  type ReplyKind,
+} from '@tele/contract/requests';
+import type { UserWork } from '../../platform/context';
+import { emitEvent } from '../../platform/transaction';
+import { lockRequest } from '../access';
+import { updateRequest } from '../request-changes';
+import { assertRoleAllows } from './guards';
+
+const AUDIT_ACTION_BY_KIND: Record<ReplyKind, string> = {
+  opinion: 'opinion.given',
+  question: 'question.asked',
+  info: 'info.added',
+};
+
+/**
+ * A reply can be written offline, so neither the status nor another owner refuses it: after closing
+ * or cancelling it is kept as late, and it never displaces an owner.
+ */
+export async function addReply(
+  work: UserWork,
+  { requestId, reply }: { requestId: string; reply: NewReply },
+): Promise<void> {
+  const previousRequest = await lockRequest(work, requestId);
+  const { id, kind, text, conclusion } = reply;
+  const action = ACTION_BY_REPLY_KIND[kind];
+  assertRoleAllows(work, previousRequest, action);
+
+  const isLate = previousRequest.isFinished;
+  const authorId = work.user.id;
+  await work.db
+    .insertInto('replies')
+    .values({ id, kind, text, conclusion, requestId, authorId, isLate, createdAt: work.now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError(409, 'duplicateReply', `Reply ${id} already exists`));
+
+  const becomesOwner = kind !== 'info' && !isLate && previousRequest.assignedExpertId === null;
+  const changes = {
+    status: getNextStatus(previousRequest.status, action) ?? previousRequest.status,
+    assignedExpertId: becomesOwner ? authorId : previousRequest.assignedExpertId,
+  };
+  const entry = { action: AUDIT_ACTION_BY_KIND[kind] };
+  const request = await updateRequest(work, previousRequest, changes, entry);
+  await emitEvent(work, 'replyAdded', { request, reply });
+}

@@ -1,0 +1,44 @@
+import type { NewReply, RequestRecord } from '@tele/contract/requests';
+import type { GeneratedAlways, Selectable } from 'kysely';
+
+type RecordColumn =
+  | 'id'
+  | 'type'
+  | 'status'
+  | 'urgency'
+  | 'source'
+  | 'consent'
+  | 'targetGroupId'
+  | 'question'
+  | 'history'
+  | 'diagnosis'
+  | 'stroke'
+  | 'derm'
+  | 'closeReason'
+  | 'version';
+
+interface RequestsTable extends Pick<RequestRecord, RecordColumn> {
+  isFinished: GeneratedAlways<boolean>;
+  requesterId: string;
+  escalationGroupId: string | null;
+  assignedExpertId: string | null;
+  patientId: string;
+  createdAt: Date;
+  updatedAt: Date;
+}
+
+export type RequestRow = Selectable<RequestsTable>;
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    requests: RequestsTable;
+    replies: Pick<NewReply, 'id' | 'kind' | 'text' | 'conclusion'> & {
+      position: GeneratedAlways<number>;
+      requestId: string;
+      authorId: string;
+      isLate: boolean;
+      createdAt: Date;
+    };
+    requestReads: { requestId: string; userId: string; version: number };
+  }
+}

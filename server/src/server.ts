@@ -1,0 +1,62 @@
+import type { FastifyInstance } from 'fastify';
+import { createFeatures, type ServerServices } from './features';
+import { MIGRATIONS_DIRECTORY } from './paths';
+import type { ServerContext } from './platform/context';
+import { connectDatabase } from './platform/database/connection';
+import { connectMessageBus } from './platform/database/message-bus';
+import { migrateDatabase } from './platform/database/migrate';
+import { FeedBroadcaster } from './platform/feed/feed-broadcaster';
+import { createFeedRoutes } from './platform/feed/routes';
+import { createHttpServer } from './platform/http/http-server';
+import { systemRouteHandlers } from './platform/http/system-routes';
+import { JobRunner } from './platform/jobs/job-runner';
+import { platformRetentionJob } from './platform/retention';
+import { createAccessTokens } from './platform/sessions/access-tokens';
+
+export interface Server {
+  /** Not yet listening. Closing it stops the jobs and closes the database connections. */
+  http: FastifyInstance;
+  context: ServerContext;
+  jobs: JobRunner;
+}
+
+/** Migrates the database and assembles the features around `services`. */
+export async function createServer(services: ServerServices): Promise<Server> {
+  const features = createFeatures(services);
+  const db = connectDatabase(services.database, services.logger);
+  await migrateDatabase(db, MIGRATIONS_DIRECTORY);
+
+  const context: ServerContext = {
+    ...services,
+    db,
+    bus: await connectMessageBus(db, services.database.url, services.logger),
+    accessTokens: await createAccessTokens(services.serverSecret, services.clock),
+    eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
+  };
+  const feedSources = {
+    records: features.flatMap((feature) => feature.recordSources ?? []),
+    documents: features.flatMap((feature) => feature.documentSources ?? []),
+  };
+  const broadcaster = new FeedBroadcaster(context, feedSources.documents);
+  const jobs = new JobRunner(context, [
+    platformRetentionJob,
+    ...features.flatMap((feature) => feature.jobs ?? []),
+  ]);
+
+  const http = await createHttpServer(context);
+  const routeHandlers = [
+    ...systemRouteHandlers,
+    ...createFeedRoutes(feedSources, broadcaster),
+    ...features.flatMap((feature) => feature.routes ?? []),
+  ];
+  for (const registerRoute of routeHandlers) registerRoute(http, context);
+
+  http.addHook('onClose', async () => {
+    broadcaster.stop();
+    await jobs.stop();
+    await context.bus.close();
+    await db.destroy();
+  });
+  await jobs.start();
+  return { http, context, jobs };
+}
