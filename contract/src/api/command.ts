@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
-import type { InputShape, Route, RouteInput } from './route';
+import type { InputShape, ParsedRouteInput, Route } from './route';
 
 /** A position in one user's feed. A new `epoch` invalidates every earlier `sequence`. */
 export const feedCursorSchema = z.object({ epoch: idSchema, sequence: z.int().min(0) });
@@ -23,7 +23,7 @@ export type CommandRoute<Input extends InputShape = CommandEnvelope> = Route<
   'clinician'
 >;
 
-export type CommandInput<R extends CommandRoute> = Omit<RouteInput<R>, keyof CommandEnvelope>;
+export type CommandInput<R extends CommandRoute> = Omit<ParsedRouteInput<R>, keyof CommandEnvelope>;
 
 /** Defines an idempotent clinical write, which the app sends through its outbox. */
 export function defineCommand<Input extends InputShape>(

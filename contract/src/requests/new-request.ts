@@ -43,25 +43,23 @@ export function canGroupReceive(specialty: Specialty, type: RequestType): boolea
   return type === 'generic' || specialty === type;
 }
 
-interface RuleSubject extends Pick<RequestContent, 'type' | 'urgency' | 'question'> {
-  patient: { birthDate?: string };
-  stroke: { onsetAt?: string } | null;
-  derm: object | null;
+/** A stroke alert is its own question, and typing one would delay it. */
+export function isQuestionMissing(request: Pick<RequestContent, 'type' | 'question'>): boolean {
+  return request.type !== 'stroke' && request.question.trim() === '';
 }
 
-/** Checks the rules that involve several fields or the time. An incomplete form is accepted. */
-export function findRequestRuleErrors(request: RuleSubject, now: Date): FieldErrors {
+/** Checks the rules that involve several fields or the current time. */
+export function findRequestRuleErrors(request: RequestContent, now: Date): FieldErrors {
   const { type, patient, stroke, derm } = request;
   const errors: FieldErrors = {};
-  if (patient.birthDate && isFutureBirthDate(patient.birthDate, now)) {
+  if (isFutureBirthDate(patient.birthDate, now)) {
     errors['patient.birthDate'] = 'futureDate';
   }
-  if (stroke?.onsetAt && isFutureOnset(stroke.onsetAt, now)) {
+  if (stroke && isFutureOnset(stroke.onsetAt, now)) {
     errors['stroke.onsetAt'] = 'futureDate';
   }
   if (type === 'stroke' && request.urgency !== 'urgent') errors.urgency = 'strokeMustBeUrgent';
-  // A stroke alert is its own question, and typing one would delay it.
-  if (type !== 'stroke' && request.question.trim() === '') errors.question = 'required';
+  if (isQuestionMissing(request)) errors.question = 'required';
   if (type === 'stroke' && !stroke) errors.stroke = 'required';
   if (type !== 'stroke' && stroke) errors.stroke = 'notAllowedForType';
   if (isDermatologyType(type) && !derm) errors.derm = 'required';

@@ -14,14 +14,7 @@ export type StoredStatus = z.infer<typeof storedStatusSchema>;
 export type RequestStatus = 'draft' | 'queued' | StoredStatus;
 
 export type RequestAction =
-  | 'open'
-  | 'take'
-  | 'ask'
-  | 'answer'
-  | 'addInfo'
-  | 'redirect'
-  | 'close'
-  | 'cancel';
+  'open' | 'take' | 'ask' | 'answer' | 'addInfo' | 'redirect' | 'close' | 'cancel';
 
 const unansweredTransitions = {
   ask: 'inProgress',

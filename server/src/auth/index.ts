@@ -13,7 +13,9 @@ export interface AuthServices {
 export function createAuthFeature({ sessionLifetimesMs }: AuthServices): ServerFeature {
   return {
     routes: [
-      handlePublicRoute(authRoutes.startSignIn, ({ context, input }) => startSignIn(context, input)),
+      handlePublicRoute(authRoutes.startSignIn, ({ context, input }) =>
+        startSignIn(context, input),
+      ),
       handlePublicRoute(authRoutes.verifyCode, ({ context, input }) =>
         verifyCode(context, input, sessionLifetimesMs),
       ),

@@ -18,7 +18,9 @@ export async function consumeTotpCode(
   user: { id: string; encryptedTotpSecret: string },
   code: string,
 ): Promise<boolean> {
-  const totp = new TOTP({ secret: await decryptCredential(serverSecret, user.encryptedTotpSecret) });
+  const totp = new TOTP({
+    secret: await decryptCredential(serverSecret, user.encryptedTotpSecret),
+  });
   const timestamp = clock.now().getTime();
   const stepOffset = totp.validate({ token: code, timestamp, window: 1 });
   if (stepOffset === null) return false;

@@ -102,7 +102,11 @@ export function signOut(context: ServerContext, user: SessionUser): Promise<void
 }
 
 /** A device can erase this key at sign-out: the same user's next sign-in returns it again. */
-async function deriveStorageKey(work: UnitOfWork, userId: string, deviceId: string): Promise<string> {
+async function deriveStorageKey(
+  work: UnitOfWork,
+  userId: string,
+  deviceId: string,
+): Promise<string> {
   const { storageSecret } = await work.db
     .selectFrom('users')
     .select('storageSecret')

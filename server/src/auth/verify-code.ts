@@ -14,7 +14,13 @@ export async function verifyCode(
   const { userId, identifier, codeHash, encryptedTotpSecret, language } = await context.db
     .selectFrom('signInChallenges')
     .innerJoin('users', 'users.id', 'signInChallenges.userId')
-    .select(['userId', 'identifier', 'codeHash', 'encryptedTotpSecret', 'signInChallenges.language'])
+    .select([
+      'userId',
+      'identifier',
+      'codeHash',
+      'encryptedTotpSecret',
+      'signInChallenges.language',
+    ])
     .where('signInChallenges.id', '=', challengeId)
     .where('expiresAt', '>', context.clock.now())
     .where('disabledAt', 'is', null)

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { systemClock } from '../platform/clock';
 import type { PlatformServices } from '../platform/context';
 import { createLogger } from '../platform/logger';
-import { createSmtpMailer } from '../platform/mail/smtp-mailer';
+import { createSmtpMailer } from '../platform/mail/adapters/smtp-mailer';
 
 export const platformSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),

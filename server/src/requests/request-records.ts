@@ -43,7 +43,9 @@ export function loadRequestRecords(
     .selectFrom('requests')
     .innerJoin('expertGroups', 'expertGroups.id', 'requests.targetGroupId')
     .leftJoin('requestReads', (join) =>
-      join.onRef('requestReads.requestId', '=', 'requests.id').on('requestReads.userId', '=', userId),
+      join
+        .onRef('requestReads.requestId', '=', 'requests.id')
+        .on('requestReads.userId', '=', userId),
     )
     .select(['requests.id', 'type', 'status', 'urgency', 'source', 'consent', 'targetGroupId'])
     .select(['question', 'history', 'diagnosis', 'stroke', 'derm', 'closeReason'])

@@ -47,7 +47,10 @@ export async function connectMessageBus(
     });
     client.once('end', () => {
       if (isClosed) return;
-      reconnectTimer = setTimeout(() => void startListening().catch(logFailure), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(
+        () => void startListening().catch(logFailure),
+        RECONNECT_DELAY_MS,
+      );
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);

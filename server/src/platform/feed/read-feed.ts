@@ -38,7 +38,9 @@ export async function readFeedPage(
   const changesBySource = await Promise.all(
     sources.map((source) => {
       const sourceEntries = entries.filter((entry) => entry.recordType === source.type.name);
-      return loadChanges(reader, source, [...new Set(sourceEntries.map((entry) => entry.recordId))]);
+      return loadChanges(reader, source, [
+        ...new Set(sourceEntries.map((entry) => entry.recordId)),
+      ]);
     }),
   );
   return {

@@ -8,17 +8,23 @@ import { FeedSubscriber } from './feed-subscriber';
 import { readDocuments, readFeedPage, readLatestCursor } from './read-feed';
 import type { FeedSources } from './sources';
 
-export function createFeedRoutes(sources: FeedSources, broadcaster: FeedBroadcaster): RouteHandler[] {
+export function createFeedRoutes(
+  sources: FeedSources,
+  broadcaster: FeedBroadcaster,
+): RouteHandler[] {
   return [
-    handleUserRoute(feedRoutes.readFeed, async ({ context, reader, input: { epoch, sequence } }) => {
-      const cursor = epoch ? { epoch, sequence } : undefined;
-      const latestCursor = await readLatestCursor(reader.db, reader.userId);
-      return {
-        page: await readFeedPage(reader, sources.records, cursor, latestCursor),
-        documents: await readDocuments(reader.db, sources.documents, reader.now),
-        serverTime: context.clock.now().toISOString(),
-      };
-    }),
+    handleUserRoute(
+      feedRoutes.readFeed,
+      async ({ context, reader, input: { epoch, sequence } }) => {
+        const cursor = epoch ? { epoch, sequence } : undefined;
+        const latestCursor = await readLatestCursor(reader.db, reader.userId);
+        return {
+          page: await readFeedPage(reader, sources.records, cursor, latestCursor),
+          documents: await readDocuments(reader.db, sources.documents, reader.now),
+          serverTime: context.clock.now().toISOString(),
+        };
+      },
+    ),
 
     handleSocketRoute(
       feedRoutes.openFeedSocket,

@@ -37,7 +37,10 @@ export async function executeJob(
     if (handler.intervalMs === undefined) {
       await deleteLeasedJob(db, job);
     } else {
-      await rescheduleLeasedJob(db, job, { runAt: getTimeAfter(handler.intervalMs), attemptCount: 0 });
+      await rescheduleLeasedJob(db, job, {
+        runAt: getTimeAfter(handler.intervalMs),
+        attemptCount: 0,
+      });
     }
   } catch (err) {
     if (stopSignal.aborted) {

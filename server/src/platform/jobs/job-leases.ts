@@ -23,11 +23,20 @@ function isLeaseHeld(job: LeasedJob): Expression<SqlBool> {
 }
 
 export async function listDueJobTypes(db: Database, now: Date): Promise<string[]> {
-  const rows = await db.selectFrom('jobs').select('type').distinct().where(isAvailable(now)).execute();
+  const rows = await db
+    .selectFrom('jobs')
+    .select('type')
+    .distinct()
+    .where(isAvailable(now))
+    .execute();
   return rows.map((row) => row.type);
 }
 
-export function leaseNextJob(db: Database, type: string, now: Date): Promise<LeasedJob | undefined> {
+export function leaseNextJob(
+  db: Database,
+  type: string,
+  now: Date,
+): Promise<LeasedJob | undefined> {
   const nextJobId = db
     .selectFrom('jobs')
     .select('id')

@@ -12,7 +12,10 @@ export interface AccessTokens {
   readSessionId(token: string): Promise<string | undefined>;
 }
 
-export async function createAccessTokens(serverSecret: string, clock: Clock): Promise<AccessTokens> {
+export async function createAccessTokens(
+  serverSecret: string,
+  clock: Clock,
+): Promise<AccessTokens> {
   const key = await subtle.importKey(
     'raw',
     deriveKey(serverSecret, 'access-token'),

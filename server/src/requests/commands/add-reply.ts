@@ -37,7 +37,9 @@ export async function addReply(
     .values({ id, kind, text, conclusion, requestId, authorId, isLate, createdAt: work.now })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError(409, 'duplicateReply', `Reply ${id} already exists`));
+    .executeTakeFirstOrThrow(
+      () => new ApiError(409, 'duplicateReply', `Reply ${id} already exists`),
+    );
 
   const becomesOwner = kind !== 'info' && !isLate && previousRequest.assignedExpertId === null;
   const changes = {

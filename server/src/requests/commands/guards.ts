@@ -34,7 +34,10 @@ export function requireTransition(
   return nextStatus;
 }
 
-export async function assertNotOwnedByColleague(work: UserWork, request: RequestRow): Promise<void> {
+export async function assertNotOwnedByColleague(
+  work: UserWork,
+  request: RequestRow,
+): Promise<void> {
   const ownerId = request.assignedExpertId;
   if (ownerId === null || ownerId === work.user.id) return;
   const expertName = await loadDisplayName(work, ownerId);

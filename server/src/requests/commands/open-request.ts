@@ -20,7 +20,11 @@ export async function openRequest(
   if (request.status !== previousRequest.status || !(await hasOpenedBefore(work, requestId))) {
     await addTimelineEvent(work, request, { action: OPENED_ACTION });
   } else {
-    await recordAuditEvent(work, { action: OPENED_ACTION, requestId, patientId: request.patientId });
+    await recordAuditEvent(work, {
+      action: OPENED_ACTION,
+      requestId,
+      patientId: request.patientId,
+    });
   }
   await markRequestRead(work, requestId, Math.min(version, request.version));
   await emitEvent(work, 'requestOpened', { request });

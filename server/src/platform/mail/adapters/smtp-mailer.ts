@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Mailer } from './mailer';
+import type { Mailer } from '../mailer';
 
 /** nodemailer's defaults are up to 10 minutes, and a user is waiting for the sign-in code. */
 const SMTP_TIMEOUT_MS = 10_000;

@@ -1,0 +1,14 @@
+export type TimerId = ReturnType<typeof setTimeout>;
+
+export interface Clock {
+  /** The device's time in milliseconds, which can be wrong by hours. See `Feed.getServerTime`. */
+  now(): number;
+  setTimeout(callback: () => void, delayMs: number): TimerId;
+  clearTimeout(timerId: TimerId): void;
+}
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+};

@@ -1,0 +1,57 @@
+import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { commonStrings } from '../../i18n/common-strings';
+import { useStrings } from '../../i18n/language';
+import { SessionProvider } from '../../sync/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import type { AuthController } from './auth-controller';
+import { AuthProvider, useAuth } from './context';
+import { PasswordUnlockScreen } from './PasswordUnlockScreen';
+import { SignInScreen } from './SignInScreen';
+import { authStrings } from './strings';
+
+/** Renders `children` only inside an open session. */
+export function AuthGate({
+  auth,
+  children,
+}: PropsWithChildren<{ auth: AuthController }>): ReactElement {
+  return (
+    <AuthProvider value={auth}>
+      <AuthStateSwitch>{children}</AuthStateSwitch>
+    </AuthProvider>
+  );
+}
+
+function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
+  const auth = useAuth();
+  const state = useStore(auth.state);
+  const strings = useStrings(authStrings);
+  const common = useStrings(commonStrings);
+  switch (state.status) {
+    case 'loading':
+      return <LoadingState />;
+    case 'signedOut':
+      return <SignInScreen hasSessionExpired={state.hasSessionExpired} />;
+    case 'locked':
+      return <PasswordUnlockScreen onUnlocked={() => auth.restoreSession()} />;
+    case 'signedIn':
+      return <SessionProvider value={state.session}>{children}</SessionProvider>;
+    case 'storageError':
+      return (
+        <EmptyState
+          icon={DatabaseZap}
+          title={strings.storageError}
+          description={strings.storageErrorHelp}
+        >
+          <Button label={common.retry} onPress={() => void auth.restoreSession()} />
+          <Button
+            label={strings.useOtherAccount}
+            variant="plain"
+            onPress={() => void auth.signOut()}
+          />
+        </EmptyState>
+      );
+  }
+}

@@ -1,0 +1,68 @@
+import { oneTimeCodeSchema, type Challenge } from '@tele/contract/auth';
+import { useState, type ReactElement } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
+import { useStrings } from '../../i18n/language';
+import { useAsyncAction, type AsyncAction } from '../../runtime/use-async-action';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Layout';
+import { TextField } from '../../ui/TextField';
+import { AuthLayout } from './AuthLayout';
+import { useAuth } from './context';
+import { SignInErrorBanner } from './SignInErrorBanner';
+import { authErrorLabels, authStrings } from './strings';
+
+interface Props {
+  challenge: Challenge;
+  /** A browser encrypts the credentials with it. */
+  password: string;
+  resend: AsyncAction<[]>;
+  onBack: () => void;
+}
+
+export function CodeScreen({ challenge, password, resend, onBack }: Props): ReactElement {
+  const auth = useAuth();
+  const strings = useStrings(authStrings);
+  const common = useStrings(commonStrings);
+  const errorLabels = useStrings(authErrorLabels);
+  const [code, setCode] = useState('');
+  const [isMalformed, setIsMalformed] = useState(false);
+
+  const verification = useAsyncAction(async () => {
+    const { success } = oneTimeCodeSchema.safeParse(code);
+    setIsMalformed(!success);
+    if (success) await auth.completeSignIn({ challengeId: challenge.challengeId, code, password });
+  });
+
+  return (
+    <AuthLayout title={strings.codeTitle} description={strings.codeSources[challenge.method]}>
+      <TextField
+        label={strings.code}
+        value={code}
+        error={isMalformed ? errorLabels.sixDigits : undefined}
+        onChangeText={setCode}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={() => verification.run()}
+      />
+      <SignInErrorBanner action={resend.error ? resend : verification} />
+      <Button
+        label={strings.signIn}
+        isPending={verification.isPending}
+        onPress={verification.run}
+      />
+      <Row canWrap>
+        <Button label={common.back} variant="plain" isFlexible onPress={onBack} />
+        {challenge.method !== 'totp' && (
+          <Button
+            label={strings.resendCode}
+            variant="plain"
+            isFlexible
+            isPending={resend.isPending}
+            onPress={resend.run}
+          />
+        )}
+      </Row>
+    </AuthLayout>
+  );
+}

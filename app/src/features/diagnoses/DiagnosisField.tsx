@@ -1,0 +1,93 @@
+import type { Diagnosis } from '@tele/contract/requests';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonStrings } from '../../i18n/common-strings';
+import { useLanguage, useStrings } from '../../i18n/language';
+import { Banner } from '../../ui/Banner';
+import { Field } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { Column, Row } from '../../ui/Layout';
+import { ListRow } from '../../ui/ListRow';
+import { ScrollAnchor } from '../../ui/ScrollAnchor';
+import { SearchField } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
+import { diagnosisStrings } from './strings';
+import { useDiagnosisIndex } from './use-diagnosis-index';
+
+const MAX_RESULTS = 8;
+
+interface Props {
+  label: string;
+  value: Diagnosis | null;
+  onChange: (diagnosis: Diagnosis | null) => void;
+}
+
+export function DiagnosisField({ label, value, onChange }: Props): ReactElement {
+  const strings = useStrings(diagnosisStrings);
+  if (!value) return <DiagnosisSearch label={label} onChange={onChange} />;
+  return (
+    <Field label={label}>
+      <Row>
+        <Column isFlexible>
+          <Text>{`${value.code} ${value.title}`}</Text>
+        </Column>
+        <IconButton label={strings.remove} icon={X} onPress={() => onChange(null)} />
+      </Row>
+    </Field>
+  );
+}
+
+function DiagnosisSearch({ label, onChange }: Omit<Props, 'value'>): ReactElement {
+  const strings = useStrings(diagnosisStrings);
+  const common = useStrings(commonStrings);
+  const language = useLanguage();
+  const { index, loading } = useDiagnosisIndex();
+  const [query, setQuery] = useState('');
+  const results = useMemo(
+    () => index?.search(query, language, MAX_RESULTS) ?? [],
+    [index, query, language],
+  );
+  const isSearching = query.trim() !== '';
+
+  return (
+    <ScrollAnchor trigger={Number(isSearching)} isEnabled={isSearching}>
+      <Column gap="xs">
+        <SearchField
+          label={label}
+          isLabelHidden={false}
+          isOptional
+          placeholder={strings.placeholder}
+          hint={index?.isPartial ? strings.partialList : undefined}
+          value={query}
+          onChangeText={setQuery}
+        />
+        {loading.errorMessage !== undefined && (
+          <Banner
+            tone="warning"
+            message={strings.notLoaded}
+            action={{ label: common.retry, onPress: loading.run }}
+          />
+        )}
+        <View testID="diagnosis-results">
+          {results.map((diagnosis, resultIndex) => (
+            <ListRow
+              key={resultIndex}
+              title={diagnosis.title}
+              subtitle={diagnosis.code}
+              onPress={() => onChange(diagnosis)}
+            />
+          ))}
+          {isSearching && results.length === 0 && (
+            <Text color="muted">{index ? strings.noMatch : common.loading}</Text>
+          )}
+        </View>
+        {isSearching && (
+          <Text variant="caption" color="muted">
+            {strings.citation}
+          </Text>
+        )}
+      </Column>
+    </ScrollAnchor>
+  );
+}

@@ -1,0 +1,52 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useDateFormats } from '../../i18n/dates';
+import { useStrings } from '../../i18n/language';
+import { useAppNavigation } from '../../runtime/navigation';
+import { serverContactTable } from '../../sync/feed';
+import { useConnectionStatus, useRow, useRows } from '../../sync/hooks';
+import { isPendingEntry, isUnsentWork, outboxTable } from '../../sync/outbox/entry';
+import { SINGLE_ROW_ID } from '../../sync/tables';
+import { Banner } from '../../ui/Banner';
+import { outboxStrings } from './strings';
+
+export function OfflineBanner(): ReactNode {
+  const strings = useStrings(outboxStrings);
+  const { formatTime } = useDateFormats();
+  const contact = useRow(serverContactTable, SINGLE_ROW_ID);
+  if (useConnectionStatus() !== 'offline') return null;
+  const message = contact ? strings.offlineSince(formatTime(contact.serverTime)) : strings.offline;
+  return <Banner tone="warning" icon={WifiOff} message={message} />;
+}
+
+export function SyncBanners(): ReactElement {
+  const navigation = useAppNavigation();
+  const strings = useStrings(outboxStrings);
+  const entries = useRows(outboxTable).filter(isUnsentWork);
+  return (
+    <>
+      <OfflineBanner />
+      {entries.length > 0 && (
+        <Banner
+          tone={entries.every(isPendingEntry) ? 'accent' : 'danger'}
+          icon={CloudUpload}
+          message={strings.unsentCount(entries.length)}
+          action={{ label: strings.title, onPress: () => navigation.navigate('Outbox') }}
+        />
+      )}
+    </>
+  );
+}
+
+export function UnsentWorkNotice(): ReactNode {
+  const strings = useStrings(outboxStrings);
+  const unsentCount = useRows(outboxTable).filter(isUnsentWork).length;
+  if (unsentCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={`${strings.unsentCount(unsentCount)}. ${strings.signOutWarning}`}
+    />
+  );
+}

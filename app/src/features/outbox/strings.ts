@@ -1,0 +1,38 @@
+import { defineStrings } from '../../i18n/strings';
+
+export const outboxStrings = defineStrings({
+  en: {
+    title: 'Outbox',
+    empty: 'Everything has been sent',
+    offline: 'Offline',
+    offlineSince: (time: string) => `Offline, last synced ${time}`,
+    unsentCount: (count: number) => `${count} ${count === 1 ? 'item' : 'items'} not sent yet`,
+    signOutWarning:
+      'Unsent work waits on this device, and is sent only when you sign in here again.',
+    discardTitle: 'Discard this without sending it?',
+    states: {
+      queued: 'Queued',
+      sending: 'Sending',
+      sent: 'Sent',
+      failed: 'Failed',
+      rejected: 'Refused',
+    },
+  },
+  fr: {
+    title: 'Boîte d’envoi',
+    empty: 'Tout a été envoyé',
+    offline: 'Hors ligne',
+    offlineSince: (time) => `Hors ligne, dernière synchronisation à ${time}`,
+    unsentCount: (count) => `${count} ${count === 1 ? 'envoi' : 'envois'} en attente`,
+    signOutWarning:
+      'Les envois en attente restent sur cet appareil et ne partiront qu’à votre prochaine connexion ici.',
+    discardTitle: 'Supprimer sans envoyer ?',
+    states: {
+      queued: 'En attente',
+      sending: 'Envoi en cours',
+      sent: 'Envoyé',
+      failed: 'Échec',
+      rejected: 'Refusé',
+    },
+  },
+});

@@ -1,0 +1,103 @@
+import {
+  isFinalStatus,
+  requestRoutes,
+  type ReplyKind,
+  type RequestRecord,
+} from '@tele/contract/requests';
+import { useState, type ReactElement } from 'react';
+import { useStrings } from '../../../i18n/language';
+import { Slot } from '../../../runtime/Slot';
+import { useAsyncAction } from '../../../runtime/use-async-action';
+import { useRow, useSession } from '../../../sync/hooks';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Row } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { getRequestStream } from '../tables';
+import { CloseDialog } from './CaseDialogs';
+import { createEmptyReplyDraft, replyDraftTable, saveReplyDraft } from './reply-drafts';
+import { ReplyComposer } from './ReplyComposer';
+import { caseStrings } from './strings';
+import type { CaseData } from './use-case';
+
+/** The main actions of a case, or the reply that is being written. */
+export function CaseFooter(caseData: CaseData): ReactElement {
+  const { request, record, role } = caseData;
+  const session = useSession();
+  const strings = useStrings(caseStrings);
+  const replyDraft = useRow(replyDraftTable, request.id);
+  const composing = useAsyncAction((kind: ReplyKind) =>
+    saveReplyDraft(session, request.id, createEmptyReplyDraft(kind)),
+  );
+  const taking = useAsyncAction(() => {
+    const input = { requestId: request.id, previousExpertId: record?.assignedExpert?.id ?? null };
+    return session.outbox.enqueueCommand(requestRoutes.takeRequest, input, {
+      stream: getRequestStream(request.id),
+    });
+  });
+  if (replyDraft) return <ReplyComposer caseData={caseData} initialDraft={replyDraft} />;
+
+  const isFinished = record !== undefined && isFinalStatus(record.status);
+  return (
+    <>
+      <Banner tone="danger" message={composing.errorMessage ?? taking.errorMessage} />
+      {isFinished && (
+        <Text variant="caption" color="muted" isCentered>
+          {strings.readOnly}
+        </Text>
+      )}
+      <Row canWrap>
+        {!isFinished && role === 'requester' && (
+          <Button label={strings.addInfo} isFlexible onPress={() => composing.run('info')} />
+        )}
+        {!isFinished && role === 'expert' && record && (
+          <ExpertActions record={record} onTake={taking.run} onCompose={composing.run} />
+        )}
+        <Slot name="caseAction" props={caseData} />
+      </Row>
+    </>
+  );
+}
+
+interface ExpertActionsProps {
+  record: RequestRecord;
+  onTake: () => void;
+  onCompose: (kind: ReplyKind) => void;
+}
+
+function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): ReactElement {
+  const { userId } = useSession();
+  const strings = useStrings(caseStrings);
+  const [isClosing, setIsClosing] = useState(false);
+  const owner = record.assignedExpert;
+  if (owner && owner.id !== userId) {
+    return (
+      <Button
+        label={strings.takeOver(owner.displayName)}
+        variant="secondary"
+        isFlexible
+        onPress={onTake}
+      />
+    );
+  }
+  const isAnswered = record.status === 'answered';
+  return (
+    <>
+      <Button
+        label={strings.askQuestion}
+        variant="secondary"
+        isFlexible
+        onPress={() => onCompose('question')}
+      />
+      <Button
+        label={strings.reply}
+        variant={owner && !isAnswered ? 'primary' : 'secondary'}
+        isFlexible
+        onPress={() => onCompose('opinion')}
+      />
+      {!owner && <Button label={strings.take} isFlexible onPress={onTake} />}
+      {isAnswered && <Button label={strings.close} isFlexible onPress={() => setIsClosing(true)} />}
+      {isClosing && <CloseDialog record={record} onDismiss={() => setIsClosing(false)} />}
+    </>
+  );
+}

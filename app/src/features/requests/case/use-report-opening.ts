@@ -1,0 +1,28 @@
+import { requestRoutes, type RequestRecord } from '@tele/contract/requests';
+import { useEffect } from 'react';
+import { useIsOnScreen } from '../../../runtime/visibility';
+import { useSession } from '../../../sync/hooks';
+import { DEFAULT_RETRY_POLICY } from '../../../sync/outbox/entry';
+import { getRequestStream } from '../tables';
+
+/** Reports each version that the user has had on screen. Nothing else makes a request received. */
+export function useReportOpening(record: RequestRecord | undefined): void {
+  const { outbox } = useSession();
+  const isOnScreen = useIsOnScreen();
+  const requestId = record?.id;
+  const version = record?.version;
+
+  useEffect(() => {
+    if (!isOnScreen || requestId === undefined || version === undefined) return;
+    const options = {
+      stream: getRequestStream(requestId),
+      isBackground: true,
+      // The user cannot see a background entry to retry it, so it never fails.
+      retryPolicy: { backoffMs: DEFAULT_RETRY_POLICY.backoffMs },
+    };
+    // A full disk must not prevent reading the case. The next opening reports again.
+    outbox
+      .enqueueCommand(requestRoutes.openRequest, { requestId, version }, options)
+      .catch(() => undefined);
+  }, [outbox, isOnScreen, requestId, version]);
+}

@@ -1,0 +1,28 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { AppFeature } from '../../runtime/feature';
+import { RequestDetailScreen } from './case/CaseScreen';
+import { NewRequestScreen } from './draft/NewRequestScreen';
+import { restoreRejectedDrafts } from './draft/send-draft';
+import { requestCommandLabels, requestErrorLabels, requestTimelineLabels } from './labels';
+import { RequestsScreen } from './list/RequestsScreen';
+import { listStrings } from './list/strings';
+import { RequestOutboxContent } from './RequestOutboxContent';
+
+export const requestsFeature: AppFeature = {
+  tabs: {
+    Requests: {
+      component: RequestsScreen,
+      icon: ClipboardList,
+      strings: listStrings,
+      role: 'clinician',
+    },
+  },
+  screens: { NewRequest: NewRequestScreen, RequestDetail: RequestDetailScreen },
+  slots: { outboxEntryContent: RequestOutboxContent },
+  sessionServices: [restoreRejectedDrafts],
+  labels: {
+    errors: requestErrorLabels,
+    timeline: requestTimelineLabels,
+    commands: requestCommandLabels,
+  },
+};

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { MINUTE_MS } from '@tele/contract/common';
+import Inbox from 'lucide-react-native/icons/inbox';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useStrings } from '../../../i18n/language';
+import type { AsyncAction } from '../../../runtime/use-async-action';
+import { cursorTable } from '../../../sync/feed';
+import { useConnectionStatus, useRow, useServerTime } from '../../../sync/hooks';
+import { SINGLE_ROW_ID } from '../../../sync/tables';
+import { EmptyState, LoadingState } from '../../../ui/EmptyState';
+import { HistoryLoader } from './HistoryLoader';
+import type { RequestFilter, RequestSummary } from './request-summary';
+import { RequestRow } from './RequestRow';
+import { listStrings } from './strings';
+
+interface Props {
+  summaries: RequestSummary[];
+  filter: RequestFilter;
+  selectedId: string | undefined;
+  refresh: AsyncAction<[]>;
+  onSelect: (summary: RequestSummary) => void;
+}
+
+export function RequestList({
+  summaries,
+  filter,
+  selectedId,
+  refresh,
+  onSelect,
+}: Props): ReactElement {
+  const now = useServerTime(MINUTE_MS);
+  return (
+    <FlashList
+      key={filter.mailbox}
+      data={summaries}
+      keyExtractor={({ id, status }) => (status === 'draft' ? `draft/${id}` : id)}
+      renderItem={({ item }) => (
+        <RequestRow
+          summary={item}
+          now={now}
+          isSelected={item.id === selectedId}
+          onPress={onSelect}
+        />
+      )}
+      // By default a new urgent request would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refresh.isPending}
+      onRefresh={refresh.run}
+      ListEmptyComponent={<EmptyList filter={filter} />}
+      ListFooterComponent={<HistoryLoader key={JSON.stringify(filter)} filter={filter} />}
+    />
+  );
+}
+
+function EmptyList({ filter }: { filter: RequestFilter }): ReactElement {
+  const strings = useStrings(listStrings);
+  const hasSynced = useRow(cursorTable, SINGLE_ROW_ID) !== undefined;
+  const isOffline = useConnectionStatus() === 'offline';
+  if (!hasSynced) {
+    return isOffline ? <EmptyState icon={WifiOff} title={strings.notLoaded} /> : <LoadingState />;
+  }
+  if (filter.search !== '' || filter.status !== 'all' || filter.type !== 'all') {
+    return <EmptyState icon={SearchX} title={strings.noMatch} description={strings.noMatchHelp} />;
+  }
+  return (
+    <EmptyState
+      icon={Inbox}
+      title={strings.empty}
+      description={strings.emptyHelp[filter.mailbox]}
+    />
+  );
+}

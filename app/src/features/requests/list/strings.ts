@@ -1,0 +1,48 @@
+import { defineStrings } from '../../../i18n/strings';
+
+export const listStrings = defineStrings({
+  en: {
+    title: 'Requests',
+    mailboxes: { sent: 'Sent', received: 'Received' },
+    refresh: 'Refresh',
+    search: 'Search by patient',
+    filters: 'Filters',
+    status: 'Status',
+    all: 'All',
+    unread: 'Unread',
+    noPatientYet: 'No patient yet',
+    empty: 'No requests yet',
+    emptyHelp: {
+      sent: 'Send a patient’s case to an expert team, and follow the answer here.',
+      received: 'Requests sent to your expert groups appear here as they arrive.',
+    },
+    notLoaded: 'Your requests will load when the connection returns',
+    noMatch: 'No matching request',
+    noMatchHelp: 'Change the search or the filters, or look in older requests.',
+    loadOlder: 'Look in older requests',
+    noOlder: 'No older requests',
+    selectRequest: 'Select a request to read it',
+  },
+  fr: {
+    title: 'Demandes',
+    mailboxes: { sent: 'Envoyées', received: 'Reçues' },
+    refresh: 'Actualiser',
+    search: 'Rechercher un patient',
+    filters: 'Filtres',
+    status: 'Statut',
+    all: 'Tous',
+    unread: 'Non lue',
+    noPatientYet: 'Patient à renseigner',
+    empty: 'Aucune demande pour le moment',
+    emptyHelp: {
+      sent: 'Adressez le dossier d’un patient à une équipe d’experts et suivez la réponse ici.',
+      received: 'Les demandes adressées à vos équipes s’affichent ici dès leur arrivée.',
+    },
+    notLoaded: 'Vos demandes se chargeront au retour de la connexion',
+    noMatch: 'Aucune demande ne correspond',
+    noMatchHelp: 'Modifiez la recherche ou les filtres, ou cherchez dans les anciennes demandes.',
+    loadOlder: 'Chercher dans les anciennes demandes',
+    noOlder: 'Aucune demande plus ancienne',
+    selectRequest: 'Sélectionnez une demande pour la lire',
+  },
+});

@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@tele/contract/common';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useIsOnScreen } from './visibility';
+
+const AUTOSAVE_INTERVAL_MS = SECOND_MS;
+
+interface Autosave {
+  hasFailed: boolean;
+  /** Runs an action that consumes the value, such as Send. Saving resumes only if it fails. */
+  finishWith: (action: () => Promise<void>) => Promise<void>;
+}
+
+/** Saves `value` after it changes: periodically, when the screen is hidden, and on unmount. */
+export function useAutosave<Value>(value: Value, save: (value: Value) => Promise<void>): Autosave {
+  const latest = useRef({ value, save });
+  const savedValue = useRef<Value | undefined>(value);
+  const isFinished = useRef(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOnScreen = useIsOnScreen();
+
+  useEffect(() => {
+    latest.current = { value, save };
+  });
+
+  const saveIfChanged = useCallback(() => {
+    const { current } = latest;
+    if (isFinished.current || current.value === savedValue.current) return;
+    savedValue.current = current.value;
+    current.save(current.value).then(
+      () => setHasFailed(false),
+      () => {
+        savedValue.current = undefined;
+        setHasFailed(true);
+      },
+    );
+  }, []);
+
+  useEffect(() => {
+    const timer = setInterval(saveIfChanged, AUTOSAVE_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      saveIfChanged();
+    };
+  }, [saveIfChanged, isOnScreen]);
+
+  async function finishWith(action: () => Promise<void>): Promise<void> {
+    isFinished.current = true;
+    try {
+      await action();
+    } catch (error) {
+      isFinished.current = false;
+      throw error;
+    }
+  }
+
+  return { hasFailed, finishWith };
+}

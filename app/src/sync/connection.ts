@@ -1,0 +1,94 @@
+import { SECOND_MS } from '@tele/contract/common';
+import { feedRoutes, type FeedSubscription, type FeedUpdate } from '@tele/contract/feed';
+import { systemRoutes } from '@tele/contract/system';
+import { createActor, type Actor } from 'xstate';
+import type { CoreDevice } from '../device/device';
+import type { AuthenticatedClient } from './authenticated-client';
+import {
+  connectionMachine,
+  type ConnectionPorts,
+  type ConnectionStatus,
+} from './connection-machine';
+import type { Feed } from './feed';
+
+export class Connection {
+  private readonly actor: Actor<typeof connectionMachine>;
+  private unsubscribeFromNetwork: (() => void) | undefined;
+
+  constructor(
+    private readonly device: CoreDevice,
+    private readonly api: AuthenticatedClient,
+    private readonly feed: Feed,
+  ) {
+    const ports: ConnectionPorts = {
+      catchUp: (signal) => feed.catchUp(signal),
+      openSocket: (listeners) => this.openFeedSocket(listeners),
+    };
+    this.actor = createActor(connectionMachine, { input: ports, clock: device.clock });
+  }
+
+  start(): void {
+    this.actor.start();
+    this.unsubscribeFromNetwork = this.device.network.subscribeToChanges(() => this.reconnect());
+  }
+
+  stop(): void {
+    this.unsubscribeFromNetwork?.();
+    this.actor.stop();
+  }
+
+  getStatus(): ConnectionStatus {
+    return this.actor.getSnapshot().context.status;
+  }
+
+  /** Calls `listener` on each change of status. Returns a function that unsubscribes. */
+  subscribe(listener: (status: ConnectionStatus) => void): () => void {
+    let previousStatus = this.getStatus();
+    const subscription = this.actor.subscribe(({ context: { status } }) => {
+      if (status === previousStatus) return;
+      previousStatus = status;
+      listener(status);
+    });
+    return () => subscription.unsubscribe();
+  }
+
+  reconnect(): void {
+    if (this.actor.getSnapshot().status === 'active') this.actor.send({ type: 'reconnect' });
+  }
+
+  /** Asks our own server, and corrects the status when it does not answer. */
+  async checkReachability(): Promise<boolean> {
+    try {
+      await this.api.callRoute(systemRoutes.getHealth, {}, { timeout: 5 * SECOND_MS });
+      return true;
+    } catch {
+      if (this.getStatus() === 'online') this.reconnect();
+      return false;
+    }
+  }
+
+  private openFeedSocket(listeners: { onUpdate(): void; onClose(): void }): () => void {
+    const { network } = this.device;
+    const url = network.serverUrl.replace(/^http/, 'ws') + feedRoutes.openFeedSocket.path;
+    let isClosed = false;
+    const socket = network.openSocket(url, {
+      onOpen: () => {
+        const subscription: FeedSubscription = {
+          accessToken: this.api.getAccessToken(),
+          cursor: this.feed.getCursor(),
+        };
+        socket.send(JSON.stringify(subscription));
+      },
+      onMessage: (data) => {
+        if (isClosed) return;
+        listeners.onUpdate();
+        this.feed.applyUpdate(JSON.parse(data) as FeedUpdate).catch(() => listeners.onClose());
+      },
+      onClose: () => listeners.onClose(),
+    });
+    return () => {
+      isClosed = true;
+      socket.close();
+    };
+  }
+}

@@ -1,0 +1,102 @@
+import type { FeedCursor } from '@tele/contract/api';
+import { SECOND_MS } from '@tele/contract/common';
+import { feedRoutes, hasReachedCursor, type FeedPage, type FeedUpdate } from '@tele/contract/feed';
+import type { Clock } from '../device/clock';
+import type { ApiClient } from './api-client';
+import type { LocalStore } from './local-store';
+import {
+  defineCacheTable,
+  defineLocalTable,
+  deleteRow,
+  putRow,
+  SINGLE_ROW_ID,
+  type RowChange,
+} from './tables';
+
+interface ServerContact {
+  serverTime: string;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+}
+
+export const cursorTable = defineCacheTable<FeedCursor>('feedCursor');
+/** Shared documents by name. They hold no patient data, and a snapshot does not replace them. */
+export const documentTable = defineLocalTable<unknown>('sharedDocuments');
+export const serverContactTable = defineLocalTable<ServerContact>('serverContact');
+
+/** Smaller changes of the offset are network jitter. */
+const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
+const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
+
+/** Applies the server's updates to the store, from catch-up calls and from the socket alike. */
+export class Feed {
+  constructor(
+    private readonly store: LocalStore,
+    private readonly api: ApiClient,
+    private readonly clock: Clock,
+  ) {}
+
+  getCursor(): FeedCursor | undefined {
+    return this.store.getRow(cursorTable, SINGLE_ROW_ID);
+  }
+
+  /** The server's time, estimated from the last contact. Use it for every clinical time. */
+  getServerTime(): Date {
+    const contact = this.store.getRow(serverContactTable, SINGLE_ROW_ID);
+    return new Date(this.clock.now() + (contact?.clockOffsetMs ?? 0));
+  }
+
+  async catchUp(signal?: AbortSignal): Promise<void> {
+    let hasMore = true;
+    while (hasMore) {
+      const update = await this.api.callRoute(
+        feedRoutes.readFeed,
+        { ...this.getCursor() },
+        { signal },
+      );
+      await this.applyUpdate(update);
+      hasMore = update.page.hasMore;
+    }
+  }
+
+  /** Saves the records and the cursor in one write. Rejects when a page is missing. */
+  applyUpdate({ page, documents = {}, serverTime }: FeedUpdate): Promise<void> {
+    const contact = { serverTime, clockOffsetMs: Date.parse(serverTime) - this.clock.now() };
+    return this.store.write(() => [
+      ...(page ? this.buildPageChanges(page) : []),
+      ...this.buildDocumentChanges(documents),
+      ...this.buildContactChanges(contact),
+    ]);
+  }
+
+  private buildPageChanges({ previousCursor, cursor, changes }: FeedPage): RowChange[] {
+    const storedCursor = this.getCursor();
+    if (hasReachedCursor(storedCursor, cursor)) return [];
+    if (previousCursor && !hasReachedCursor(storedCursor, previousCursor)) {
+      throw new Error(
+        `Feed page continues sequence ${previousCursor.sequence}, but the store is at ${storedCursor?.sequence}`,
+      );
+    }
+    return [
+      ...(previousCursor ? [] : this.store.buildCacheDeletions()),
+      ...changes.map(({ type, id, record }) => {
+        const table = defineCacheTable(type);
+        return record === null ? deleteRow(table, id) : putRow(table, id, record);
+      }),
+      putRow(cursorTable, SINGLE_ROW_ID, cursor),
+    ];
+  }
+
+  private buildDocumentChanges(documents: Record<string, unknown>): RowChange[] {
+    return Object.entries(documents).map(([name, value]) => putRow(documentTable, name, value));
+  }
+
+  /** Heartbeats are frequent, so the contact is saved only when its minute or offset changes. */
+  private buildContactChanges(contact: ServerContact): RowChange[] {
+    const stored = this.store.getRow(serverContactTable, SINGLE_ROW_ID);
+    const isUnchanged =
+      stored?.serverTime.startsWith(contact.serverTime.slice(0, ISO_MINUTE_LENGTH)) &&
+      Math.abs(stored.clockOffsetMs - contact.clockOffsetMs) < CLOCK_OFFSET_TOLERANCE_MS;
+    return isUnchanged ? [] : [putRow(serverContactTable, SINGLE_ROW_ID, contact)];
+  }
+}

@@ -1,0 +1,56 @@
+import type { CommandInput, CommandRoute } from '@tele/contract/api';
+import type { SharedDocumentType } from '@tele/contract/feed';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { createRequiredContext } from '../runtime/required-context';
+import type { ConnectionStatus } from './connection-machine';
+import { documentTable } from './feed';
+import { filterEntriesByRoute, outboxTable, type OutboxEntry } from './outbox/entry';
+import type { Table } from './tables';
+import type { UserSession } from './user-session';
+
+export const [SessionProvider, useSession] = createRequiredContext<UserSession>('Session');
+
+function useTableSubscription(table: Table<unknown>): (listener: () => void) => () => void {
+  const { store } = useSession();
+  return useCallback((listener) => store.subscribe(table, listener), [store, table]);
+}
+
+export function useRow<Value>(table: Table<Value>, id: string): Value | undefined {
+  const { store } = useSession();
+  return useSyncExternalStore(useTableSubscription(table), () => store.getRow(table, id));
+}
+
+export function useRows<Value>(table: Table<Value>): readonly Value[] {
+  const { store } = useSession();
+  return useSyncExternalStore(useTableSubscription(table), () => store.listRows(table));
+}
+
+export function useSharedDocument<Value>(type: SharedDocumentType<Value>): Value | undefined {
+  return useRow(documentTable, type.name) as Value | undefined;
+}
+
+/** The commands of `route` whose effects are not yet in the store, oldest first. */
+export function useOutboxEntries<R extends CommandRoute>(route: R): OutboxEntry<CommandInput<R>>[] {
+  const entries = useRows(outboxTable);
+  return useMemo(() => filterEntriesByRoute(entries, route), [entries, route]);
+}
+
+export function useConnectionStatus(): ConnectionStatus {
+  const { connection } = useSession();
+  const subscribe = useCallback(
+    (listener: () => void) => connection.subscribe(listener),
+    [connection],
+  );
+  return useSyncExternalStore(subscribe, () => connection.getStatus());
+}
+
+/** The estimated server time, updated every `intervalMs`. */
+export function useServerTime(intervalMs: number): Date {
+  const { feed } = useSession();
+  const [now, setNow] = useState(() => feed.getServerTime());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(feed.getServerTime()), intervalMs);
+    return () => clearInterval(timer);
+  }, [feed, intervalMs]);
+  return now;
+}

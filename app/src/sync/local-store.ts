@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+import { createStore } from 'tinybase/store';
+import type { LocalDatabase } from '../device/local-database';
+import { CACHE_PREFIX, deleteRow, MEMORY_PREFIX, type RowChange, type Table } from './tables';
+
+const JSON_CELL = 'json';
+
+/**
+ * What screens read. A write reaches the encrypted database before it becomes visible, so whatever
+ * a screen shows as saved survives a crash.
+ */
+export class LocalStore {
+  private readonly tinybase = createStore();
+  private readonly runExclusively = pLimit(1);
+  // Parsed values keep their identity until they change, which React relies on.
+  private readonly parsedRows = new Map<string, unknown>();
+  private readonly rowLists = new Map<string, unknown[]>();
+
+  private constructor(private readonly database: LocalDatabase) {}
+
+  /** No store exists until loading has succeeded, so nothing can overwrite unloaded rows. */
+  static async load(database: LocalDatabase): Promise<LocalStore> {
+    const store = new LocalStore(database);
+    store.applyChanges(await database.readRows());
+    return store;
+  }
+
+  getRow<Value>(table: Table<Value>, id: string): Value | undefined {
+    const json = this.tinybase.getCell(table.name, id, JSON_CELL);
+    if (typeof json !== 'string') return undefined;
+    const key = `${table.name}/${id}`;
+    if (!this.parsedRows.has(key)) this.parsedRows.set(key, JSON.parse(json));
+    return this.parsedRows.get(key) as Value;
+  }
+
+  /** The order is unspecified. */
+  listRows<Value>(table: Table<Value>): readonly Value[] {
+    if (!this.rowLists.has(table.name)) {
+      const rows = this.tinybase.getRowIds(table.name).map((id) => this.getRow(table, id));
+      this.rowLists.set(table.name, rows);
+    }
+    return this.rowLists.get(table.name) as Value[];
+  }
+
+  /** Returns a function that unsubscribes. */
+  subscribe(table: Table<unknown>, listener: () => void): () => void {
+    const listenerId = this.tinybase.addTableListener(table.name, () => listener());
+    return () => this.tinybase.delListener(listenerId);
+  }
+
+  /** Writes atomically. Pass a function to compute the changes after all earlier writes. */
+  write(changes: RowChange[] | (() => RowChange[])): Promise<void> {
+    return this.runExclusively(async () => {
+      const rowChanges = typeof changes === 'function' ? changes() : changes;
+      const durableChanges = rowChanges.filter(({ table }) => !table.startsWith(MEMORY_PREFIX));
+      if (durableChanges.length > 0) await this.database.writeRows(durableChanges);
+      this.applyChanges(rowChanges);
+    });
+  }
+
+  buildCacheDeletions(): RowChange[] {
+    return this.tinybase
+      .getTableIds()
+      .filter((name) => name.startsWith(CACHE_PREFIX))
+      .flatMap((name) => this.tinybase.getRowIds(name).map((id) => deleteRow({ name }, id)));
+  }
+
+  /** Closes the database after the pending writes. */
+  close(): Promise<void> {
+    return this.runExclusively(() => this.database.close());
+  }
+
+  private applyChanges(changes: RowChange[]): void {
+    this.tinybase.transaction(() => {
+      for (const { table, id, json } of changes) {
+        this.parsedRows.delete(`${table}/${id}`);
+        this.rowLists.delete(table);
+        if (json === null) this.tinybase.delRow(table, id);
+        else this.tinybase.setCell(table, id, JSON_CELL, json);
+      }
+    });
+  }
+}

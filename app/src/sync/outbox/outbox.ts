@@ -1,0 +1,84 @@
+import type { CommandInput, CommandRoute } from '@tele/contract/api';
+import { v4 as generateUuid } from 'uuid';
+import { deleteRow, putRow, type RowChange } from '../tables';
+import { OutboxDispatcher, type OutboxDependencies } from './dispatcher';
+import { DEFAULT_RETRY_POLICY, outboxTable, type OutboxEntry, type RetryPolicy } from './entry';
+
+export interface EnqueueOptions {
+  /** Such as `request/<id>`. Order holds within a stream, and streams never wait for each other. */
+  stream: string;
+  retryPolicy?: RetryPolicy;
+  isBackground?: boolean;
+  /** Saved atomically with the entry, such as the deletion of the draft that it came from. */
+  relatedChanges?: RowChange[];
+}
+
+/** The only path of a clinical write to the server. */
+export class Outbox {
+  private readonly dispatcher: OutboxDispatcher;
+
+  constructor(private readonly dependencies: OutboxDependencies) {
+    this.dispatcher = new OutboxDispatcher(dependencies);
+  }
+
+  start(): void {
+    this.dispatcher.start();
+  }
+
+  stop(): void {
+    this.dispatcher.stop();
+  }
+
+  /** Resolves when the command is saved on the device. Sending continues in the background. */
+  enqueueCommand<R extends CommandRoute>(
+    route: R,
+    input: CommandInput<R>,
+    options: EnqueueOptions,
+  ): Promise<void> {
+    const { store, feed, clock } = this.dependencies;
+    const { stream, retryPolicy = DEFAULT_RETRY_POLICY, isBackground = false } = options;
+    return store.write(() => {
+      const lastSequence = Math.max(0, ...store.listRows(outboxTable).map((row) => row.sequence));
+      const entry: OutboxEntry = {
+        id: generateUuid(),
+        routeName: route.name,
+        input,
+        stream,
+        sequence: lastSequence + 1,
+        retryPolicy,
+        isBackground,
+        state: 'queued',
+        attempts: 0,
+        deviceAt: new Date(clock.now()).toISOString(),
+        createdAt: feed.getServerTime().toISOString(),
+        queuedAtMs: clock.now(),
+      };
+      return [
+        ...(options.relatedChanges ?? []),
+        // A failed entry would hold the new one back indefinitely.
+        ...(isBackground ? [] : this.buildRequeueChanges(stream)),
+        putRow(outboxTable, entry.id, entry),
+      ];
+    });
+  }
+
+  /** Sends `entry` now. The failed entries of its stream get a new set of attempts. */
+  retryEntry(entry: Pick<OutboxEntry, 'id' | 'stream'>): Promise<void> {
+    this.dispatcher.retryNow(entry.id);
+    return this.dependencies.store.write(() => this.buildRequeueChanges(entry.stream));
+  }
+
+  /** Stops sending the entry. An earlier attempt may already have reached the server. */
+  removeEntry(entryId: string, relatedChanges: RowChange[] = []): Promise<void> {
+    return this.dependencies.store.write([deleteRow(outboxTable, entryId), ...relatedChanges]);
+  }
+
+  private buildRequeueChanges(stream: string): RowChange[] {
+    const { store, clock } = this.dependencies;
+    const reset = { state: 'queued', attempts: 0, queuedAtMs: clock.now() } as const;
+    return store
+      .listRows(outboxTable)
+      .filter((entry) => entry.stream === stream && entry.state === 'failed')
+      .map((entry) => putRow(outboxTable, entry.id, { ...entry, ...reset }));
+  }
+}

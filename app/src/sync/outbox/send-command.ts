@@ -1,0 +1,44 @@
+import { ApiError, isCommandRoute, type ErrorBody } from '@tele/contract/api';
+import { routeTable } from '@tele/contract/routes';
+import type { ApiClient } from '../api-client';
+import { isUnauthenticatedError } from '../authenticated-client';
+import type { Connection } from '../connection';
+import type { SendResult } from './delivery-machine';
+import type { OutboxEntry } from './entry';
+
+const RETRYABLE_CLIENT_STATUSES = [408, 429];
+const NO_RESPONSE_ERROR: ErrorBody = { code: 'network', message: 'No response', details: {} };
+
+export async function sendCommand(
+  { api, connection }: { api: ApiClient; connection: Connection },
+  entry: OutboxEntry,
+  signal: AbortSignal,
+): Promise<SendResult> {
+  const route = routeTable.find(({ name }) => name === entry.routeName);
+  if (!route || !isCommandRoute(route)) {
+    const message = `routeName "${entry.routeName}" is not a command`;
+    return { outcome: 'rejected', error: { code: 'invalidRequest', message, details: {} } };
+  }
+  try {
+    const input = { ...entry.input, commandId: entry.id, deviceAt: entry.deviceAt };
+    const { cursor } = await api.callRoute(route, input, { signal });
+    return { outcome: 'accepted', cursor };
+  } catch (error) {
+    return signal.aborted ? { outcome: 'unreachable' } : classifySendError(error, connection);
+  }
+}
+
+export async function classifySendError(
+  error: unknown,
+  connection: Connection,
+): Promise<SendResult> {
+  // The session has ended, so the entry waits for the user's next sign-in.
+  if (isUnauthenticatedError(error)) return { outcome: 'unreachable' };
+  if (error instanceof ApiError) {
+    const isRetryable = error.status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(error.status);
+    return { outcome: isRetryable ? 'retryable' : 'rejected', error: error.toBody() };
+  }
+  return (await connection.checkReachability())
+    ? { outcome: 'retryable', error: NO_RESPONSE_ERROR }
+    : { outcome: 'unreachable' };
+}

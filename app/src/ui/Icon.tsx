@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useColors } from './theme';
+import { iconSizes, type ColorName } from './tokens';
+
+export type IconComponent = LucideIcon;
+
+interface Props {
+  icon: IconComponent;
+  color?: ColorName;
+  size?: keyof typeof iconSizes;
+}
+
+/** Decorative: the control or the text beside it carries the accessible name. */
+export function Icon({ icon: Glyph, color = 'text', size = 'md' }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={iconSizes[size]} />
+    </View>
+  );
+}

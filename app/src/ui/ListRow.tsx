@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { createStylesHook } from './theme';
+import { sizes, spacing } from './tokens';
+
+interface PressableRowProps extends PropsWithChildren {
+  onPress: () => void;
+  isSelected?: boolean;
+}
+
+/** A full-width ruled row with free content. */
+export function PressableRow({ onPress, isSelected, children }: PressableRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+interface ListRowProps extends Omit<PressableRowProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  accessory?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  accessory,
+  ...rowProps
+}: ListRowProps): ReactElement {
+  return (
+    <PressableRow {...rowProps}>
+      {icon && <Icon icon={icon} color="accent" size="lg" />}
+      <Column gap="xxs" isFlexible>
+        <Text variant="strong">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {accessory}
+    </PressableRow>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accentSurface },
+  pressed: { backgroundColor: colors.pressed },
+}));

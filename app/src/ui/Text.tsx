@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useColors } from './theme';
+import { typography, type ColorName } from './tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        isCentered && styles.centered,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  base: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});

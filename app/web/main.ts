@@ -1,0 +1,6 @@
+import { createBrowserDevice } from '../src/device/browser';
+import { mountApp } from './mount-app';
+
+const NAMESPACE = 'tele';
+
+mountApp(createBrowserDevice(NAMESPACE), NAMESPACE);

@@ -1,0 +1,3 @@
+import { writeCodeList } from './code-list';
+
+await writeCodeList();
