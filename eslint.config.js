@@ -1,0 +1,63 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '.cache', '.dev', 'test-results', 'app/android', 'app/ios']),
+  js.configs.recommended,
+  { rules: { eqeqeq: 'error' } },
+  { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.strict] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: {
+        project: [
+          'contract/tsconfig.json',
+          'server/tsconfig.json',
+          'app/tsconfig.json',
+          'app/web/**/tsconfig.json',
+          'pages/*/tsconfig.json',
+          'tsconfig.json',
+        ],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // Features extend some empty interfaces by declaration merging.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['{app,dev/web}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['app/src/{features,shell}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a colour of ui/tokens.',
+        },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'jest', property: 'mock', message: 'Pass a stand-in as an argument.' },
+        { object: 'test', property: 'skip' },
+        { object: 'test', property: 'only' },
+      ],
+    },
+  },
+);

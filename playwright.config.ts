@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/build-app.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumLaunchOptions,
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,80 @@
+import {
+  fillNewRequest,
+  findButton,
+  findField,
+  findRequestRow,
+  findText,
+} from '../support/app-page';
+import { sendRequest } from '../support/requests';
+import { signIn } from '../support/user-client';
+import { expect, test } from './fixtures';
+
+test('a draft is saved on leaving the form', async ({ openApp }) => {
+  const page = await openApp('gp');
+  await fillNewRequest(page);
+
+  await findButton(page, 'Back').click();
+  await findRequestRow(page).click();
+
+  await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
+});
+
+test('an open draft saves itself, and survives a reload', async ({ openApp }) => {
+  const page = await openApp('gp');
+  await fillNewRequest(page);
+
+  await page.waitForTimeout(3000);
+  await page.reload();
+
+  await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
+});
+
+test('a server error keeps the request, and Retry sends it', async ({ openApp }) => {
+  const page = await openApp('gp', { serviceWorkers: 'block' });
+  const json = { code: 'serverError', message: 'Internal server error', details: {} };
+  await page.route('**/api/requests', (route) => route.fulfill({ status: 500, json }));
+  await fillNewRequest(page);
+  await findButton(page, 'Send').click();
+  await expect(page.getByTestId('case-status')).toContainText('Queued');
+  await findButton(page, 'Back').click();
+  await findButton(page, 'Outbox').first().click();
+  await expect(findText(page, 'Nothing was lost')).toBeVisible();
+
+  await page.unrouteAll();
+  await findButton(page, 'Retry').click();
+
+  await expect(findText(page, 'Everything has been sent')).toBeVisible();
+});
+
+test('Send on an incomplete form scrolls to the first missing field', async ({ openApp }) => {
+  const page = await openApp('gp');
+  await fillNewRequest(page);
+  await findField(page, 'Last name').fill('');
+  await findField(page, 'History').fill('None');
+
+  await findButton(page, 'Send').click();
+
+  await expect(page.getByRole('alert').filter({ hasText: 'Required' })).toBeInViewport();
+});
+
+test('a recent patient is picked without retyping', async ({ openApp, region }) => {
+  await sendRequest(region, await signIn(region, 'gp'));
+  const page = await openApp('gp');
+
+  await findButton(page, 'New request').click();
+  await findButton(page, 'Recent patients').click();
+  await findButton(page, /LEBŒUF Hélène/).click();
+
+  await expect(findField(page, 'Birth date')).toHaveValue('01/01/1950');
+});
+
+test('a birth date typed in Paris reads the same in Martinique', async ({ openApp }) => {
+  const requester = await openApp('gp', { timezoneId: 'Europe/Paris' });
+  const expert = await openApp('internist', { timezoneId: 'America/Martinique' });
+  await fillNewRequest(requester);
+  await findButton(requester, 'Send').click();
+
+  await findRequestRow(expert).click();
+
+  await expect(findText(expert, /^1 Jan 1950/)).toBeVisible();
+});

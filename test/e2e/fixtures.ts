@@ -1,0 +1,49 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { signInOnPage } from '../support/app-page';
+import { startRegion, type TestRegion } from '../support/region';
+import { E2E_WEB_DIRECTORY } from './web-directory';
+
+interface Fixtures {
+  /** A server and a database for this test alone. */
+  region: TestRegion;
+  /** Opens the production build on a new device, signed in when `identifier` is given. */
+  openApp: (identifier?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  async region({}, provide) {
+    const region = await startRegion({ webDirectory: E2E_WEB_DIRECTORY });
+    await provide(region);
+    await region.stop();
+  },
+  async openApp({ browser, region }, provide) {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+    await provide(async (identifier, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      const page = await context.newPage();
+      await page.goto(region.url);
+      if (identifier) await signInOnPage(page, region, identifier);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };
+
+export async function expectNoAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
+}

@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const DESK_VIEWPORT = { width: 1280, height: 800 };
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export const chromiumLaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    '--use-fake-device-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+  ],
+};
