@@ -34,9 +34,9 @@ module.exports = {
     forbid('no-cycles', { path: SHIPPED }, { circular: true }),
     forbid(
       'only-phone-adapters-import-device-libraries',
-      { path: '^app/', pathNot: ['^app/src/device/phone/'] },
+      { path: '^app/', pathNot: ['^app/(src/device/phone|modules)/'] },
       {
-        path: `node_modules/(?!${UI_PACKAGES})(react-native-|@react-native-|@op-engineering/|@bugsnag/react-native)`,
+        path: `^app/modules/|node_modules/(?!${UI_PACKAGES})(react-native-|@react-native-|@op-engineering/|@bugsnag/react-native)`,
       },
     ),
     forbid(

@@ -47,7 +47,7 @@ const { http, context } = await createServer({
   publicUrl,
   webDirectory,
 });
-await loadSampleRegion(context);
+await loadSampleRegion(context, standIns);
 
 http.get('/dev', { schema: { hide: true } }, (_request, reply) => reply.redirect('/dev/'));
 http.get('/dev/inbox', { schema: { hide: true } }, () =>

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { assertOnlyShippedModules, PROJECT_DIRECTORY } from './shipped-modules';
 
-/** Each becomes server/dist/<name>.js. */
-const ENTRY_POINTS = ['server/src/main.ts'];
+/** The server, and the entry points of its commands and worker threads. */
+const ENTRY_POINTS = ['server/src/main.ts', 'server/src/*.main.ts'];
 
 /** The contract is TypeScript source, so it is bundled. Other packages load from node_modules. */
 const externalPackages: Plugin = {

@@ -58,7 +58,10 @@ function buildBundle(platform: Platform): void {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexedSourceMap;
-  assertOnlyShippedModules(platform, sections.flatMap(({ map }) => map.sources));
+  assertOnlyShippedModules(
+    platform,
+    sections.flatMap(({ map }) => map.sources),
+  );
   execFileSync(findHermesCompiler(), [
     '-O',
     '-w',

@@ -6,6 +6,7 @@ import type { UnitOfWork, UserWork } from '../../server/src/platform/context';
 import { addReply } from '../../server/src/requests/commands/add-reply';
 import { createRequest } from '../../server/src/requests/commands/create-request';
 import { openRequest } from '../../server/src/requests/commands/open-request';
+import type { StandIns } from '../stand-ins';
 import { sampleCases, type CaseName, type SampleCase } from './cases';
 import { sampleAccounts, type AccountName } from './directory';
 import type { SampleIds } from './insert-directory';
@@ -14,6 +15,13 @@ const MINUTES_BETWEEN_REPLIES = 4;
 const MINUTES_FROM_ONSET_TO_ALERT = 50;
 
 export type SampleRequests = Record<CaseName, RequestContent>;
+
+export interface SampleRegion {
+  work: UnitOfWork;
+  ids: SampleIds;
+  requests: SampleRequests;
+  standIns: StandIns;
+}
 
 /** Makes `work` the action of a sample account, `minutesAgo` in the past. */
 export function createSampleWork(

@@ -1,9 +1,19 @@
 import type { DeviceDescription } from '@tele/contract/auth';
+import type { Alarm } from './alarm';
+import type { Audio } from './audio';
+import type { Biometrics } from './biometrics';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { CredentialStorage } from './credential-storage';
+import type { Dictation } from './dictation';
+import type { EmbeddedPages } from './embedded-pages';
+import type { FilePicker } from './file-picker';
+import type { FileSharing } from './file-sharing';
 import type { LocalDatabaseFactory } from './local-database';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Preferences } from './preferences';
+import type { ScreenPrivacy } from './screen-privacy';
 
 /** What sign-in and synchronisation need. It has no UI, so it also runs headless. */
 export interface CoreDevice {
@@ -21,4 +31,14 @@ export interface CoreDevice {
 export interface Device extends CoreDevice {
   /** Mirror navigation in the address bar and the browser's history. */
   hasAddressBar: boolean;
+  camera: Camera;
+  filePicker: FilePicker;
+  fileSharing: FileSharing;
+  biometrics: Biometrics;
+  screenPrivacy: ScreenPrivacy;
+  notifications: Notifications;
+  alarm: Alarm;
+  audio: Audio;
+  dictation: Dictation;
+  embeddedPages: EmbeddedPages;
 }

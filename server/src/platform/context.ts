@@ -4,11 +4,13 @@ import type { MessageBus } from './database/message-bus';
 import type { FeedBatch } from './feed/feed-batch';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
+import type { PushServices } from './push/services';
 import type { AccessTokens } from './sessions/access-tokens';
-import type { SmsSender } from './sms/sms-sender';
+import type { SmsServices } from './sms/sms-sender';
+import type { StorageServices } from './storage/services';
 
 /** The settings and outside services that any feature may use. The entry point supplies them. */
-export interface PlatformServices {
+export interface PlatformServices extends StorageServices, PushServices, SmsServices {
   database: DatabaseSettings;
   /** The origin at which users reach the server, without a trailing slash. */
   publicUrl: string;
@@ -19,8 +21,6 @@ export interface PlatformServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
-  /** Undefined when the operator has configured no SMS provider. */
-  smsSender?: SmsSender;
 }
 
 export interface ServerContext extends PlatformServices {

@@ -1,9 +1,19 @@
 import { systemClock } from '../clock';
 import type { Device } from '../device';
+import { createBrowserAlarm } from './alarm';
+import { createBrowserAudio } from './audio';
+import { createBrowserBiometrics } from './biometrics';
+import { createBrowserCamera } from './camera';
 import { createBrowserCredentialStorage } from './credential-storage';
+import { createBrowserDictation } from './dictation';
+import { createBrowserEmbeddedPages } from './embedded-pages';
+import { createBrowserFilePicker } from './file-picker';
+import { createBrowserFileSharing } from './file-sharing';
 import { createBrowserDatabases } from './local-database';
 import { createBrowserNetwork } from './network';
+import { createBrowserNotifications } from './notifications';
 import { createBrowserPreferences } from './preferences';
+import { createBrowserScreenPrivacy } from './screen-privacy';
 
 /** `namespace` prefixes everything that the app stores in this origin. */
 export function createBrowserDevice(namespace: string): Device {
@@ -16,5 +26,15 @@ export function createBrowserDevice(namespace: string): Device {
     preferences: createBrowserPreferences(namespace),
     credentialStorage: createBrowserCredentialStorage(namespace),
     databases: createBrowserDatabases(namespace),
+    camera: createBrowserCamera(),
+    filePicker: createBrowserFilePicker(),
+    fileSharing: createBrowserFileSharing(),
+    biometrics: createBrowserBiometrics(),
+    screenPrivacy: createBrowserScreenPrivacy(),
+    notifications: createBrowserNotifications(),
+    alarm: createBrowserAlarm(),
+    audio: createBrowserAudio(),
+    dictation: createBrowserDictation(),
+    embeddedPages: createBrowserEmbeddedPages(),
   };
 }

@@ -3,10 +3,20 @@ import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { systemClock } from '../clock';
 import type { Device } from '../device';
+import { createPhoneAlarm } from './alarm';
+import { createPhoneAudio } from './audio';
+import { createPhoneBiometrics } from './biometrics';
+import { createPhoneCamera } from './camera';
 import { createPhoneCredentialStorage } from './credential-storage';
+import { createPhoneDictation } from './dictation';
+import { createPhoneEmbeddedPages } from './embedded-pages';
+import { createPhoneFilePicker } from './file-picker';
+import { createPhoneFileSharing } from './file-sharing';
 import { createPhoneDatabases } from './local-database';
 import { createPhoneNetwork } from './network';
+import { createPhoneNotifications } from './notifications';
 import { createPhonePreferences } from './preferences';
+import { createPhoneScreenPrivacy } from './screen-privacy';
 
 export function createPhoneDevice(serverUrl: string): Device {
   const name = Platform.OS === 'android' ? Platform.constants.Model : `iOS ${Platform.Version}`;
@@ -19,5 +29,15 @@ export function createPhoneDevice(serverUrl: string): Device {
     preferences: createPhonePreferences(),
     credentialStorage: createPhoneCredentialStorage(),
     databases: createPhoneDatabases(),
+    camera: createPhoneCamera(),
+    filePicker: createPhoneFilePicker(),
+    fileSharing: createPhoneFileSharing(),
+    biometrics: createPhoneBiometrics(),
+    screenPrivacy: createPhoneScreenPrivacy(),
+    notifications: createPhoneNotifications(),
+    alarm: createPhoneAlarm(),
+    audio: createPhoneAudio(),
+    dictation: createPhoneDictation(),
+    embeddedPages: createPhoneEmbeddedPages(),
   };
 }

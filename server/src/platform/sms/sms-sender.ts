@@ -7,3 +7,8 @@ export interface Sms {
 export interface SmsSender {
   sendSms(sms: Sms): Promise<void>;
 }
+
+export interface SmsServices {
+  /** Undefined when the operator has configured no SMS provider. */
+  smsSender?: SmsSender;
+}

@@ -1,0 +1,5 @@
+import type { Alarm } from '../alarm';
+
+export function createBrowserAlarm(): Alarm {
+  return {};
+}

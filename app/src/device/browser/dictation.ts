@@ -1,0 +1,5 @@
+import type { Dictation } from '../dictation';
+
+export function createBrowserDictation(): Dictation {
+  return {};
+}

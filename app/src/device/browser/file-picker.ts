@@ -1,0 +1,5 @@
+import type { FilePicker } from '../file-picker';
+
+export function createBrowserFilePicker(): FilePicker {
+  return {};
+}

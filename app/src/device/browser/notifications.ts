@@ -1,0 +1,5 @@
+import type { Notifications } from '../notifications';
+
+export function createBrowserNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../screen-privacy';
+
+export function createBrowserScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

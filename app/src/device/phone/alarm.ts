@@ -1,0 +1,5 @@
+import type { Alarm } from '../alarm';
+
+export function createPhoneAlarm(): Alarm {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Audio } from '../audio';
+
+export function createPhoneAudio(): Audio {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Biometrics } from '../biometrics';
+
+export function createPhoneBiometrics(): Biometrics {
+  return {};
+}

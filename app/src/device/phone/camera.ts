@@ -1,0 +1,5 @@
+import type { Camera } from '../camera';
+
+export function createPhoneCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { EmbeddedPages } from '../embedded-pages';
+
+export function createPhoneEmbeddedPages(): EmbeddedPages {
+  return {};
+}

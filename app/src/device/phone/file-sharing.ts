@@ -1,0 +1,5 @@
+import type { FileSharing } from '../file-sharing';
+
+export function createPhoneFileSharing(): FileSharing {
+  return {};
+}

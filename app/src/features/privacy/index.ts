@@ -1,0 +1,3 @@
+import type { AppFeature } from '../../runtime/feature';
+
+export const privacyFeature: AppFeature = {};

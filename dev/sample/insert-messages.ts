@@ -1,0 +1,3 @@
+import type { SampleRegion } from './insert-cases';
+
+export async function insertSampleMessages(_region: SampleRegion): Promise<void> {}

@@ -1,0 +1,2 @@
+<!doctype html>
+<script type="module" src="./src/main.ts"></script>

@@ -1,0 +1,3 @@
+import type { ServerFeature } from '../platform/feature';
+
+export const alertsFeature: ServerFeature = {};

@@ -1,0 +1,7 @@
+import type { ServerFeature } from '../platform/feature';
+
+export interface ArchiveServices {}
+
+export function createArchiveFeature(_services: ArchiveServices): ServerFeature {
+  return {};
+}

@@ -1,0 +1,52 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { waitUntil } from './wait-until';
+
+const START_TIMEOUT_MS = 50_000;
+
+export async function findFreePort() {
+  const server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+export function isUrlAnswering(url: string) {
+  return fetch(url).then(
+    (response) => response.status < 500,
+    () => false,
+  );
+}
+
+/** Starts `command` and waits until `isReady`. Rejects when the program is missing or exits. */
+export async function startProgram(
+  command: string,
+  args: string[],
+  {
+    isReady,
+    ...options
+  }: SpawnOptions & { isReady: (output: string) => boolean | Promise<boolean> },
+) {
+  const child = spawn(command, args, options);
+  let output = '';
+  child.stdout?.on('data', (chunk) => (output += chunk));
+  child.stderr?.on('data', (chunk) => (output += chunk));
+  await once(child, 'spawn');
+  const exit = once(child, 'exit');
+
+  async function stop(signal: NodeJS.Signals = 'SIGKILL') {
+    child.kill(signal);
+    await exit;
+  }
+
+  try {
+    await waitUntil(() => child.exitCode !== null || isReady(output), START_TIMEOUT_MS);
+    if (child.exitCode !== null) throw new Error(`Exit code ${child.exitCode}`);
+  } catch (error) {
+    await stop();
+    throw new Error(`${command} did not start:\n${output.slice(-2000)}`, { cause: error });
+  }
+  return { child, getOutput: () => output, stop };
+}
