@@ -1,3 +1,4 @@
 import type { ServerFeature } from '../platform/feature';
+import { passwordLinkMailJobs } from './password-links';
 
-export const accountsFeature: ServerFeature = {};
+export const accountsFeature: ServerFeature = { jobs: passwordLinkMailJobs };

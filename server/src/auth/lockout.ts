@@ -76,3 +76,21 @@ function createLockedError(): ApiError {
   const message = `Sign-in is locked after ${MAX_SIGN_IN_FAILURES} failed attempts`;
   return new ApiError(429, 'signInLocked', message);
 }
+
+/** Returns those of `identifiers` whose sign-in is locked. */
+export async function filterLockedIdentifiers(
+  db: Database,
+  identifiers: string[],
+  now: Date,
+): Promise<string[]> {
+  if (identifiers.length === 0) return [];
+  const rows = await db
+    .selectFrom('signInAttempts')
+    .select('identifierHash')
+    .where('identifierHash', 'in', identifiers.map(computeSha256))
+    .where('failureCount', '>=', MAX_SIGN_IN_FAILURES)
+    .where('lastAttemptAt', '>', new Date(now.getTime() - SIGN_IN_LOCK_MS))
+    .execute();
+  const lockedHashes = new Set(rows.map((row) => row.identifierHash));
+  return identifiers.filter((identifier) => lockedHashes.has(computeSha256(identifier)));
+}
