@@ -1,5 +1,5 @@
-import type { Alarm } from '../alarm';
+import { createAlarm, type Alarm } from '../alarm';
 
 export function createBrowserAlarm(): Alarm {
-  return {};
+  return createAlarm(() => undefined);
 }

@@ -1,5 +1,10 @@
 import type { Notifications } from '../notifications';
 
 export function createPhoneNotifications(): Notifications {
-  return {};
+  return {
+    getPermission: () => Promise.resolve('blocked'),
+    requestPermission: () => Promise.resolve('blocked'),
+    scheduleReminder: () => undefined,
+    cancelReminder: () => undefined,
+  };
 }
