@@ -1,0 +1,11 @@
+export {};
+
+declare module '../../runtime/navigation' {
+  interface TabParams {
+    /** `conversationId` is the conversation shown beside the list at desk width. */
+    Messages: { conversationId?: string } | undefined;
+  }
+  interface ScreenParams {
+    Conversation: { conversationId: string };
+  }
+}

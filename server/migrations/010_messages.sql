@@ -1,0 +1,32 @@
+create table conversations (
+  id uuid primary key default gen_random_uuid(),
+  title text, -- Null for the conversation of a pair, whose member_ids are sorted.
+  -- On this row, so that the statement that locks it also reads the current members.
+  member_ids uuid[] not null,
+  last_position integer not null default 0,
+  notified_position integer not null default 0, -- The last message that a push job has covered.
+  last_message_at timestamptz not null
+);
+create unique index on conversations (member_ids) where title is null;
+
+-- One row for each present or former member.
+create table conversation_reads (
+  conversation_id uuid not null references conversations,
+  user_id uuid not null references users,
+  first_position integer not null, -- Earlier messages were sent before the user joined.
+  read_position integer not null,
+  primary key (conversation_id, user_id)
+);
+create index on conversation_reads (user_id);
+
+create table messages (
+  conversation_id uuid not null references conversations,
+  position integer not null, -- Consecutive from 1, so a device can detect a gap in its cache.
+  id uuid not null unique,
+  sender_id uuid not null references users,
+  content jsonb not null,
+  counts_as_unread boolean not null,
+  sent_at timestamptz not null,
+  device_at timestamptz,
+  primary key (conversation_id, position)
+);
