@@ -1,2 +1,3 @@
+export * from './link';
 export * from './manifest';
 export * from './routes';

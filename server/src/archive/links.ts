@@ -1,0 +1,61 @@
+import { archiveLinkSchema, type ArchiveLink } from '@tele/contract/archive';
+import { profileRecordType } from '@tele/contract/profile';
+import type { ServerContext, UnitOfWork } from '../platform/context';
+import { decryptCredential, encryptCredential } from '../platform/crypto';
+
+export async function saveArchiveLink(
+  work: UnitOfWork,
+  establishmentId: string,
+  { url, credentials }: ArchiveLink,
+): Promise<void> {
+  const { serverSecret } = work.context;
+  const encryptedCredentials = await encryptCredential(serverSecret, JSON.stringify(credentials));
+  await work.db
+    .insertInto('archiveLinks')
+    .values({ establishmentId, url, encryptedCredentials })
+    .onConflict((conflict) =>
+      conflict.column('establishmentId').doUpdateSet({ url, encryptedCredentials }),
+    )
+    .execute();
+  await publishLinkState(work, establishmentId, true);
+}
+
+export async function removeArchiveLink(work: UnitOfWork, establishmentId: string): Promise<void> {
+  await work.db.deleteFrom('archiveLinks').where('establishmentId', '=', establishmentId).execute();
+  await publishLinkState(work, establishmentId, false);
+}
+
+/** The result holds the decrypted credentials, which must not leave the server. */
+export async function loadArchiveLink(
+  { db, serverSecret }: Pick<ServerContext, 'db' | 'serverSecret'>,
+  establishmentId: string,
+): Promise<ArchiveLink | undefined> {
+  const row = await db
+    .selectFrom('archiveLinks')
+    .select(['url', 'encryptedCredentials'])
+    .where('establishmentId', '=', establishmentId)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const credentials: unknown = JSON.parse(
+    await decryptCredential(serverSecret, row.encryptedCredentials),
+  );
+  return archiveLinkSchema.parse({ url: row.url, credentials });
+}
+
+async function publishLinkState(
+  work: UnitOfWork,
+  establishmentId: string,
+  archiveLinked: boolean,
+): Promise<void> {
+  await work.db
+    .updateTable('establishments')
+    .set({ archiveLinked })
+    .where('id', '=', establishmentId)
+    .execute();
+  const users = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where('establishmentId', '=', establishmentId)
+    .execute();
+  for (const { id } of users) work.feed.publishRecord(profileRecordType, id, [id]);
+}
