@@ -1,1 +1,5 @@
-export interface StorageServices {}
+import type { MediaStore } from './media-store';
+
+export interface StorageServices {
+  mediaStore: MediaStore;
+}
