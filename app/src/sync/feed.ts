@@ -1,5 +1,5 @@
 import type { FeedCursor } from '@tele/contract/api';
-import { SECOND_MS } from '@tele/contract/common';
+import { DAY_MS, SECOND_MS } from '@tele/contract/common';
 import { feedRoutes, hasReachedCursor, type FeedPage, type FeedUpdate } from '@tele/contract/feed';
 import type { Clock } from '../device/clock';
 import type { ApiClient } from './api-client';
@@ -19,11 +19,14 @@ interface ServerContact {
   clockOffsetMs: number;
 }
 
+const snapshotTimeTable = defineCacheTable<string>('snapshotTime');
 export const cursorTable = defineCacheTable<FeedCursor>('feedCursor');
 /** Shared documents by name. They hold no patient data, and a snapshot does not replace them. */
 export const documentTable = defineLocalTable<unknown>('sharedDocuments');
 export const serverContactTable = defineLocalTable<ServerContact>('serverContact');
 
+/** A snapshot holds only open and recent records, so renewing it keeps the cache bounded. */
+const SNAPSHOT_LIFETIME_MS = 7 * DAY_MS;
 /** Smaller changes of the offset are network jitter. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
@@ -49,11 +52,8 @@ export class Feed {
   async catchUp(signal?: AbortSignal): Promise<void> {
     let hasMore = true;
     while (hasMore) {
-      const update = await this.api.callRoute(
-        feedRoutes.readFeed,
-        { ...this.getCursor() },
-        { signal },
-      );
+      const cursor = this.isSnapshotExpired() ? {} : { ...this.getCursor() };
+      const update = await this.api.callRoute(feedRoutes.readFeed, cursor, { signal });
       await this.applyUpdate(update);
       hasMore = update.page.hasMore;
     }
@@ -63,22 +63,39 @@ export class Feed {
   applyUpdate({ page, documents = {}, serverTime }: FeedUpdate): Promise<void> {
     const contact = { serverTime, clockOffsetMs: Date.parse(serverTime) - this.clock.now() };
     return this.store.write(() => [
-      ...(page ? this.buildPageChanges(page) : []),
+      ...(page ? this.buildPageChanges(page, serverTime) : []),
       ...this.buildDocumentChanges(documents),
       ...this.buildContactChanges(contact),
     ]);
   }
 
-  private buildPageChanges({ previousCursor, cursor, changes }: FeedPage): RowChange[] {
+  private isSnapshotExpired(): boolean {
+    const snapshotTime = this.store.getRow(snapshotTimeTable, SINGLE_ROW_ID);
+    return (
+      !snapshotTime ||
+      this.getServerTime().getTime() - Date.parse(snapshotTime) > SNAPSHOT_LIFETIME_MS
+    );
+  }
+
+  private buildPageChanges(
+    { previousCursor, cursor, changes }: FeedPage,
+    serverTime: string,
+  ): RowChange[] {
     const storedCursor = this.getCursor();
-    if (hasReachedCursor(storedCursor, cursor)) return [];
+    const isRenewal = !previousCursor && this.isSnapshotExpired();
+    if (hasReachedCursor(storedCursor, cursor) && !isRenewal) return [];
     if (previousCursor && !hasReachedCursor(storedCursor, previousCursor)) {
       throw new Error(
         `Feed page continues sequence ${previousCursor.sequence}, but the store is at ${storedCursor?.sequence}`,
       );
     }
     return [
-      ...(previousCursor ? [] : this.store.buildCacheDeletions()),
+      ...(previousCursor
+        ? []
+        : [
+            ...this.store.buildCacheDeletions(),
+            putRow(snapshotTimeTable, SINGLE_ROW_ID, serverTime),
+          ]),
       ...changes.map(({ type, id, record }) => {
         const table = defineCacheTable(type);
         return record === null ? deleteRow(table, id) : putRow(table, id, record);

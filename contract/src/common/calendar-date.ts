@@ -27,7 +27,7 @@ const MONTH_NAMES = [
 const DATE_PATTERNS = [
   /^(?<day>\d{1,2}) (?<month>\d{1,2}) (?<year>\d{2}|\d{4})$/,
   /^(?<year>\d{4}) (?<month>\d{1,2}) (?<day>\d{1,2})$/,
-  /^(?<day>\d{2})(?<month>0\d|1[0-2])(?<year>\d{2}|\d{4})$/,
+  /^(?<day>\d{2})(?<month>\d{2})(?<year>(?:19|20)?\d{2})$/,
   /^(?<year>\d{4})(?<month>\d{2})(?<day>\d{2})$/,
   /^(?<day>\d{1,2})(?:er|st|nd|rd|th)? ?(?<month>[a-z]{3,}) ?(?<year>\d{2}|\d{4})$/,
   /^(?<month>[a-z]{3,}) (?<day>\d{1,2})(?:st|nd|rd|th)? (?<year>\d{4})$/,

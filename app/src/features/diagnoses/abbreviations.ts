@@ -24,6 +24,8 @@ export const EXPANSION_BY_ABBREVIATION = new Map(
     idm: 'acute myocardial infarction',
     ira: 'acute kidney failure',
     irc: 'chronic kidney disease',
+    // "AVC ischémique" is the usual name, but WHO's French title has neither word.
+    ischemique: 'ischaemic',
     mi: 'acute myocardial infarction',
     ms: 'multiple sclerosis',
     pe: 'pulmonary thromboembolism',

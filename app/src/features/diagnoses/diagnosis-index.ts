@@ -1,4 +1,4 @@
-import { foldText, type Language } from '@tele/contract/common';
+import { foldText, splitFoldedWords, type Language } from '@tele/contract/common';
 import type { Diagnosis } from '@tele/contract/requests';
 import { chunk, uniq } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
@@ -15,9 +15,15 @@ const MIN_CORRECTABLE_WORD_LENGTH = 4;
 /** Two swapped letters are at distance 2. */
 const MAX_TYPO_DISTANCE = 2;
 
-/** Folds `text` and merges British and American spellings, such as "ischaemic" and "ischemic". */
-function normalizeWords(text: string): string {
-  return foldText(text).replace(/[ao]e/g, 'e').replace(/our/g, 'or');
+/** WHO's titles mix spellings, such as "ischaemic" and "ischemic". */
+function convertToAmericanSpelling(foldedText: string): string {
+  return foldedText.replace(/[ao]e/g, 'e').replace(/our/g, 'or');
+}
+
+/** Has both spellings, so that a half-typed British word, such as "ischa", also matches. */
+function buildSearchLine([, , englishTitle, frenchTitle]: CodeEntry): string {
+  const titles = foldText(`${englishTitle} ${frenchTitle}`);
+  return ` ${uniq([titles, convertToAmericanSpelling(titles)]).join(' ')} `;
 }
 
 /**
@@ -45,7 +51,7 @@ export class DiagnosisIndex {
   }
 
   search(query: string, language: Language, limit: number): Diagnosis[] {
-    const words = normalizeWords(query).split(' ').filter(Boolean);
+    const words = splitFoldedWords(query).map(convertToAmericanSpelling);
     if (words.length === 0) return [];
     const matches = uniq([
       ...this.findByCode(query.trim().toUpperCase()),
@@ -61,9 +67,7 @@ export class DiagnosisIndex {
   }
 
   private addBlock(blockIndex: number, block: CodeEntry[]): void {
-    const text = block
-      .map(([, , english, french]) => ` ${normalizeWords(`${english} ${french}`)} `)
-      .join('\n');
+    const text = block.map(buildSearchLine).join('\n');
     this.store.setCell(BLOCK_TABLE, String(blockIndex), TEXT_CELL, text);
     for (const word of text.split(' ')) {
       const words = this.vocabularyByLength.get(word.length) ?? new Set();
@@ -81,7 +85,7 @@ export class DiagnosisIndex {
   private findByExpandedWords(words: string[], limit: number): CodeEntry[] {
     if (!words.some((word) => EXPANSION_BY_ABBREVIATION.has(word))) return [];
     const expansion = words.map((word) => EXPANSION_BY_ABBREVIATION.get(word) ?? word).join(' ');
-    return this.findByWords(normalizeWords(expansion).split(' '), limit);
+    return this.findByWords(convertToAmericanSpelling(expansion).split(' '), limit);
   }
 
   private findByWords(words: string[], limit: number): CodeEntry[] {

@@ -22,6 +22,7 @@ export interface RequestSummary {
   patient: Omit<PatientIdentity, 'sex'>;
   /** The group of a sent request, or the requester of a received one. */
   counterpartName?: string;
+  createdAt: string;
   updatedAt: string;
 }
 
@@ -44,6 +45,7 @@ export function summarizeQueuedRequest(request: RequestContent, updatedAt: strin
     type,
     patient,
     isUrgent,
+    createdAt: updatedAt,
     updatedAt,
     mailbox: 'sent',
     status: 'queued',
@@ -59,6 +61,7 @@ export function summarizeRecord(record: RequestRecord, userId: string): RequestS
     isRequester || (assignedExpert ? assignedExpert.id === userId : !isFinalStatus(status));
   return {
     ...summarizeQueuedRequest(record, record.updatedAt),
+    createdAt: record.createdAt,
     status,
     mailbox: isRequester ? 'sent' : 'received',
     isUnread: isInvolved && record.readVersion < record.version,
@@ -72,6 +75,7 @@ export function summarizeDraft(draft: RequestDraft): RequestSummary {
   return {
     id,
     type,
+    createdAt: updatedAt,
     updatedAt,
     patient: { ...patient, birthDate },
     mailbox: 'sent',
@@ -81,7 +85,7 @@ export function summarizeDraft(draft: RequestDraft): RequestSummary {
   };
 }
 
-/** Rewrites a typed birth date in the form in which patients are indexed. */
+/** Rewrites a typed birth date as patients are indexed. Bare digits are a year or a local ID. */
 export function normalizePatientSearch(search: string, now: Date): string {
   const isPlainNumber = /^\s*\d+\s*$/.test(search);
   return isPlainNumber ? search : (parseTypedDate(search, now).date ?? search);
@@ -100,12 +104,21 @@ export function filterSummaries(
   );
 }
 
-/** Urgent requests that await an opinion, then open requests, then the rest, each newest first. */
+/** Urgent requests, then an expert's queue (oldest first), then the other open ones, then the rest. */
 export function sortSummaries(summaries: RequestSummary[]): RequestSummary[] {
-  return orderBy(summaries, [getPriority, 'updatedAt'], ['asc', 'desc']);
+  return orderBy(summaries, [getPriority, getQueuePosition, 'updatedAt'], ['asc', 'asc', 'desc']);
 }
 
-function getPriority({ isUrgent, status }: RequestSummary): number {
-  if (isUrgent && isAwaitingOpinion(status)) return 0;
-  return isFinalStatus(status) ? 2 : 1;
+export function isInExpertQueue({ mailbox, status }: RequestSummary): boolean {
+  return mailbox === 'received' && isAwaitingOpinion(status);
+}
+
+function getPriority(summary: RequestSummary): number {
+  if (summary.isUrgent && isAwaitingOpinion(summary.status)) return 0;
+  if (isInExpertQueue(summary)) return 1;
+  return isFinalStatus(summary.status) ? 3 : 2;
+}
+
+function getQueuePosition(summary: RequestSummary): string {
+  return isInExpertQueue(summary) ? summary.createdAt : '';
 }
