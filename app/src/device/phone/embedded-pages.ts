@@ -1,5 +1,0 @@
-import type { EmbeddedPages } from '../embedded-pages';
-
-export function createPhoneEmbeddedPages(): EmbeddedPages {
-  return {};
-}

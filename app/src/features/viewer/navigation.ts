@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../runtime/navigation' {
+  interface ScreenParams {
+    Viewer: { attachmentId: string };
+  }
+}
