@@ -19,7 +19,7 @@ module.exports = {
     forbid(
       'workspaces-share-only-the-contract',
       { path: '^(server|app|pages/[^/]+)/' },
-      { path: '^(server|app|pages)/', pathNot: '^$1/' },
+      { path: '^(server|app|pages)/', pathNot: ['^$1/', '^pages/bridge/'] },
     ),
     forbid(
       'server-platform-imports-no-feature',

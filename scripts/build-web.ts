@@ -7,8 +7,8 @@ import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { writeCodeList } from './icd11/code-list';
 import { assertOnlyShippedModules, PROJECT_DIRECTORY } from './shipped-modules';
 
-/** Level 11 takes ten times as long on the ICD-11 list, for a few percent. */
-const BROTLI_QUALITY = 9;
+/** The top level takes ten times as long on the app, and the pages are on the viewer's cold path. */
+const BROTLI_QUALITY = { app: 9, page: 11 };
 
 const shippedModulesCheck: Plugin = {
   name: 'shipped-modules-check',
@@ -31,7 +31,9 @@ export function listWebBuilds(outputDirectory: string): {
   pages: InlineConfig[];
 } {
   const pagesDirectory = path.join(PROJECT_DIRECTORY, 'pages');
-  const pageNames = existsSync(pagesDirectory) ? readdirSync(pagesDirectory) : [];
+  const pageNames = readdirSync(pagesDirectory).filter((name) =>
+    existsSync(path.join(pagesDirectory, name, 'index.html')),
+  );
   return {
     app: createBuildConfig('app', outputDirectory),
     pages: pageNames.map((name) => ({
@@ -46,10 +48,11 @@ export async function buildWeb(outputDirectory: string): Promise<void> {
   await writeCodeList();
   await rm(outputDirectory, { recursive: true, force: true });
   const { app, pages } = listWebBuilds(outputDirectory);
-  const brotli = defineAlgorithm('brotliCompress', {
-    params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY },
-  });
   for (const config of [app, ...pages]) {
+    const quality = config === app ? BROTLI_QUALITY.app : BROTLI_QUALITY.page;
+    const brotli = defineAlgorithm('brotliCompress', {
+      params: { [constants.BROTLI_PARAM_QUALITY]: quality },
+    });
     const precompression = compression({
       include: /\.(html|js|css|svg|wasm)$/,
       algorithms: [brotli],

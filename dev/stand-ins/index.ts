@@ -34,6 +34,7 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
     services: {
       clock: options.clock,
       serverSecret: 'development-secret-that-protects-nothing',
+      phoneCountry: 'FR',
       supportEmail: 'support@region.example',
       ...createAuthServices(authSettingsSchema.parse({})),
       ...standIns.mail.services,

@@ -1,5 +1,5 @@
 import { accountsFeature } from './accounts';
-import { adminFeature } from './admin';
+import { createAdminFeature, type AdminServices } from './admin';
 import { alertsFeature } from './alerts';
 import { createArchiveFeature, type ArchiveServices } from './archive';
 import { attachmentsFeature } from './attachments';
@@ -26,6 +26,7 @@ export type ServerServices = PlatformServices &
   AuthServices &
   ArchiveServices &
   CallServices &
+  AdminServices &
   PrivacyServices;
 
 export function createFeatures(services: ServerServices): ServerFeature[] {
@@ -48,7 +49,7 @@ export function createFeatures(services: ServerServices): ServerFeature[] {
     reportsFeature,
     phrasesFeature,
     portalFeature,
-    adminFeature,
+    createAdminFeature(services),
     createPrivacyFeature(services),
   ];
 }

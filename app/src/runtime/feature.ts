@@ -1,5 +1,6 @@
 import type { Role } from '@tele/contract/directory';
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { Device } from '../device/device';
 import type { Strings } from '../i18n/strings';
 import type { SessionService } from '../sync/user-session';
 import type { IconComponent } from '../ui/Icon';
@@ -31,6 +32,8 @@ export interface AppFeature {
   /** Components that this feature places in other features' screens. */
   slots?: { [Name in keyof SlotProps]?: ComponentType<SlotProps[Name]> };
   sessionServices?: SessionService[];
+  /** Called when nobody is signed in: after sign-out, after expiry, and at start. */
+  onSignedOut?: (device: Device) => void;
   labels?: {
     /** By API error code or validation code. */
     errors?: Strings<Labels>;

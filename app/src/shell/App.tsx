@@ -15,6 +15,15 @@ export function App({ onStopped, ...providerProps }: Props): ReactElement {
     const sessionServices = features.flatMap((feature) => feature.sessionServices ?? []);
     return new AuthController(providerProps.device, sessionServices);
   });
+  const { device } = providerProps;
+  useEffect(
+    () =>
+      auth.state.subscribe(({ status }) => {
+        if (status === 'signedOut') for (const feature of features) feature.onSignedOut?.(device);
+      }),
+    [auth, device],
+  );
+
   const notifyStopped = useEffectEvent(() => onStopped?.());
   useEffect(() => {
     void auth.restoreSession();

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { ServerServices } from '../features';
 import { WEB_BUILD_DIRECTORY } from '../paths';
+import { adminSettingsSchema, createAdminServices } from './admin';
 import { createArchiveServices, archiveSettingsSchema } from './archive';
 import { authSettingsSchema, createAuthServices } from './auth';
 import { createCallServices, callSettingsSchema } from './calls';
@@ -17,6 +18,7 @@ export const settingsSchema = platformSettingsSchema
   .and(smsSettingsSchema)
   .and(archiveSettingsSchema)
   .and(callSettingsSchema)
+  .and(adminSettingsSchema)
   .and(privacySettingsSchema);
 
 export function createProductionServices(settings: z.infer<typeof settingsSchema>): ServerServices {
@@ -29,6 +31,7 @@ export function createProductionServices(settings: z.infer<typeof settingsSchema
     ...createSmsServices(settings),
     ...createArchiveServices(settings),
     ...createCallServices(settings),
+    ...createAdminServices(settings),
     ...createPrivacyServices(settings),
   };
 }
