@@ -1,7 +1,14 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useStrings } from '../i18n/language';
+import { dictationStrings } from './dictation/strings';
+import { useDictation, useIsDictationAvailable } from './dictation/use-dictation';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconComponent } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 import { createStylesHook, useColors } from './theme';
 import { radii, sizes, spacing, typography } from './tokens';
 
@@ -15,6 +22,15 @@ export interface TextFieldProps
   accessory?: ReactNode;
 }
 
+/** A revealed password has no `secureTextEntry`, so `autoComplete` also marks a secret. */
+const SECRET_AUTOCOMPLETE_PATTERN = /password|one-time-code|otp/;
+
+function acceptsDictation(props: TextInputProps): boolean {
+  const isSecret =
+    props.secureTextEntry || SECRET_AUTOCOMPLETE_PATTERN.test(props.autoComplete ?? '');
+  return !isSecret && !props.readOnly && props.editable !== false;
+}
+
 /** The only text input of the app. */
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, isLabelHidden, isOptional, hint, error, icon, accessory, onBlur, ...inputProps } =
@@ -22,11 +38,19 @@ export function TextField(props: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const strings = useStrings(dictationStrings);
+  const dictation = useDictation(props);
+  const hasDictation = useIsDictationAvailable() && acceptsDictation(inputProps);
+  const isDictating = dictation.status === 'preparing' || dictation.status === 'listening';
   const isTextArea = inputProps.multiline && !isLabelHidden;
   return (
     <Field {...{ label, isLabelHidden, isOptional, hint, error }}>
       <View
-        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.box,
+          (isFocused || isDictating) && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
       >
         {icon && (
           <View style={styles.icon}>
@@ -41,6 +65,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           autoCorrect={false}
           spellCheck={false}
           {...inputProps}
+          onSelectionChange={(event) => {
+            dictation.setSelection(event.nativeEvent.selection);
+            inputProps.onSelectionChange?.(event);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
@@ -48,8 +76,26 @@ export function TextField(props: TextFieldProps): ReactElement {
           }}
           style={[styles.input, isTextArea && styles.textArea]}
         />
+        {hasDictation && (
+          <IconButton
+            label={isDictating ? strings.stop : strings.start}
+            icon={isDictating ? CircleStop : Mic}
+            color={isDictating ? 'accent' : 'muted'}
+            onPress={isDictating ? dictation.stopListening : dictation.startListening}
+          />
+        )}
         {accessory}
       </View>
+      {dictation.status !== 'finished' && (
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="caption"
+          color={isDictating ? 'accent' : 'warning'}
+        >
+          {strings.statuses[dictation.status]}
+        </Text>
+      )}
     </Field>
   );
 }
