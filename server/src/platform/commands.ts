@@ -1,6 +1,17 @@
 import { ApiError, type CommandResult } from '@tele/contract/api';
 import type { UserWork } from './context';
 import { computeSha256 } from './crypto';
+import { prepareQuery } from './database/prepared-query';
+import type { Tables } from './database/tables';
+
+const insertReceipt = prepareQuery(
+  (db, { userId, commandId, inputHash, acceptedAt }: Tables['commandReceipts']) =>
+    db
+      .insertInto('commandReceipts')
+      .values({ userId, commandId, inputHash, acceptedAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('commandId'),
+);
 
 /**
  * Calls `execute` once for each `input.commandId` of a user. A repeat returns the first receipt.
@@ -13,12 +24,8 @@ export async function executeCommandOnce(
 ): Promise<CommandResult['receipt']> {
   const { commandId } = command.input;
   const inputHash = computeSha256(JSON.stringify([command.name, command.input]));
-  const insertedReceipt = await work.db
-    .insertInto('commandReceipts')
-    .values({ userId: work.user.id, commandId, inputHash, acceptedAt: work.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('commandId')
-    .executeTakeFirst();
+  const receipt = { userId: work.user.id, commandId, inputHash, acceptedAt: work.now };
+  const [insertedReceipt] = await insertReceipt(work.db, receipt);
   if (insertedReceipt) {
     await execute();
     return { commandId, acceptedAt: work.now.toISOString() };

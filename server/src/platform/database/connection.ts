@@ -1,6 +1,13 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { findStatementName } from './prepared-query';
 import type { Tables } from './tables';
 
 /** The pool or an open transaction. */
@@ -12,6 +19,8 @@ export interface DatabaseSettings {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection has no prepared statements, so an alert after a quiet minute would be slow. */
+const IDLE_TIMEOUT_MS = 240_000;
 
 export function connectDatabase(settings: DatabaseSettings, logger: Logger): Database {
   const types = new pg.TypeOverrides();
@@ -23,6 +32,7 @@ export function connectDatabase(settings: DatabaseSettings, logger: Logger): Dat
     connectionString: settings.url,
     max: settings.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     types,
   });
   // An error event with no listener ends the process, for idle and checked-out clients alike.
@@ -31,7 +41,23 @@ export function connectDatabase(settings: DatabaseSettings, logger: Logger): Dat
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+/** pg prepares only the statements that have a name, and Kysely passes none. */
+function addStatementNames(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const runQuery = (text: string, values: unknown[]): unknown =>
+        client.query({ name: findStatementName(text), text, values });
+      return {
+        query: runQuery as PostgresPoolClient['query'],
+        release: (shouldDestroy) => client.release(shouldDestroy),
+      };
+    },
+    end: () => pool.end(),
+  };
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
 import type { Database } from './connection';
+import { prepareQuery } from './prepared-query';
 
-/** Best-effort messages to every server process. A receiver must tolerate a lost one. */
+/** Best-effort messages to every server process, in order. A receiver must tolerate a lost one. */
 export interface MessageBus {
   /** NOTIFY limits `payload` to just under 8,000 bytes. */
   publish(topic: string, payload: string): void;
@@ -16,12 +18,20 @@ export interface MessageBus {
 
 interface BusMessage {
   senderId: string;
+  /** PostgreSQL drops a notification that equals another of the same transaction. */
+  serial: number;
   topic: string;
   payload: string;
 }
 
 const CHANNEL = 'message_bus';
 const RECONNECT_DELAY_MS = 1000;
+const MAX_NOTIFICATION_BYTES = 7999;
+
+const sendNotifications = prepareQuery(
+  (_db, { notifications }: { notifications: string[] }) =>
+    sql`select pg_notify(${CHANNEL}, payload) from unnest(${notifications}::text[]) as payload`,
+);
 
 export async function connectMessageBus(
   db: Database,
@@ -33,9 +43,22 @@ export async function connectMessageBus(
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isClosed = false;
+  let serial = 0;
+  const pendingNotifications: string[] = [];
+  let currentFlush: Promise<void> | undefined;
 
   function logFailure(err: unknown): void {
     logger.warn({ err }, 'message bus operation failed');
+  }
+
+  /** One statement at a time carries all that is pending, so load does not multiply commits. */
+  async function flushNotifications(): Promise<void> {
+    await setImmediate();
+    while (pendingNotifications.length > 0) {
+      const notifications = pendingNotifications.splice(0);
+      await sendNotifications(db, { notifications }).catch(logFailure);
+    }
+    currentFlush = undefined;
   }
 
   async function startListening(): Promise<void> {
@@ -60,8 +83,14 @@ export async function connectMessageBus(
   return {
     publish(topic, payload) {
       emitter.emit(topic, payload);
-      const message: BusMessage = { senderId, topic, payload };
-      sql`select pg_notify(${CHANNEL}, ${JSON.stringify(message)})`.execute(db).catch(logFailure);
+      const message: BusMessage = { senderId, serial: serial++, topic, payload };
+      const notification = JSON.stringify(message);
+      if (Buffer.byteLength(notification) > MAX_NOTIFICATION_BYTES) {
+        logger.warn({ topic }, 'message bus payload exceeds the NOTIFY limit');
+        return;
+      }
+      pendingNotifications.push(notification);
+      currentFlush ??= flushNotifications();
     },
     subscribe(topic, listener) {
       emitter.on(topic, listener);
@@ -70,6 +99,7 @@ export async function connectMessageBus(
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
+      await currentFlush;
       await client.end();
     },
   };

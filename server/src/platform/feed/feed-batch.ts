@@ -1,8 +1,10 @@
+import type { FeedCursor } from '@tele/contract/api';
 import { chunk } from 'es-toolkit/array';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { matchAnyId } from '../database/expressions';
 import type { MessageBus } from '../database/message-bus';
+import { prepareQuery } from '../database/prepared-query';
 
 export const FeedTopic = { users: 'feed.users', documents: 'feed.documents' } as const;
 
@@ -14,11 +16,53 @@ interface PendingEntry {
   recordId: string;
 }
 
+interface EntryColumns {
+  userIds: string[];
+  recordTypes: string[];
+  recordIds: string[];
+  now: Date;
+}
+
+/**
+ * Locking in id order prevents deadlocks. Holding the locks until commit makes each user's sequence
+ * numbers visible in order, so a reader never skips one.
+ */
+function lockCounters(userIds: string[]): RawBuilder<unknown> {
+  return sql`
+    select user_id from feed_counters where user_id = ${matchAnyId(userIds)}
+    order by user_id for update`;
+}
+
+const insertEntries = prepareQuery(
+  (_db, { userIds, recordTypes, recordIds, now }: EntryColumns) =>
+    sql<FeedCursor & { userId: string }>`
+      with pending as (
+        select * from unnest(${userIds}::uuid[], ${recordTypes}::text[], ${recordIds}::text[])
+          as entry (user_id, record_type, record_id)
+      ), locked as materialized (
+        ${lockCounters(userIds)}
+      ), counters as (
+        update feed_counters set sequence = sequence + added.entry_count
+        from locked
+        join (select user_id, count(*) as entry_count from pending group by user_id) as added
+          using (user_id)
+        where feed_counters.user_id = locked.user_id
+        returning feed_counters.user_id, epoch, sequence, added.entry_count
+      ), entries as (
+        insert into feed_entries (user_id, sequence, record_type, record_id, created_at)
+        select user_id, sequence - entry_count + row_number() over (partition by user_id),
+          record_type, record_id, ${now}
+        from pending join counters using (user_id)
+      )
+      select user_id, epoch, sequence from counters`,
+);
+
 /** Collects the feed rows of one transaction, so that the counters are locked last and briefly. */
 export class FeedBatch {
   private readonly entries = new Map<string, PendingEntry>();
   private readonly notifiedUserIds = new Set<string>();
   private readonly resetUserIds = new Set<string>();
+  private readonly cursorsByUserId = new Map<string, FeedCursor>();
   private hasDocumentChanges = false;
 
   /** `userIds` must include the users who have just lost access, who then receive a removal. */
@@ -47,18 +91,24 @@ export class FeedBatch {
   }
 
   async writeEntries(db: Database, now: Date): Promise<void> {
-    if (this.entries.size === 0 && this.resetUserIds.size === 0) return;
-    // Locking in id order prevents deadlocks. Holding the locks until commit makes each user's
-    // sequence numbers visible in order, so a reader never skips one.
-    await db
-      .selectFrom('feedCounters')
-      .select('userId')
-      .where('userId', '=', matchAnyId([...this.notifiedUserIds]))
-      .orderBy('userId')
-      .forUpdate()
-      .execute();
-    if (this.resetUserIds.size > 0) await startNewEpoch(db, [...this.resetUserIds]);
-    if (this.entries.size > 0) await insertEntries(db, [...this.entries.values()], now);
+    if (this.resetUserIds.size > 0) {
+      await lockCounters([...this.notifiedUserIds]).execute(db);
+      await startNewEpoch(db, [...this.resetUserIds]);
+    }
+    if (this.entries.size === 0) return;
+    const entries = [...this.entries.values()];
+    const counters = await insertEntries(db, {
+      userIds: entries.map((entry) => entry.userId),
+      recordTypes: entries.map((entry) => entry.recordType),
+      recordIds: entries.map((entry) => entry.recordId),
+      now,
+    });
+    for (const { userId, ...cursor } of counters) this.cursorsByUserId.set(userId, cursor);
+  }
+
+  /** The user's cursor after `writeEntries`, or undefined when it wrote no entry for them. */
+  getWrittenCursor(userId: string): FeedCursor | undefined {
+    return this.cursorsByUserId.get(userId);
   }
 
   notifyServers(bus: MessageBus): void {
@@ -75,25 +125,4 @@ export async function startNewEpoch(db: Database, userIds: string[]): Promise<vo
     .set({ epoch: sql`gen_random_uuid()` })
     .where('userId', '=', matchAnyId(userIds))
     .execute();
-}
-
-async function insertEntries(db: Database, entries: PendingEntry[], now: Date): Promise<void> {
-  await sql`
-    with pending as (
-      select * from unnest(
-        ${entries.map((entry) => entry.userId)}::uuid[],
-        ${entries.map((entry) => entry.recordType)}::text[],
-        ${entries.map((entry) => entry.recordId)}::text[]
-      ) as entry (user_id, record_type, record_id)
-    ), counters as (
-      update feed_counters set sequence = sequence + added.entry_count
-      from (select user_id, count(*) as entry_count from pending group by user_id) as added
-      where feed_counters.user_id = added.user_id
-      returning feed_counters.user_id, sequence - added.entry_count as previous_sequence
-    )
-    insert into feed_entries (user_id, sequence, record_type, record_id, created_at)
-    select user_id, previous_sequence + row_number() over (partition by user_id),
-      record_type, record_id, ${now}
-    from pending join counters using (user_id)
-  `.execute(db);
 }

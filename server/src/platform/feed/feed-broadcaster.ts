@@ -2,14 +2,16 @@ import { HEARTBEAT_INTERVAL_MS } from '@tele/contract/feed';
 import { Mutex } from 'es-toolkit/promise';
 import type { ServerContext } from '../context';
 import { FeedTopic } from './feed-batch';
-import { readSessionCursors, type FeedSubscriber } from './feed-subscriber';
+import type { FeedSubscriber } from './feed-subscriber';
+import { HeartbeatScheduler } from './heartbeat-scheduler';
 import { readDocuments } from './read-feed';
 import type { DocumentSource } from './sources';
 
 /** Routes notifications and heartbeats to the sockets of this process. */
 export class FeedBroadcaster {
   private readonly subscribersByUserId = new Map<string, Set<FeedSubscriber>>();
-  private readonly heartbeatTimer: NodeJS.Timeout;
+  private readonly heartbeats: HeartbeatScheduler;
+  private readonly documentsTimer: NodeJS.Timeout;
   private readonly documentsMutex = new Mutex();
   private documents: Record<string, unknown> | undefined;
 
@@ -17,31 +19,36 @@ export class FeedBroadcaster {
     private readonly context: ServerContext,
     private readonly documentSources: DocumentSource[],
   ) {
-    const logFailure = (err: unknown): void => context.logger.error({ err }, 'broadcast failed');
+    const refreshDocuments = (): void => {
+      this.broadcastDocuments().catch((err: unknown) => {
+        context.logger.error({ err }, 'broadcast failed');
+      });
+    };
     context.bus.subscribe(FeedTopic.users, (userIds) => this.notifyUsers(userIds.split(',')));
-    context.bus.subscribe(FeedTopic.documents, () => {
-      this.broadcastDocuments().catch(logFailure);
-    });
-    this.heartbeatTimer = setInterval(() => {
-      this.sendHeartbeats().catch(logFailure);
-    }, HEARTBEAT_INTERVAL_MS);
+    context.bus.subscribe(FeedTopic.documents, refreshDocuments);
+    // Covers a lost notification, and a document that changes with time.
+    this.documentsTimer = setInterval(refreshDocuments, HEARTBEAT_INTERVAL_MS);
+    this.heartbeats = new HeartbeatScheduler(context);
   }
 
   addSubscriber(subscriber: FeedSubscriber): void {
     const subscribers = this.subscribersByUserId.get(subscriber.user.id) ?? new Set();
     this.subscribersByUserId.set(subscriber.user.id, subscribers.add(subscriber));
+    this.heartbeats.addSubscriber(subscriber);
     if (this.documents) subscriber.sendUpdate({ documents: this.documents });
     void subscriber.sendChanges();
   }
 
   removeSubscriber(subscriber: FeedSubscriber): void {
     const subscribers = this.subscribersByUserId.get(subscriber.user.id);
+    this.heartbeats.removeSubscriber(subscriber);
     subscribers?.delete(subscriber);
     if (subscribers?.size === 0) this.subscribersByUserId.delete(subscriber.user.id);
   }
 
   stop(): void {
-    clearInterval(this.heartbeatTimer);
+    clearInterval(this.documentsTimer);
+    this.heartbeats.stop();
   }
 
   private listSubscribers(): FeedSubscriber[] {
@@ -52,17 +59,6 @@ export class FeedBroadcaster {
     for (const userId of userIds) {
       this.subscribersByUserId.get(userId)?.forEach((subscriber) => void subscriber.sendChanges());
     }
-  }
-
-  /** Also covers a lost notification, an expired session and a document that changes with time. */
-  private async sendHeartbeats(): Promise<void> {
-    const subscribers = this.listSubscribers();
-    const sessionIds = subscribers.map((subscriber) => subscriber.user.sessionId);
-    const cursors = await readSessionCursors(this.context, sessionIds);
-    for (const subscriber of subscribers) {
-      subscriber.sendHeartbeat(cursors.get(subscriber.user.sessionId));
-    }
-    await this.broadcastDocuments();
   }
 
   private async broadcastDocuments(): Promise<void> {

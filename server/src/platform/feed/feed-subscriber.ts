@@ -2,26 +2,12 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FeedCursor } from '@tele/contract/api';
 import { hasReachedCursor, SocketCloseCode, type FeedUpdate } from '@tele/contract/feed';
 import type { ServerContext } from '../context';
-import { matchAnyId } from '../database/expressions';
-import { selectActiveSessions, type SessionUser } from '../sessions/active-sessions';
+import type { SessionUser } from '../sessions/active-sessions';
 import { readFeedPage } from './read-feed';
 import type { RecordSource } from './sources';
 
 /** A client that does not read is disconnected at this backlog, and catches up over HTTP. */
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
-
-/** Returns the latest feed cursor of each of `sessionIds` that is still active. */
-export async function readSessionCursors(
-  context: ServerContext,
-  sessionIds: string[],
-): Promise<Map<string, FeedCursor>> {
-  const rows = await selectActiveSessions(context.db, context.clock.now())
-    .innerJoin('feedCounters', 'feedCounters.userId', 'users.id')
-    .select(['sessions.id', 'epoch', 'sequence'])
-    .where('sessions.id', '=', matchAnyId(sessionIds))
-    .execute();
-  return new Map(rows.map(({ id, ...cursor }) => [id, cursor]));
-}
 
 /** One authenticated socket and its position in the feed. */
 export class FeedSubscriber {
@@ -75,13 +61,12 @@ export class FeedSubscriber {
 
   private async sendNextPage(): Promise<void> {
     const { context, user } = this;
-    const latestCursor = (await readSessionCursors(context, [user.sessionId])).get(user.sessionId);
-    if (!latestCursor) {
+    const reader = { db: context.db, userId: user.id, now: context.clock.now() };
+    const page = await readFeedPage(reader, user.sessionId, this.sources, this.cursor);
+    if (!page) {
       this.socket.close(SocketCloseCode.unauthenticated);
       return;
     }
-    const reader = { db: context.db, userId: user.id, now: context.clock.now() };
-    const page = await readFeedPage(reader, this.sources, this.cursor, latestCursor);
     this.cursor = page.cursor;
     this.hasPendingChanges ||= page.hasMore;
     this.sendUpdate({ page });

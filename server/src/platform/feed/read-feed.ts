@@ -2,21 +2,25 @@ import type { FeedCursor } from '@tele/contract/api';
 import type { FeedChange, FeedPage } from '@tele/contract/feed';
 import type { Database } from '../database/connection';
 import { startNewEpoch } from './feed-batch';
+import { MAX_ENTRIES_PER_PAGE, queryFeedTail } from './session-feeds';
 import type { DocumentSource, Reader, RecordSource } from './sources';
 
-const MAX_ENTRIES_PER_PAGE = 500;
-
-/** Returns the changes after `cursor`, or a snapshot when the feed cannot continue from it. */
+/**
+ * Returns the changes after `cursor`, a snapshot when the feed cannot continue from it, or
+ * undefined when the session has ended.
+ */
 export async function readFeedPage(
   reader: Reader,
+  sessionId: string,
   sources: RecordSource[],
   cursor: FeedCursor | undefined,
-  latestCursor: FeedCursor,
-): Promise<FeedPage> {
+): Promise<FeedPage | undefined> {
+  const afterSequence = cursor?.sequence ?? 0;
+  const [tail] = await queryFeedTail(reader.db, { sessionId, afterSequence, now: reader.now });
+  if (!tail) return undefined;
+  const { entries, ...latestCursor } = tail;
+
   if (cursor?.epoch !== latestCursor.epoch) return readSnapshot(reader, sources);
-  if (cursor.sequence === latestCursor.sequence) {
-    return { previousCursor: cursor, cursor, changes: [], hasMore: false };
-  }
   if (cursor.sequence > latestCursor.sequence) {
     // The database was restored from a backup, so this epoch's sequence numbers will be reused.
     await startNewEpoch(reader.db, [reader.userId]);
@@ -24,14 +28,6 @@ export async function readFeedPage(
   }
 
   const lastSequence = Math.min(latestCursor.sequence, cursor.sequence + MAX_ENTRIES_PER_PAGE);
-  const entries = await reader.db
-    .selectFrom('feedEntries')
-    .select(['recordType', 'recordId'])
-    .where('userId', '=', reader.userId)
-    .where('sequence', '>', cursor.sequence)
-    .where('sequence', '<=', lastSequence)
-    .orderBy('sequence')
-    .execute();
   const hasPrunedEntries = entries.length < lastSequence - cursor.sequence;
   if (hasPrunedEntries) return readSnapshot(reader, sources);
 

@@ -1,11 +1,12 @@
 import { feedRoutes, feedSubscriptionSchema } from '@tele/contract/feed';
+import { createUnauthenticatedError } from '../errors';
 import { handleUserRoute } from '../http/handlers';
 import type { RouteHandler } from '../http/register-route';
 import { handleSocketRoute } from '../http/socket-handler';
 import { authenticateUser } from '../sessions/active-sessions';
 import type { FeedBroadcaster } from './feed-broadcaster';
 import { FeedSubscriber } from './feed-subscriber';
-import { readDocuments, readFeedPage, readLatestCursor } from './read-feed';
+import { readDocuments, readFeedPage } from './read-feed';
 import type { FeedSources } from './sources';
 
 export function createFeedRoutes(
@@ -15,11 +16,12 @@ export function createFeedRoutes(
   return [
     handleUserRoute(
       feedRoutes.readFeed,
-      async ({ context, reader, input: { epoch, sequence } }) => {
+      async ({ context, user, reader, input: { epoch, sequence } }) => {
         const cursor = epoch ? { epoch, sequence } : undefined;
-        const latestCursor = await readLatestCursor(reader.db, reader.userId);
+        const page = await readFeedPage(reader, user.sessionId, sources.records, cursor);
+        if (!page) throw createUnauthenticatedError();
         return {
-          page: await readFeedPage(reader, sources.records, cursor, latestCursor),
+          page,
           documents: await readDocuments(reader.db, sources.documents, reader.now),
           serverTime: context.clock.now().toISOString(),
         };

@@ -52,13 +52,16 @@ export function handleCommand<R extends CommandRoute>(
   execute: (work: CommandWork, input: ParsedRouteInput<R>) => Promise<void>,
 ): RouteHandler {
   return handleUserRoute<CommandRoute>(route, async ({ context, user, input }) => {
-    const receipt = await runTransaction(context, (unitOfWork) => {
+    const { receipt, feed } = await runTransaction(context, async (unitOfWork) => {
       const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
-      return executeCommandOnce(work, { name: route.name, input }, () =>
-        execute(work, input as ParsedRouteInput<R>),
-      );
+      const runCommand = (): Promise<void> => execute(work, input as ParsedRouteInput<R>);
+      return {
+        receipt: await executeCommandOnce(work, { name: route.name, input }, runCommand),
+        feed: work.feed,
+      };
     });
-    return { receipt, cursor: await readLatestCursor(context.db, user.id) };
+    const cursor = feed.getWrittenCursor(user.id) ?? (await readLatestCursor(context.db, user.id));
+    return { receipt, cursor };
   });
 }
 

@@ -2,6 +2,7 @@ import type { Role } from '@tele/contract/directory';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext, UnitOfWork } from '../context';
 import type { Database } from '../database/connection';
+import { prepareQuery } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
 import { createUnauthenticatedError } from '../errors';
 
@@ -26,6 +27,12 @@ export function selectActiveSessions(
     .where('users.disabledAt', 'is', null);
 }
 
+const querySessionUser = prepareQuery((db, { sessionId, now }: { sessionId: string; now: Date }) =>
+  selectActiveSessions(db, now)
+    .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
+    .where('sessions.id', '=', sessionId),
+);
+
 /** Reads the session on every call, so that a revocation applies before the token expires. */
 export async function authenticateUser(
   context: ServerContext,
@@ -33,10 +40,9 @@ export async function authenticateUser(
 ): Promise<SessionUser> {
   const sessionId = await context.accessTokens.readSessionId(accessToken);
   if (!sessionId) throw createUnauthenticatedError();
-  return selectActiveSessions(context.db, context.clock.now())
-    .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(createUnauthenticatedError);
+  const [user] = await querySessionUser(context.db, { sessionId, now: context.clock.now() });
+  if (!user) throw createUnauthenticatedError();
+  return user;
 }
 
 /** Revokes the sessions that match every field of `filter`, and closes their sockets. */
