@@ -30,3 +30,22 @@ create table messages (
   device_at timestamptz,
   primary key (conversation_id, position)
 );
+
+-- Directory search. Both extensions are trusted, so the database's owner may create them.
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- " dr helene leboeuf" for "Dr Hélène Lebœuf": each word follows a space, so that
+-- `like '% hel%'` matches the start of a word. Names are qualified for pg_restore.
+create function fold_words(text) returns text language sql immutable strict parallel safe as $$
+  select regexp_replace(
+    ' ' || lower(public.unaccent('public.unaccent', $1)), '[[:punct:][:space:]]+', ' ', 'g')
+$$;
+
+alter table users add name_words text generated always as (fold_words(display_name)) stored;
+alter table establishments add name_words text generated always as (fold_words(name)) stored;
+alter table expert_groups add name_words text generated always as (fold_words(name)) stored;
+create index on users using gin (name_words gin_trgm_ops);
+create index on users (name_words);
+create index on users (establishment_id);
+create index on users (profession);

@@ -13,7 +13,7 @@ export const conversationSchema = z.object({
   /** Null for the conversation of a pair. */
   title: z.string().nullable(),
   memberIds: z.array(idSchema),
-  /** The present and the former members, by name. */
+  /** The present and the former members. */
   participants: z.array(professionalSchema),
   lastMessage: messageSchema.nullable(),
   lastMessageAt: instantSchema,

@@ -14,7 +14,7 @@ const messageContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), body: z.string() }),
   callEntrySchema,
   z.object({ kind: z.literal('membersAdded'), memberIds: z.array(idSchema) }),
-  z.object({ kind: z.literal('memberLeft') }),
+  z.object({ kind: z.literal('membersRemoved'), memberIds: z.array(idSchema) }),
 ]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
@@ -34,5 +34,5 @@ export const messageRecordType: RecordType<Message> = { name: 'message', schema:
 /** A call that was answered or declined, and a change of members, need nobody's attention. */
 export function countsAsUnread(content: MessageContent): boolean {
   if (content.kind === 'call') return content.outcome === 'missed';
-  return content.kind !== 'membersAdded' && content.kind !== 'memberLeft';
+  return content.kind !== 'membersAdded' && content.kind !== 'membersRemoved';
 }

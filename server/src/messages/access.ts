@@ -1,5 +1,7 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { UserWork } from '../platform/context';
+import type { Database } from '../platform/database/connection';
+import type { Tables } from '../platform/database/tables';
 import { createNotFoundError } from '../platform/errors';
 import type { ConversationRow } from './tables';
 
@@ -7,6 +9,24 @@ import type { ConversationRow } from './tables';
 export function canReadConversation(userId: string): Expression<SqlBool> {
   return sql`${userId} = any(conversations.member_ids)`;
 }
+
+/** The conversations that the user may read, each joined with the user's positions in it. */
+export function selectReadableConversations(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'conversations' | 'conversationReads', object> {
+  return db
+    .selectFrom('conversations')
+    .innerJoin('conversationReads', 'conversationReads.conversationId', 'conversations.id')
+    .where('conversationReads.userId', '=', userId)
+    .where(canReadConversation(userId));
+}
+
+/** Joins `messages` to `selectReadableConversations`: a member reads from their joining on. */
+export const IS_READABLE_MESSAGE: Expression<SqlBool> = sql`(
+  messages.conversation_id = conversations.id
+  and messages.position >= conversation_reads.first_position
+)`;
 
 /** Loads a conversation of which the user is a member, and serialises the commands on it. */
 export function lockConversation(work: UserWork, conversationId: string): Promise<ConversationRow> {

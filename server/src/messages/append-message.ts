@@ -7,37 +7,64 @@ import {
 } from '@tele/contract/messages';
 import { sql } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
+import { prepareQuery } from '../platform/database/prepared-query';
+import type { Tables } from '../platform/database/tables';
 import { canReadConversation } from './access';
+import { scheduleUnreadPush } from './unread-push';
 
 type NewMessage = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'content'>;
+
+interface InsertResult {
+  memberIds: string[];
+  isInserted: boolean;
+  isPushScheduled: boolean;
+}
+
+/** A sender who had unread messages keeps them: this one may have been written offline. */
+const insertMessage = prepareQuery(
+  (_db, message: Omit<Tables['messages'], 'position'>) => sql<InsertResult>`
+    with conversation as (
+      update conversations
+      set last_position = last_position + 1,
+        last_message_at = greatest(last_message_at, ${message.sentAt})
+      where id = ${message.conversationId} and ${canReadConversation(message.senderId)}
+      returning id, member_ids, last_position, notified_position, last_message_at
+    ), message as (
+      insert into messages
+        (conversation_id, position, sent_at, id, sender_id, content, counts_as_unread, device_at)
+      select id, last_position, last_message_at, ${message.id}, ${message.senderId},
+        ${message.content}, ${message.countsAsUnread}, ${message.deviceAt}
+      from conversation
+      on conflict (id) do nothing
+      returning id
+    ), sender_read as (
+      update conversation_reads set read_position = last_position from conversation
+      where conversation_id = conversation.id and user_id = ${message.senderId}
+        and read_position = last_position - 1
+    )
+    select member_ids, exists (select from message) as is_inserted,
+      notified_position < last_position - 1 as is_push_scheduled
+    from conversation`,
+);
 
 /** Returns false, and changes nothing, when the sender is not a member of the conversation. */
 export async function appendMessage(
   work: UnitOfWork & { deviceAt?: Date | null },
-  { id, conversationId, senderId, content }: NewMessage,
+  message: NewMessage,
 ): Promise<boolean> {
-  const { rows } = await sql<{ memberIds: string[]; isInserted: boolean }>`
-    with conversation as (
-      update conversations set last_position = last_position + 1, last_message_at = ${work.now}
-      where id = ${conversationId} and ${canReadConversation(senderId)}
-      returning *
-    ), message as (
-      insert into messages
-        (conversation_id, position, id, sender_id, content, counts_as_unread, sent_at, device_at)
-      select id, last_position, ${id}, ${senderId}, ${content}, ${countsAsUnread(content)},
-        last_message_at, ${work.deviceAt ?? null}
-      from conversation
-      on conflict (id) do nothing
-      returning id
-    )
-    select member_ids, exists (select from message) as is_inserted from conversation
-  `.execute(work.db);
-  const [result] = rows;
+  const [result] = await insertMessage(work.db, {
+    ...message,
+    countsAsUnread: countsAsUnread(message.content),
+    sentAt: work.now,
+    deviceAt: work.deviceAt ?? null,
+  });
   if (!result) return false;
-  if (!result.isInserted)
-    throw new ApiError(409, 'duplicateMessage', `Message ${id} already exists`);
+  if (!result.isInserted) {
+    throw new ApiError(409, 'duplicateMessage', `Message ${message.id} already exists`);
+  }
 
-  work.feed.publishRecord(messageRecordType, id, result.memberIds);
-  work.feed.publishRecord(conversationRecordType, conversationId, result.memberIds);
+  if (!result.isPushScheduled) await scheduleUnreadPush(work, message.conversationId);
+  work.feed.publishRecord(messageRecordType, message.id, result.memberIds);
+  work.feed.publishRecord(conversationRecordType, message.conversationId, result.memberIds);
   return true;
 }
