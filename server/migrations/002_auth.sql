@@ -5,10 +5,12 @@ create table sign_in_attempts (
   last_attempt_at timestamptz not null
 );
 
+-- One for each user, so that a new code replaces the previous one.
 create table sign_in_challenges (
-  id uuid primary key,
-  user_id uuid not null references users,
+  id uuid not null unique,
+  user_id uuid primary key references users,
   code_hash text, -- Null when the user has an authenticator.
+  sent_code_count integer not null,
   language text not null,
   expires_at timestamptz not null
 );

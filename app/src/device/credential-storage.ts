@@ -13,5 +13,6 @@ export interface CredentialStorage {
     lock(): void;
     /** Resolves to false for a wrong password. */
     unlock(password: string): Promise<boolean>;
+    changePassword(newPassword: string): Promise<void>;
   };
 }

@@ -5,6 +5,7 @@ import { profileSchema } from '../profile';
 export const MAX_SIGN_IN_FAILURES = 5;
 export const SIGN_IN_LOCK_MS = 15 * MINUTE_MS;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const MAX_UNUSED_SIGN_IN_CODES = 5;
 
 export const identifierSchema = createRequiredTextSchema(254).toLowerCase();
 export const passwordSchema = z.string().min(1, 'required').max(256, 'tooLong');
@@ -14,6 +15,8 @@ export const oneTimeCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'sixDigits');
+
+export const opaqueTokenSchema = z.string().max(200, 'tooLong');
 
 export const deviceDescriptionSchema = z.object({
   id: idSchema,
@@ -35,6 +38,8 @@ export const sessionGrantSchema = tokenPairSchema.extend({
   expiresAt: instantSchema,
   /** Hex AES-256 key of this user's local store on this device. It is the same at each sign-in. */
   storageKey: z.string(),
+  /** Can only end the session, so a device may keep it after erasing its credentials. */
+  revocationToken: z.string(),
   profile: profileSchema,
 });
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;

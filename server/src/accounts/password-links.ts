@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD_LINK_PATH, type PasswordLinkPurpose } from '@tele/contract/accounts';
+import { ApiError } from '@tele/contract/api';
 import { DAY_MS, HOUR_MS, idSchema } from '@tele/contract/common';
 import type { SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
@@ -57,6 +58,19 @@ export function selectValidLinks(
     .whereRef('passwordLinks.email', '=', 'users.email')
     .where('passwordLinks.expiresAt', '>', now)
     .where('users.disabledAt', 'is', null);
+}
+
+export function loadPasswordLink(
+  db: Database,
+  token: string,
+  now: Date,
+): Promise<{ userId: string; identifier: string; purpose: PasswordLinkPurpose }> {
+  return selectValidLinks(db, now)
+    .select(['userId', 'identifier', 'purpose'])
+    .where('tokenHash', '=', computeSha256(token))
+    .executeTakeFirstOrThrow(
+      () => new ApiError(410, 'linkExpired', 'token is unknown, used or expired'),
+    );
 }
 
 /** A failed mail is retried until its link is no longer valid. */

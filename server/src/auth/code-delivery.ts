@@ -3,7 +3,7 @@ import { SIGN_IN_CODE_LIFETIME_MS } from '@tele/contract/auth';
 import { MINUTE_MS, type Language } from '@tele/contract/common';
 import type { ServerContext } from '../platform/context';
 
-interface CodeRecipient {
+export interface CodeRecipient {
   email: string;
   phone: string | null;
   codeChannel: 'mail' | 'sms';

@@ -1,6 +1,6 @@
 import { authRoutes } from '@tele/contract/auth';
 import type { ServerFeature } from '../platform/feature';
-import { handlePublicRoute, handleUserRoute } from '../platform/http/handlers';
+import { handlePublicRoute } from '../platform/http/handlers';
 import { authRetentionJob } from './retention';
 import { refreshTokens, signOut, type SessionLifetimes } from './sessions';
 import { startSignIn } from './start-sign-in';
@@ -22,8 +22,8 @@ export function createAuthFeature({ sessionLifetimesMs }: AuthServices): ServerF
       handlePublicRoute(authRoutes.refreshTokens, ({ context, input }) =>
         refreshTokens(context, input),
       ),
-      handleUserRoute(authRoutes.signOut, async ({ context, user }) => {
-        await signOut(context, user);
+      handlePublicRoute(authRoutes.signOut, async ({ context, input }) => {
+        await signOut(context, input.revocationToken);
         return {};
       }),
     ],

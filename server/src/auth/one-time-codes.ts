@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { ApiError } from '@tele/contract/api';
 import { TOTP } from 'otpauth';
 import type { ServerContext } from '../platform/context';
 import { computeHmac, decryptCredential, deriveKey } from '../platform/crypto';
@@ -33,4 +34,8 @@ export async function consumeTotpCode(
     .where('lastTotpStep', '<', step)
     .executeTakeFirst();
   return numUpdatedRows > 0n;
+}
+
+export function createInvalidCodeError(): ApiError {
+  return new ApiError(401, 'invalidCode', 'Wrong one-time code');
 }

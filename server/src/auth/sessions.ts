@@ -3,16 +3,13 @@ import { recordAuditEvent } from '../platform/audit';
 import type { ServerContext, UnitOfWork } from '../platform/context';
 import { computeHmac, computeSha256, deriveKey, generateToken } from '../platform/crypto';
 import { createUnauthenticatedError } from '../platform/errors';
-import {
-  revokeSessions,
-  selectActiveSessions,
-  type SessionUser,
-} from '../platform/sessions/active-sessions';
+import { revokeSessions, selectActiveSessions } from '../platform/sessions/active-sessions';
 import { runTransaction } from '../platform/transaction';
 import { loadProfile } from '../profile/queries';
 
 // A refresh token is "<family>.<secret>". The family is constant for the session, so a superseded
-// token is recognised as reuse without storing every token that was issued.
+// token is recognised as reuse without storing every token that was issued. The family alone is the
+// revocation token.
 
 export type SessionLifetimes = Record<DeviceDescription['kind'], number>;
 
@@ -53,6 +50,7 @@ export async function createSession(
     refreshToken,
     expiresAt: expiresAt.toISOString(),
     storageKey: await deriveStorageKey(work, userId, device.id),
+    revocationToken: tokenFamily,
     profile,
   };
 }
@@ -94,10 +92,16 @@ export async function refreshTokens(
   return { accessToken, refreshToken: nextToken };
 }
 
-export function signOut(context: ServerContext, user: SessionUser): Promise<void> {
+export function signOut(context: ServerContext, revocationToken: string): Promise<void> {
   return runTransaction(context, async (work) => {
-    await revokeSessions(work, { userId: user.id, id: user.sessionId });
-    await recordAuditEvent({ ...work, user }, { action: 'session.ended' });
+    const session = await selectActiveSessions(work.db, work.now)
+      .select(['sessions.id', 'userId'])
+      .where('tokenFamilyHash', '=', computeSha256(revocationToken))
+      .forUpdate('sessions')
+      .executeTakeFirst();
+    if (!session) return;
+    await revokeSessions(work, session);
+    await recordAuditEvent({ ...work, user: { id: session.userId } }, { action: 'session.ended' });
   });
 }
 

@@ -7,6 +7,7 @@ declare module '../platform/database/tables' {
       id: string;
       userId: string;
       codeHash: string | null;
+      sentCodeCount: number;
       language: Language;
       expiresAt: Date;
     };

@@ -3,7 +3,7 @@ import type { authRoutes, SessionGrant } from '@tele/contract/auth';
 import type { ServerContext } from '../platform/context';
 import { runTransaction } from '../platform/transaction';
 import { clearSignInFailures, verifyWithLockout } from './lockout';
-import { consumeTotpCode, hashCode } from './one-time-codes';
+import { consumeTotpCode, createInvalidCodeError, hashCode } from './one-time-codes';
 import { createSession, type SessionLifetimes } from './sessions';
 
 export async function verifyCode(
@@ -33,10 +33,18 @@ export async function verifyCode(
       encryptedTotpSecret
         ? consumeTotpCode(context, { id: userId, encryptedTotpSecret }, code)
         : codeHash === hashCode(context.serverSecret, challengeId, code),
-    failureError: new ApiError(401, 'invalidCode', 'Wrong one-time code'),
+    failureError: createInvalidCodeError(),
   });
 
   return runTransaction(context, async (work) => {
+    // The row lock orders this sign-in with a concurrent disabling or change of password.
+    await work.db
+      .updateTable('users')
+      .set({ language })
+      .where('id', '=', userId)
+      .where('disabledAt', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(createExpiredError);
     // Of two concurrent calls with the right code, only one deletes the row.
     await work.db
       .deleteFrom('signInChallenges')
@@ -44,7 +52,6 @@ export async function verifyCode(
       .returning('id')
       .executeTakeFirstOrThrow(createExpiredError);
     await clearSignInFailures(work.db, identifier);
-    await work.db.updateTable('users').set({ language }).where('id', '=', userId).execute();
     return createSession(work, userId, device, lifetimesMs[device.kind]);
   });
 }

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 import { openDB, type DBSchema } from 'idb';
+import pLimit from 'p-limit';
 import type { CredentialStorage } from '../credential-storage';
 import { decryptText, encryptText, importAesKey, type EncryptedValue } from './aes-gcm';
 
@@ -26,6 +27,8 @@ export function createBrowserCredentialStorage(namespace: string): CredentialSto
   });
   /** Outlives `lock`, so that tokens still rotate and alerts still arrive behind the lock screen. */
   let encryption: { key: CryptoKey; salt: Uint8Array<ArrayBuffer> } | undefined;
+  /** A token rotation must not interleave with a sign-out or a change of password. */
+  const runExclusively = pLimit(1);
 
   async function readWrappedCredentials(): Promise<WrappedCredentials | undefined> {
     return (await database).get('credentials', RECORD_KEY);
@@ -49,8 +52,24 @@ export function createBrowserCredentialStorage(namespace: string): CredentialSto
     await (await database).put('credentials', { salt, encrypted }, RECORD_KEY);
   }
 
+  async function createCredentials(value: string, password: string): Promise<void> {
+    const salt = crypto.getRandomValues(new Uint8Array(16));
+    const keyBytes = await derivePasswordKey(password, salt);
+    encryption = { key: await importAesKey(keyBytes), salt };
+    await updateCredentials(value);
+    sessionStorage.setItem(unlockKeyName, base64.encode(keyBytes));
+  }
+
+  async function changePassword(newPassword: string): Promise<void> {
+    const wrapped = await readWrappedCredentials();
+    if (!wrapped || !encryption) throw new Error('Cannot re-encrypt locked credentials');
+    const value = await decryptText(encryption.key, RECORD_KEY, wrapped.encrypted);
+    await createCredentials(value, newPassword);
+  }
+
   return {
-    updateCredentials,
+    createCredentials: (value, password) => runExclusively(createCredentials, value, password),
+    updateCredentials: (value) => runExclusively(updateCredentials, value),
     async readCredentials() {
       const wrapped = await readWrappedCredentials();
       if (!wrapped) return { status: 'empty' };
@@ -58,19 +77,14 @@ export function createBrowserCredentialStorage(namespace: string): CredentialSto
       const value = unlockKey && (await unwrapCredentials(wrapped, base64.decode(unlockKey)));
       return value ? { status: 'available', value } : { status: 'locked' };
     },
-    async createCredentials(value, password) {
-      const salt = crypto.getRandomValues(new Uint8Array(16));
-      const keyBytes = await derivePasswordKey(password, salt);
-      encryption = { key: await importAesKey(keyBytes), salt };
-      await updateCredentials(value);
-      sessionStorage.setItem(unlockKeyName, base64.encode(keyBytes));
-    },
-    async deleteCredentials() {
-      encryption = undefined;
-      sessionStorage.removeItem(unlockKeyName);
-      await (await database).delete('credentials', RECORD_KEY);
-    },
+    deleteCredentials: () =>
+      runExclusively(async () => {
+        encryption = undefined;
+        sessionStorage.removeItem(unlockKeyName);
+        await (await database).delete('credentials', RECORD_KEY);
+      }),
     passwordLock: {
+      changePassword: (newPassword) => runExclusively(changePassword, newPassword),
       lock: () => sessionStorage.removeItem(unlockKeyName),
       async unlock(password) {
         const wrapped = await readWrappedCredentials();

@@ -1,12 +1,16 @@
 import { authRoutes, type Challenge } from '@tele/contract/auth';
-import { MINUTE_MS, type Language } from '@tele/contract/common';
+import type { Language } from '@tele/contract/common';
 import { delay } from 'es-toolkit/promise';
+import pLimit from 'p-limit';
 import { v4 as generateUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { CoreDevice } from '../../device/device';
 import { createApiClient, type ApiClient } from '../../sync/api-client';
 import type { Credentials } from '../../sync/authenticated-client';
 import { openUserSession, type SessionService, type UserSession } from '../../sync/user-session';
+import { LastActivity } from './last-activity';
+import { watchOfflineExpiry } from './offline-expiry';
+import { SessionRevoker } from './session-revoker';
 
 export type AuthState =
   | { status: 'loading' | 'locked' | 'storageError' }
@@ -19,6 +23,9 @@ const DEVICE_ID_KEY = 'deviceId';
 export class AuthController {
   readonly state = createStore<AuthState>(() => ({ status: 'loading' }));
   readonly publicApi: ApiClient;
+  readonly lastActivity: LastActivity;
+  private readonly revoker: SessionRevoker;
+  private readonly runExclusively = pLimit(1);
   private serviceStoppers: (() => void)[] = [];
 
   constructor(
@@ -26,19 +33,21 @@ export class AuthController {
     private readonly sessionServices: SessionService[],
   ) {
     this.publicApi = createApiClient(device.network.serverUrl);
+    this.lastActivity = new LastActivity(device);
+    this.revoker = new SessionRevoker(device, this.publicApi);
   }
 
   /** Needs no network. A storage failure changes nothing on disk, so it can be retried. */
-  async restoreSession(): Promise<void> {
-    try {
+  restoreSession(): Promise<void> {
+    return this.runTransition(async () => {
+      this.revoker.start();
+      if (this.state.getState().status === 'signedIn') return;
+      await this.deleteOrphanedCredentials();
       const stored = await this.device.credentialStorage.readCredentials();
-      if (stored.status === 'empty')
-        this.setState({ status: 'signedOut', hasSessionExpired: false });
+      if (stored.status === 'available') await this.openSession(stored.value);
       else if (stored.status === 'locked') this.setState({ status: 'locked' });
-      else await this.openSession(JSON.parse(stored.value) as Credentials);
-    } catch {
-      this.setState({ status: 'storageError' });
-    }
+      else this.setState({ status: 'signedOut', hasSessionExpired: false });
+    });
   }
 
   startSignIn(input: {
@@ -61,46 +70,64 @@ export class AuthController {
       code,
       device,
     });
+    this.revoker.replaceCurrentSession(grant.revocationToken);
+    this.lastActivity.record();
     await this.device.credentialStorage.createCredentials(JSON.stringify(grant), password);
     await this.restoreSession();
   }
 
   /** Erases the credentials and the cache. Unsent work stays, encrypted, for the same user. */
-  async signOut(): Promise<void> {
-    const session = await this.endSession({ hasSessionExpired: false });
-    // Offline this fails, and the session, whose tokens are now erased, expires by itself.
-    await session?.api.callRoute(authRoutes.signOut, {}).catch(() => undefined);
+  signOut(): Promise<void> {
+    return this.runTransition(async () => {
+      await this.eraseSession().finally(() => this.revoker.revokeCurrentSession());
+      this.setState({ status: 'signedOut', hasSessionExpired: false });
+    });
+  }
+
+  /** Like `signOut`, but the server is not told, so pushes continue until the next sign-in. */
+  expireSession(): Promise<void> {
+    return this.runTransition(async () => {
+      if (this.state.getState().status !== 'signedIn') return;
+      await this.eraseSession();
+      this.setState({ status: 'signedOut', hasSessionExpired: true });
+    });
   }
 
   /** Closes the session and keeps its credentials, as when the app quits. */
-  async stop(): Promise<void> {
-    const session = await this.detachSession();
-    await session?.store.close();
+  stop(): Promise<void> {
+    return this.runTransition(async () => {
+      this.revoker.stop();
+      const session = await this.detachSession();
+      await session?.store.close();
+    });
   }
 
-  private async openSession(credentials: Credentials): Promise<void> {
-    const expireSession = (): void => void this.endSession({ hasSessionExpired: true });
-    const session = await openUserSession(this.device, credentials, expireSession);
+  /** Transitions run one at a time, so that two sessions never share the local database. */
+  private runTransition(transition: () => Promise<void>): Promise<void> {
+    return this.runExclusively(() =>
+      transition().catch(() => this.setState({ status: 'storageError' })),
+    );
+  }
+
+  private async openSession(credentialsJson: string): Promise<void> {
+    const credentials = JSON.parse(credentialsJson) as Credentials;
+    const onExpired = (): void => void this.expireSession();
+    const session = await openUserSession(this.device, credentials, onExpired);
     this.serviceStoppers = [
       ...this.sessionServices.map((startService) => startService(session, this.device)),
-      watchOfflineExpiry(session, expireSession),
+      watchOfflineExpiry(session, onExpired),
     ];
     this.setState({ status: 'signedIn', session });
   }
 
-  private async endSession(outcome: {
-    hasSessionExpired: boolean;
-  }): Promise<UserSession | undefined> {
-    const session = await this.detachSession();
-    try {
-      await this.device.credentialStorage.deleteCredentials();
-      await session?.store.write(() => session.store.buildCacheDeletions());
-      await session?.store.close();
-      this.setState({ status: 'signedOut', ...outcome });
-    } catch {
-      this.setState({ status: 'storageError' });
-    }
-    return session;
+  private async eraseSession(): Promise<void> {
+    const store = (await this.detachSession())?.store;
+    // Queued together, so that no late write can fall between the deletions and the closing.
+    await Promise.all([
+      this.device.credentialStorage.deleteCredentials(),
+      store?.write(() => store.buildCacheDeletions()),
+      store?.close(),
+    ]);
   }
 
   private async detachSession(): Promise<UserSession | undefined> {
@@ -114,6 +141,15 @@ export class AuthController {
     return state.session;
   }
 
+  /**
+   * The iOS keychain survives a reinstallation and the device id does not. Its credentials would
+   * then create a database under a key that no later sign-in returns.
+   */
+  private async deleteOrphanedCredentials(): Promise<void> {
+    const { preferences, credentialStorage } = this.device;
+    if (!preferences.getValue(DEVICE_ID_KEY)) await credentialStorage.deleteCredentials();
+  }
+
   private setState(state: AuthState): void {
     this.state.setState(state, true);
   }
@@ -124,19 +160,4 @@ export class AuthController {
     preferences.setValue(DEVICE_ID_KEY, deviceId);
     return deviceId;
   }
-}
-
-/** Online, the server ends an expired session. Offline, the device must do so itself. */
-function watchOfflineExpiry(session: UserSession, onExpired: () => void): () => void {
-  const { connection, feed, expiresAt } = session;
-  function checkExpiry(): void {
-    const isExpired = feed.getServerTime() >= new Date(expiresAt);
-    if (isExpired && connection.getStatus() === 'offline') onExpired();
-  }
-  const timer = setInterval(checkExpiry, MINUTE_MS);
-  const unsubscribe = connection.subscribe(checkExpiry);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
 }

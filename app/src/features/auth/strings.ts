@@ -63,6 +63,7 @@ export const authErrorLabels = defineStrings({
     sixDigits: 'Enter the six digits of the code.',
     challengeExpired: 'This code has expired. Go back and sign in again.',
     signInLocked: 'Too many failed attempts. Sign-in is locked for 15 minutes.',
+    tooManyCodes: 'Too many codes have been sent. Use the last one, or try again in 10 minutes.',
     codeNotDelivered: 'The code could not be sent. Try again.',
   },
   fr: {
@@ -71,6 +72,8 @@ export const authErrorLabels = defineStrings({
     sixDigits: 'Saisissez les six chiffres du code.',
     challengeExpired: 'Ce code a expiré. Revenez en arrière pour vous reconnecter.',
     signInLocked: 'Trop d’échecs. La connexion est bloquée pendant 15 minutes.',
+    tooManyCodes:
+      'Trop de codes ont été envoyés. Utilisez le dernier ou réessayez dans 10 minutes.',
     codeNotDelivered: 'Le code n’a pas pu être envoyé. Réessayez.',
   },
 });
