@@ -1,1 +1,3 @@
+export * from './alert';
+export * from './duty';
 export * from './routes';

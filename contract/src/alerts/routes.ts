@@ -1,1 +1,34 @@
-export const alertRoutes = {};
+import * as z from 'zod';
+import { defineRoute } from '../api';
+import { instantSchema } from '../common';
+
+// These are not outbox commands: a user must never believe in a duty that the server does not know.
+export const alertRoutes = {
+  startDuty: defineRoute({
+    name: 'startDuty',
+    summary: 'Go on duty, or change its end; answers 409 when the session expires within a day',
+    method: 'POST',
+    path: '/api/duty/start',
+    access: 'clinician',
+    input: { until: instantSchema },
+    output: z.object({}),
+  }),
+  endDuty: defineRoute({
+    name: 'endDuty',
+    summary: 'Go off duty; the last member on duty in a group gets 409 unless isConfirmed',
+    method: 'POST',
+    path: '/api/duty/end',
+    access: 'clinician',
+    input: { isConfirmed: z.boolean().default(false) },
+    output: z.object({}),
+  }),
+  sendTestAlert: defineRoute({
+    name: 'sendTestAlert',
+    summary: 'Send the caller an urgent push, or an SMS when no push can carry it; once a minute',
+    method: 'POST',
+    path: '/api/alerts/test',
+    access: 'clinician',
+    input: {},
+    output: z.object({}),
+  }),
+};

@@ -14,8 +14,18 @@ export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
 /** All that a push says about its subject: a kind and an id, never patient data. */
 export const notificationPayloadSchema = z.object({
-  kind: z.enum(['request', 'urgentRequest', 'urgentRepeat', 'reply', 'message', 'call', 'test']),
-  /** The id of the request, the conversation or the call. */
+  kind: z.enum([
+    'request',
+    'urgentRequest',
+    'urgentRepeat',
+    'urgentReminder',
+    'reply',
+    'message',
+    'call',
+    'nobodyOnDuty',
+    'test',
+  ]),
+  /** The id of the request, the conversation, the call, or else the recipient. */
   subjectId: idSchema,
 });
 export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
@@ -28,7 +38,7 @@ export const pushTokenSchema = z.object({
 });
 export type PushToken = z.infer<typeof pushTokenSchema>;
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   /** The user's id. */
   id: idSchema,
   mutedCategories: z.array(notificationCategorySchema),

@@ -1,17 +1,69 @@
 import * as z from 'zod';
-import { DAY_MS, instantSchema, MINUTE_MS } from '../common';
+import { createRequiredTextSchema, DAY_MS, instantSchema, MINUTE_MS } from '../common';
+import { computeNihssTotal, MAX_NIHSS, nihssScoresSchema } from './nihss';
 
-const MAX_NIHSS = 42;
+export * from './nihss';
 
 /** The device estimates server time, so "just now" can be slightly ahead of it. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-export const strokeDetailsSchema = z.object({
-  onsetAt: instantSchema,
-  onsetKind: z.enum(['witnessed', 'lastKnownWell'], 'required'),
-  nihss: z.int('nihssOutOfRange').min(0, 'nihssOutOfRange').max(MAX_NIHSS, 'nihssOutOfRange'),
-  anticoagulant: z.enum(['yes', 'no', 'unknown'], 'required'),
-});
+// These ranges catch a typing slip or a wrong unit. They are not clinical thresholds.
+const GLUCOSE_RANGES = {
+  'g/L': { min: 0.05, max: 20 },
+  'mmol/L': { min: 0.3, max: 110 },
+  'mg/dL': { min: 5, max: 2000 },
+};
+
+const pressureSchema = z
+  .int('invalidPressure')
+  .min(10, 'invalidPressure')
+  .max(350, 'invalidPressure');
+
+/** In mmHg. */
+const bloodPressureSchema = z
+  .object({ systolic: pressureSchema.min(40, 'invalidPressure'), diastolic: pressureSchema })
+  .refine(({ systolic, diastolic }) => systolic > diastolic, 'invalidPressure');
+
+export const glucoseUnitSchema = z.enum(['g/L', 'mmol/L', 'mg/dL'], 'required');
+export type GlucoseUnit = z.infer<typeof glucoseUnitSchema>;
+
+const glucoseSchema = z
+  .object({ value: z.number('invalidGlucose'), unit: glucoseUnitSchema })
+  .refine(
+    ({ value, unit }) => value >= GLUCOSE_RANGES[unit].min && value <= GLUCOSE_RANGES[unit].max,
+    { path: ['value'], error: 'invalidGlucose' },
+  );
+
+export const strokeDetailsSchema = z
+  .object({
+    onsetAt: instantSchema,
+    onsetKind: z.enum(['witnessed', 'lastKnownWell'], 'required'),
+    nihss: z.int('nihssOutOfRange').min(0, 'nihssOutOfRange').max(MAX_NIHSS, 'nihssOutOfRange'),
+    /** Present when `nihss` was added up from its items. */
+    nihssScores: nihssScoresSchema.optional(),
+    anticoagulant: z.enum(['yes', 'no', 'unknown'], 'required'),
+    anticoagulantDrug: createRequiredTextSchema(100).optional(),
+    /** In the requester's words, because it is often known only roughly. */
+    lastDose: createRequiredTextSchema(100).optional(),
+    deficitSide: z.enum(['left', 'right', 'both']).optional(),
+    bloodPressure: bloodPressureSchema.optional(),
+    glucose: glucoseSchema.optional(),
+    weightKg: z
+      .number('invalidWeight')
+      .min(1, 'invalidWeight')
+      .max(400, 'invalidWeight')
+      .optional(),
+    callbackPhone: z
+      .string()
+      .regex(/^\+?[\d(][\d ().-]{1,23}\d$/, 'invalidCallbackPhone')
+      .optional(),
+    /** The estimated server time at which the requester pressed Send. */
+    sentAt: instantSchema.optional(),
+  })
+  .refine(({ nihss, nihssScores }) => !nihssScores || computeNihssTotal(nihssScores) === nihss, {
+    path: ['nihss'],
+    error: 'nihssTotalMismatch',
+  });
 export type StrokeDetails = z.infer<typeof strokeDetailsSchema>;
 
 export function isFutureOnset(onsetAt: string, now: Date): boolean {

@@ -1,8 +1,15 @@
+import type { Language } from '@tele/contract/common';
 import type { NotificationCategory, PushToken } from '@tele/contract/notifications';
+
+export interface PushTokenRow extends PushToken {
+  sessionId: string;
+  userId: string;
+  language: Language;
+}
 
 declare module '../platform/database/tables' {
   interface Tables {
-    pushTokens: PushToken & { sessionId: string; userId: string };
+    pushTokens: PushTokenRow;
     mutedNotificationCategories: { userId: string; category: NotificationCategory };
   }
 }

@@ -1,0 +1,42 @@
+import type { NotificationCategory } from '@tele/contract/notifications';
+import type { UnitOfWork } from '../platform/context';
+import type { Database } from '../platform/database/connection';
+import { matchAnyId } from '../platform/database/expressions';
+import { selectActiveSessions } from '../platform/sessions/active-sessions';
+import { acceptsCategory } from './settings';
+import type { PushTokenRow } from './tables';
+
+/** Takes the token from the phone's previous user, and replaces the session's previous token. */
+export async function registerPushToken({ db }: UnitOfWork, row: PushTokenRow): Promise<void> {
+  await db.deleteFrom('pushTokens').where('sessionId', '=', row.sessionId).execute();
+  await db
+    .insertInto('pushTokens')
+    .values(row)
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
+    .execute();
+}
+
+export async function deletePushToken(
+  db: Database,
+  { token, sessionId }: PushTokenRow,
+): Promise<void> {
+  await db
+    .deleteFrom('pushTokens')
+    .where((eb) => eb.and({ token, sessionId }))
+    .execute();
+}
+
+/** Lists the tokens of active sessions, leaving out the users who have muted `category`. */
+export function listActiveTokens(
+  db: Database,
+  now: Date,
+  filter: { userIds: string[]; sessionId?: string; category?: NotificationCategory },
+): Promise<PushTokenRow[]> {
+  let query = selectActiveSessions(db, now)
+    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+    .selectAll('pushTokens')
+    .where('pushTokens.userId', '=', matchAnyId(filter.userIds));
+  if (filter.sessionId) query = query.where('sessions.id', '=', filter.sessionId);
+  if (filter.category) query = query.where(acceptsCategory(filter.category, now));
+  return query.execute();
+}
