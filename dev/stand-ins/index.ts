@@ -34,6 +34,12 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
     services: {
       clock: options.clock,
       serverSecret: 'development-secret-that-protects-nothing',
+      // One test or benchmark client stands for a whole region.
+      httpSettings: {
+        requiresHttps: false,
+        trustedProxies: [],
+        rateLimits: { perCaller: 1e6, perAddress: 1e6 },
+      },
       phoneCountry: 'FR',
       supportEmail: 'support@region.example',
       ...createAuthServices(authSettingsSchema.parse({})),

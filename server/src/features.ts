@@ -9,6 +9,7 @@ import { directoryFeature } from './directory';
 import { mediaFeature } from './media';
 import { messagesFeature } from './messages';
 import { notificationsFeature } from './notifications';
+import { createOperationsFeature, type OperationServices } from './operations';
 import { patientsFeature } from './patients';
 import { phrasesFeature } from './phrases';
 import type { PlatformServices } from './platform/context';
@@ -27,7 +28,8 @@ export type ServerServices = PlatformServices &
   ArchiveServices &
   CallServices &
   AdminServices &
-  PrivacyServices;
+  PrivacyServices &
+  OperationServices;
 
 export function createFeatures(services: ServerServices): ServerFeature[] {
   return [
@@ -51,5 +53,6 @@ export function createFeatures(services: ServerServices): ServerFeature[] {
     portalFeature,
     createAdminFeature(services),
     createPrivacyFeature(services),
+    createOperationsFeature(services),
   ];
 }

@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { waitUntil } from './wait-until';
 
 const START_TIMEOUT_MS = 50_000;
+const MAX_OUTPUT_LENGTH = 100_000;
 
 export async function findFreePort() {
   const server = createServer();
@@ -31,8 +32,9 @@ export async function startProgram(
 ) {
   const child = spawn(command, args, options);
   let output = '';
-  child.stdout?.on('data', (chunk) => (output += chunk));
-  child.stderr?.on('data', (chunk) => (output += chunk));
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.on('data', (chunk) => (output = (output + chunk).slice(-MAX_OUTPUT_LENGTH)));
+  }
   await once(child, 'spawn');
   const exit = once(child, 'exit');
 

@@ -29,7 +29,7 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
   const services: ServerServices = {
     ...standIns.services,
     database: { url: await ensureDatabase(databaseName), poolSize: overrides.poolSize ?? 4 },
-    logger: createLogger('info', { write: (line) => logLines.push(line) }),
+    logger: createLogger('info', { destination: { write: (line) => logLines.push(line) } }),
     publicUrl: 'https://region.example',
     ...overrides,
   };

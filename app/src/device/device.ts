@@ -4,6 +4,7 @@ import type { Audio } from './audio';
 import type { Biometrics } from './biometrics';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
+import type { CrashReporter } from './crash-reporter';
 import type { CredentialStorage } from './credential-storage';
 import type { Dictation } from './dictation';
 import type { EmbeddedPages } from './embedded-pages';
@@ -31,6 +32,7 @@ export interface CoreDevice {
 export interface Device extends CoreDevice {
   /** Mirror navigation in the address bar and the browser's history. */
   hasAddressBar: boolean;
+  crashReporter: CrashReporter;
   camera: Camera;
   filePicker: FilePicker;
   fileSharing: FileSharing;

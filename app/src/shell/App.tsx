@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { AuthController } from '../features/auth/auth-controller';
 import { AuthGate } from '../features/auth/AuthGate';
 import { AppProviders, type AppProvidersProps } from './AppProviders';
+import { CrashBoundary } from './CrashBoundary';
 import { features } from './features';
 import { Navigator } from './Navigator';
 
@@ -32,9 +33,11 @@ export function App({ onStopped, ...providerProps }: Props): ReactElement {
 
   return (
     <AppProviders {...providerProps}>
-      <AuthGate auth={auth}>
-        <Navigator />
-      </AuthGate>
+      <CrashBoundary>
+        <AuthGate auth={auth}>
+          <Navigator />
+        </AuthGate>
+      </CrashBoundary>
     </AppProviders>
   );
 }

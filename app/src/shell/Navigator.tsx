@@ -10,6 +10,7 @@ import { kebabCase } from 'es-toolkit/string';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useDevice } from '../device/context';
 import { useColors, useScheme } from '../ui/theme';
+import { CrashBoundary } from './CrashBoundary';
 import { features } from './features';
 import { TabNavigator } from './TabNavigator';
 
@@ -41,7 +42,14 @@ export function Navigator(): ReactElement {
   const { hasAddressBar } = useDevice();
   const theme = useNavigationTheme();
   const stack = (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children, navigation }) => (
+        <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+          {children}
+        </CrashBoundary>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {screens.map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />

@@ -11,6 +11,7 @@ import { feedRoutes } from '../feed';
 import { mediaRoutes } from '../media';
 import { messageRoutes } from '../messages';
 import { notificationRoutes } from '../notifications';
+import { operationRoutes } from '../operations';
 import { patientRoutes } from '../patients';
 import { phraseRoutes } from '../phrases';
 import { portalRoutes } from '../portal';
@@ -23,6 +24,7 @@ import { viewerRoutes } from '../viewer';
 
 const routeGroups: Record<string, Route>[] = [
   systemRoutes,
+  operationRoutes,
   authRoutes,
   feedRoutes,
   patientRoutes,

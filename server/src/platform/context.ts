@@ -1,7 +1,9 @@
+import type { CrashReportSettings } from '@tele/contract/operations';
 import type { Clock } from './clock';
 import type { Database, DatabaseSettings } from './database/connection';
 import type { MessageBus } from './database/message-bus';
 import type { FeedBatch } from './feed/feed-batch';
+import type { HttpSettings } from './http/settings';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
 import type { PushServices } from './push/services';
@@ -18,6 +20,9 @@ export interface PlatformServices extends StorageServices, PushServices, SmsServ
   serverSecret: string;
   /** The browser build. Without it the server has only the API. */
   webDirectory?: string;
+  httpSettings: HttpSettings;
+  /** Where browsers report crashes. Without it they report nothing. */
+  crashReports?: CrashReportSettings;
   clock: Clock;
   logger: Logger;
   mailer: Mailer;

@@ -5,6 +5,7 @@ import { adminSettingsSchema, createAdminServices } from './admin';
 import { createArchiveServices, archiveSettingsSchema } from './archive';
 import { authSettingsSchema, createAuthServices } from './auth';
 import { createCallServices, callSettingsSchema } from './calls';
+import { createHttpServices, httpSettingsSchema } from './http';
 import { createPlatformServices, platformSettingsSchema } from './platform';
 import { createPrivacyServices, privacySettingsSchema } from './privacy';
 import { createPushServices, pushSettingsSchema } from './push';
@@ -12,6 +13,7 @@ import { createSmsServices, smsSettingsSchema } from './sms';
 import { createStorageServices, storageSettingsSchema } from './storage';
 
 export const settingsSchema = platformSettingsSchema
+  .and(httpSettingsSchema)
   .and(authSettingsSchema)
   .and(storageSettingsSchema)
   .and(pushSettingsSchema)
@@ -24,6 +26,8 @@ export const settingsSchema = platformSettingsSchema
 export function createProductionServices(settings: z.infer<typeof settingsSchema>): ServerServices {
   return {
     webDirectory: WEB_BUILD_DIRECTORY,
+    metricsToken: settings.METRICS_TOKEN,
+    ...createHttpServices(settings),
     ...createPlatformServices(settings),
     ...createAuthServices(settings),
     ...createStorageServices(settings),

@@ -4,6 +4,7 @@ import { createBrowserAlarm } from './alarm';
 import { createBrowserAudio } from './audio';
 import { createBrowserBiometrics } from './biometrics';
 import { createBrowserCamera } from './camera';
+import { createBrowserCrashReporter } from './crash-reporter';
 import { createBrowserCredentialStorage } from './credential-storage';
 import { createBrowserDictation } from './dictation';
 import { createBrowserEmbeddedPages } from './embedded-pages';
@@ -26,6 +27,7 @@ export function createBrowserDevice(namespace: string): Device {
     preferences: createBrowserPreferences(namespace),
     credentialStorage: createBrowserCredentialStorage(namespace),
     databases: createBrowserDatabases(namespace),
+    crashReporter: createBrowserCrashReporter(),
     camera: createBrowserCamera(),
     filePicker: createBrowserFilePicker(),
     fileSharing: createBrowserFileSharing(),

@@ -7,6 +7,7 @@ import { createPhoneAlarm } from './alarm';
 import { createPhoneAudio } from './audio';
 import { createPhoneBiometrics } from './biometrics';
 import { createPhoneCamera } from './camera';
+import { createPhoneCrashReporter } from './crash-reporter';
 import { createPhoneCredentialStorage } from './credential-storage';
 import { createPhoneDictation } from './dictation';
 import { createPhoneEmbeddedPages } from './embedded-pages';
@@ -29,6 +30,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     preferences: createPhonePreferences(),
     credentialStorage: createPhoneCredentialStorage(),
     databases: createPhoneDatabases(),
+    crashReporter: createPhoneCrashReporter(),
     camera: createPhoneCamera(),
     filePicker: createPhoneFilePicker(),
     fileSharing: createPhoneFileSharing(),

@@ -69,7 +69,7 @@ function DiagnosisSearch({ label, onChange }: Omit<Props, 'value'>): ReactElemen
             action={{ label: common.retry, onPress: loading.run }}
           />
         )}
-        <View testID="diagnosis-results">
+        <View>
           {results.map((diagnosis, resultIndex) => (
             <ListRow
               key={resultIndex}

@@ -1,18 +1,23 @@
 import { ApiError } from '@tele/contract/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
 import { createValidationError } from '../errors';
+import { auditRefusal } from './refusal-audit';
 
-export function sendErrorResponse(
+export async function sendErrorResponse(
+  context: ServerContext,
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply {
-  const apiError = convertToApiError(error);
-  if (apiError.status >= 500) request.log.error({ err: error }, 'request failed');
+): Promise<FastifyReply> {
+  const apiError = convertToApiError(error, request);
+  const logFailure = (err: unknown): void => request.log.error({ err }, 'request failed');
+  if (apiError.status === 500) logFailure(error);
+  await auditRefusal(context, request, apiError.status).catch(logFailure);
   return reply.status(apiError.status).type('application/json').send(apiError.toBody());
 }
 
-function convertToApiError(error: FastifyError): ApiError {
+function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
     const fieldErrors = error.validation.map(({ instancePath, message }): [string, string] => [
@@ -21,9 +26,15 @@ function convertToApiError(error: FastifyError): ApiError {
     ]);
     return createValidationError(Object.fromEntries(fieldErrors));
   }
+  if (error.statusCode === 413) {
+    return new ApiError(
+      413,
+      'tooLarge',
+      `The body exceeds ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
   if (error.statusCode && error.statusCode < 500) {
-    const code = error.statusCode === 413 ? 'tooLarge' : 'invalidRequest';
-    return new ApiError(error.statusCode, code, error.message);
+    return new ApiError(error.statusCode, 'invalidRequest', error.message);
   }
   return new ApiError(500, 'serverError', 'Internal server error');
 }

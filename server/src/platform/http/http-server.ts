@@ -1,7 +1,14 @@
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { MINUTE_MS } from '@tele/contract/common';
 import { routeTable } from '@tele/contract/routes';
-import { fastify, type FastifyBaseLogger, type FastifyInstance, type RouteOptions } from 'fastify';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type RouteOptions,
+} from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -9,18 +16,31 @@ import {
 } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
 import { sendErrorResponse } from './error-handler';
+import { registerRateLimit } from './rate-limit';
+import { registerTransportSecurity } from './transport-security';
 import { serveWebApp } from './web-app';
 
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+/** For receiving one request. Fastify's default is none. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
 
 export async function createHttpServer(context: ServerContext): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const http = fastify({ loggerInstance, bodyLimit: DEFAULT_MAX_BODY_BYTES });
+  const { tls, trustedProxies, rateLimits } = context.httpSettings;
+  const http: FastifyInstance = fastify({
+    loggerInstance,
+    https: tls ?? null,
+    trustProxy: trustedProxies,
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
   http.decorateRequest('caller', null);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
-  http.setErrorHandler(sendErrorResponse);
+  http.setErrorHandler<FastifyError>((error, request, reply) =>
+    sendErrorResponse(context, error, request, reply),
+  );
   http.addContentTypeParser(
     'application/octet-stream',
     { parseAs: 'buffer' },
@@ -33,6 +53,8 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
   });
 
   await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await registerTransportSecurity(http, context);
+  await registerRateLimit(http, rateLimits);
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

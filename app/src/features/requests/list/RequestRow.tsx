@@ -35,7 +35,7 @@ export const RequestRow = memo(function RequestRow({
   const { isUnread } = summary;
   return (
     <PressableRow isSelected={isSelected} onPress={() => onPress(summary)}>
-      <Column gap="xs" isFlexible>
+      <Column gap="xs" isFlexible testID="request-row">
         <Row>
           {isUnread && <View role="img" aria-label={strings.unread} style={styles.unreadMark} />}
           <Text variant={isUnread ? 'heading' : 'strong'} style={styles.patient}>

@@ -1,9 +1,9 @@
 import { createTransport } from 'nodemailer';
+import { isLoopbackHost } from '../../loopback';
 import type { Mailer } from '../mailer';
 
 /** nodemailer's defaults are up to 10 minutes, and a user is waiting for the sign-in code. */
 const SMTP_TIMEOUT_MS = 10_000;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 /** `url` is smtps://, or smtp://, on which STARTTLS is mandatory except on loopback. */
 export function createSmtpMailer(url: string, from: string): Mailer {
@@ -12,7 +12,7 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     host: hostname.replace(/^\[|\]$/g, ''),
     port: port ? Number(port) : undefined,
     secure: protocol === 'smtps:',
-    requireTLS: !LOOPBACK_HOSTS.includes(hostname),
+    requireTLS: !isLoopbackHost(hostname),
     auth: username
       ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
       : undefined,

@@ -1,0 +1,3 @@
+export * from './crash-reports';
+export * from './restore';
+export * from './routes';

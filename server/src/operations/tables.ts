@@ -1,0 +1,7 @@
+export {};
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    restores: { backupAt: Date; restoredAt: Date };
+  }
+}

@@ -1,0 +1,82 @@
+import { execFileSync } from 'node:child_process';
+import { PROJECT_DIRECTORY } from '../../scripts/shipped-modules';
+import { createStorageServices, storageSettingsSchema } from '../../server/src/production/storage';
+import { startSeaweedFs } from '../interop/support/seaweedfs';
+import { findFreePort, startProgram } from './program';
+import { startRegion } from './region';
+
+type Settings = Record<string, string>;
+
+export type ProductionRegion = Awaited<ReturnType<typeof startProductionRegion>>;
+
+export function buildProduction() {
+  execFileSync('npm', ['run', '-s', 'build'], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+export function buildStorageSettings({ settings }: Awaited<ReturnType<typeof startSeaweedFs>>) {
+  return {
+    S3_ENDPOINT: settings.endpoint,
+    S3_REGION: settings.region,
+    S3_BUCKET: settings.bucket,
+    S3_ACCESS_KEY_ID: settings.accessKeyId,
+    S3_SECRET_ACCESS_KEY: settings.secretAccessKey,
+    MEDIA_KEY: 'test-media-key-of-32-characters-or-more',
+  };
+}
+
+/** Runs the built server on loopback with `settings` as its whole environment. */
+export async function startProductionServer(settings: Settings) {
+  const port = settings.PORT ?? String(await findFreePort());
+  const url = settings.PUBLIC_URL ?? `http://127.0.0.1:${port}`;
+  const program = await startProgram(process.execPath, ['server/dist/main.js'], {
+    cwd: PROJECT_DIRECTORY,
+    env: { PGPASSWORD: process.env.PGPASSWORD, ...settings, PORT: port, PUBLIC_URL: url },
+    isReady: (output) => output.includes('Server listening'),
+  });
+  return { ...program, url };
+}
+
+/**
+ * A test region whose `url` is the production build, in its own process and on real S3. The
+ * in-process server runs no jobs: it is there to load sample data through `server.context`.
+ */
+export async function startProductionRegion(overrides: Settings = {}) {
+  buildProduction();
+  const seaweedFs = await startSeaweedFs();
+  const storageSettings = buildStorageSettings(seaweedFs);
+  const region = await startRegion(
+    createStorageServices(storageSettingsSchema.parse(storageSettings)),
+  );
+  await region.server.jobs.stop();
+
+  const settings = {
+    ...storageSettings,
+    DATABASE_URL: region.services.database.url,
+    SERVER_SECRET: region.services.serverSecret,
+    SMTP_URL: region.standIns.mail.smtpUrl,
+    MAIL_FROM: 'no-reply@region.example',
+    SUPPORT_EMAIL: 'support@region.example',
+    TURN_URLS: 'turn:127.0.0.1:3478',
+    TURN_SECRET: 'test-turn-secret-of-32-characters-or-more',
+    ...overrides,
+  };
+  const productionServer = await startProductionServer(settings).catch(async (error: unknown) => {
+    await region.stop();
+    await seaweedFs.stop();
+    throw error;
+  });
+  return {
+    ...region,
+    url: productionServer.url,
+    settings,
+    productionServer,
+    async stop() {
+      await productionServer.stop();
+      await region.stop();
+      await seaweedFs.stop();
+    },
+  };
+}
