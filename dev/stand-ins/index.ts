@@ -27,7 +27,7 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
     storage: await startStorageStandIn(options),
     push: await startPushStandIn(options),
     archive: await startArchiveStandIn(options),
-    relay: await startRelayStandIn(options),
+    relay: await startRelayStandIn(),
   };
   return {
     ...standIns,

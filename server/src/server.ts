@@ -20,19 +20,30 @@ export interface Server {
   jobs: JobRunner;
 }
 
-/** Migrates the database and assembles the features around `services`. */
-export async function createServer(services: ServerServices): Promise<Server> {
-  const features = createFeatures(services);
+/** Connects and migrates the database, without serving requests or running jobs. */
+export async function openServerContext(
+  services: ServerServices,
+  features = createFeatures(services),
+): Promise<ServerContext> {
   const db = connectDatabase(services.database, services.logger);
   await migrateDatabase(db, MIGRATIONS_DIRECTORY);
-
-  const context: ServerContext = {
+  return {
     ...services,
     db,
     bus: await connectMessageBus(db, services.database.url, services.logger),
     accessTokens: await createAccessTokens(services.serverSecret, services.clock),
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
   };
+}
+
+export async function closeServerContext({ bus, db }: ServerContext): Promise<void> {
+  await bus.close();
+  await db.destroy();
+}
+
+export async function createServer(services: ServerServices): Promise<Server> {
+  const features = createFeatures(services);
+  const context = await openServerContext(services, features);
   const feedSources = {
     records: features.flatMap((feature) => feature.recordSources ?? []),
     documents: features.flatMap((feature) => feature.documentSources ?? []),
@@ -54,8 +65,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   http.addHook('onClose', async () => {
     broadcaster.stop();
     await jobs.stop();
-    await context.bus.close();
-    await db.destroy();
+    await closeServerContext(context);
   });
   await jobs.start();
   return { http, context, jobs };

@@ -32,6 +32,8 @@ export interface CoreDevice {
 export interface Device extends CoreDevice {
   /** Mirror navigation in the address bar and the browser's history. */
   hasAddressBar: boolean;
+  /** Opens the app's page in the system settings. A browser has none. */
+  openSettings?: () => Promise<void>;
   crashReporter: CrashReporter;
   camera: Camera;
   filePicker: FilePicker;

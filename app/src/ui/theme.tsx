@@ -18,6 +18,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   return <SchemeContext value={scheme}>{children}</SchemeContext>;
 }
 
+/** For the screens that are black in both themes. */
+export function DarkThemeProvider({ children }: PropsWithChildren): ReactElement {
+  return <SchemeContext value="dark">{children}</SchemeContext>;
+}
+
 export function useScheme(): Scheme {
   return useContext(SchemeContext);
 }

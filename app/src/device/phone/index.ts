@@ -1,5 +1,5 @@
 import 'react-native-get-random-values';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { systemClock } from '../clock';
 import type { Device } from '../device';
@@ -30,6 +30,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     preferences: createPhonePreferences(),
     credentialStorage: createPhoneCredentialStorage(),
     databases: createPhoneDatabases(),
+    openSettings: () => Linking.openSettings(),
     crashReporter: createPhoneCrashReporter(),
     camera: createPhoneCamera(),
     filePicker: createPhoneFilePicker(),

@@ -28,6 +28,8 @@ export interface Tables {
     storageSecret: string;
     onDutyUntil: Date | null;
     disabledAt: Date | null;
+    erasedAt: Date | null;
+    searchName: Generated<string>;
   };
   expertGroups: {
     id: Generated<string>;
