@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { messageRoutes } from '@tele/contract/messages';
+import { sql } from 'kysely';
+import type { Database } from '../../server/src/platform/database/connection';
 import type { UserClient } from './user-client';
 
 export function openPair(user: UserClient, colleague: { userId: string }) {
@@ -17,4 +19,23 @@ export function createGroup(user: UserClient, colleagues: { userId: string }[], 
 export function sendText(user: UserClient, conversationId: string, body: string) {
   const input = { conversationId, messageId: randomUUID(), body };
   return user.sendCommand(messageRoutes.sendMessage, input);
+}
+
+/** Fills an empty conversation with "Message 1" to "Message <count>", already read by everyone. */
+export async function insertHistory(db: Database, conversationId: string, count: number) {
+  await sql`
+    with conversation as (
+      update conversations set last_position = ${count}, notified_position = ${count}
+      where id = ${conversationId} returning *
+    ), reads as (
+      update conversation_reads set read_position = ${count}
+      where conversation_id = ${conversationId}
+    )
+    insert into messages
+      (conversation_id, position, id, sender_id, content, counts_as_unread, sent_at)
+    select id, position, gen_random_uuid(), member_ids[1 + position % 2],
+      jsonb_build_object('kind', 'text', 'body', 'Message ' || position), true,
+      last_message_at - (last_position - position) * interval '20 minutes'
+    from conversation, generate_series(1, last_position) as position
+  `.execute(db);
 }
