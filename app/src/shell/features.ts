@@ -8,6 +8,7 @@ import { callsFeature } from '../features/calls';
 import { lockFeature } from '../features/lock';
 import { messagesFeature } from '../features/messages';
 import { notificationsFeature } from '../features/notifications';
+import { operationsFeature } from '../features/operations';
 import { outboxFeature } from '../features/outbox';
 import { patientsFeature } from '../features/patients';
 import { phrasesFeature } from '../features/phrases';
@@ -27,6 +28,7 @@ export const features: AppFeature[] = [
   alertsFeature,
   callsFeature,
   outboxFeature,
+  operationsFeature,
   patientsFeature,
   requestsFeature,
   attachmentsFeature,

@@ -12,6 +12,7 @@ const JSON_CELL = 'json';
 export class LocalStore {
   private readonly tinybase = createStore();
   private readonly runExclusively = pLimit(1);
+  private readonly cacheClearListeners: (() => RowChange[])[] = [];
   // Parsed values keep their identity until they change, which React relies on.
   private readonly parsedRows = new Map<string, unknown>();
   private readonly rowLists = new Map<string, unknown[]>();
@@ -58,11 +59,17 @@ export class LocalStore {
     });
   }
 
+  /** The changes that `listener` returns are saved atomically with each clearing of the cache. */
+  addCacheClearListener(listener: () => RowChange[]): void {
+    this.cacheClearListeners.push(listener);
+  }
+
   buildCacheDeletions(): RowChange[] {
-    return this.tinybase
+    const deletions = this.tinybase
       .getTableIds()
       .filter((name) => name.startsWith(CACHE_PREFIX))
       .flatMap((name) => this.tinybase.getRowIds(name).map((id) => deleteRow({ name }, id)));
+    return [...this.cacheClearListeners.flatMap((listener) => listener()), ...deletions];
   }
 
   /** Closes the database after the pending writes. */

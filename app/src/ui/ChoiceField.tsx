@@ -21,7 +21,7 @@ export interface ChoiceFieldProps<Value extends ChoiceValue> extends FieldProps 
   choices: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  layout?: 'chips' | 'list';
+  layout?: 'chips' | 'grid' | 'list';
 }
 
 /** Turns `{ F: 'Female' }` into `[{ value: 'F', label: 'Female' }]`. */
@@ -38,7 +38,11 @@ export function ChoiceField<Value extends ChoiceValue>(
   const isList = layout === 'list';
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles[layout]}>
+      <View
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        style={isList ? styles.list : styles.chips}
+      >
         {choices.map((choice) => {
           const isSelected = choice.value === value;
           return (
@@ -49,6 +53,7 @@ export function ChoiceField<Value extends ChoiceValue>(
               onPress={() => onChange(choice.value)}
               style={({ pressed }) => [
                 styles.option,
+                layout === 'grid' && styles.halfWidth,
                 fieldProps.error !== undefined && styles.invalid,
                 pressed && styles.pressed,
                 isSelected && (isList ? styles.selectedRow : styles.selectedChip),
@@ -95,6 +100,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  halfWidth: { flexBasis: '40%' },
   label: { flexGrow: 1 },
   invalid: { borderColor: colors.danger },
   pressed: { backgroundColor: colors.pressed },

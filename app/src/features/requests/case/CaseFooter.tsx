@@ -13,12 +13,15 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
+import { isAwaitingOpinion } from '../list/request-summary';
 import { getRequestStream } from '../tables';
 import { CloseDialog } from './CaseDialogs';
+import { NextCaseButton } from './NextCaseButton';
 import { createEmptyReplyDraft, replyDraftTable, saveReplyDraft } from './reply-drafts';
 import { ReplyComposer } from './ReplyComposer';
 import { caseStrings } from './strings';
 import type { CaseData } from './use-case';
+import { useIdsWithQueuedOpinion } from './use-queued-opinions';
 
 /** The main actions of a case, or the reply that is being written. */
 export function CaseFooter(caseData: CaseData): ReactElement {
@@ -35,6 +38,7 @@ export function CaseFooter(caseData: CaseData): ReactElement {
       stream: getRequestStream(request.id),
     });
   });
+  const hasQueuedOpinion = useIdsWithQueuedOpinion().includes(request.id);
   if (replyDraft) return <ReplyComposer caseData={caseData} initialDraft={replyDraft} />;
 
   const isFinished = record !== undefined && isFinalStatus(record.status);
@@ -54,6 +58,9 @@ export function CaseFooter(caseData: CaseData): ReactElement {
           <ExpertActions record={record} onTake={taking.run} onCompose={composing.run} />
         )}
         <Slot name="caseAction" props={caseData} />
+        {role === 'expert' && record && (hasQueuedOpinion || !isAwaitingOpinion(record.status)) && (
+          <NextCaseButton />
+        )}
       </Row>
     </>
   );
@@ -96,7 +103,14 @@ function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): React
         onPress={() => onCompose('opinion')}
       />
       {!owner && <Button label={strings.take} isFlexible onPress={onTake} />}
-      {isAnswered && <Button label={strings.close} isFlexible onPress={() => setIsClosing(true)} />}
+      {isAnswered && (
+        <Button
+          label={strings.close}
+          variant="secondary"
+          isFlexible
+          onPress={() => setIsClosing(true)}
+        />
+      )}
       {isClosing && <CloseDialog record={record} onDismiss={() => setIsClosing(false)} />}
     </>
   );

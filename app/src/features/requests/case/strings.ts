@@ -21,6 +21,7 @@ export const caseStrings = defineStrings({
     askQuestion: 'Ask question',
     addInfo: 'Add info',
     close: 'Close',
+    nextCase: (count: number) => `Next case (${count})`,
     redirect: 'Redirect',
     dismiss: 'Dismiss',
     composerLabels: {
@@ -61,6 +62,7 @@ export const caseStrings = defineStrings({
     askQuestion: 'Poser une question',
     addInfo: 'Compléter',
     close: 'Clôturer',
+    nextCase: (count) => `Dossier suivant (${count})`,
     redirect: 'Réorienter',
     dismiss: 'Fermer',
     composerLabels: {
