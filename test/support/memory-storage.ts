@@ -9,6 +9,7 @@ import type { Preferences } from '../../app/src/device/preferences';
 
 export class MemoryDatabase implements LocalDatabase {
   readonly rows = new Map<string, StoredRow>();
+  readonly blobs = new Map<string, Uint8Array>();
   /** Set these to make the next operations fail. */
   readError?: Error;
   writeError?: Error;
@@ -20,10 +21,20 @@ export class MemoryDatabase implements LocalDatabase {
 
   async writeRows(changes: RowChange[]) {
     if (this.writeError) throw this.writeError;
-    for (const { table, id, json } of changes) {
-      if (json === null) this.rows.delete(`${table}/${id}`);
-      else this.rows.set(`${table}/${id}`, { table, id, json });
+    for (const { table, id, json, blob } of changes) {
+      const key = `${table}/${id}`;
+      if (json === null) {
+        this.rows.delete(key);
+        this.blobs.delete(key);
+      } else {
+        this.rows.set(key, { table, id, json });
+        if (blob) this.blobs.set(key, blob);
+      }
     }
+  }
+
+  async readBlob(table: string, id: string) {
+    return this.blobs.get(`${table}/${id}`);
   }
 
   close() {}

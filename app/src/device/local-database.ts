@@ -4,14 +4,19 @@ export interface StoredRow {
   json: string;
 }
 
-/** A null `json` deletes the row. */
-export type RowChange = Omit<StoredRow, 'json'> & { json: string | null };
+export interface RowChange extends Omit<StoredRow, 'json'> {
+  /** Null deletes the row and its blob. */
+  json: string | null;
+  /** Bytes kept with the row, which `readRows` does not load. */
+  blob?: Uint8Array;
+}
 
 /** One user's data on this device, encrypted at rest. */
 export interface LocalDatabase {
   readRows(): Promise<StoredRow[]>;
   /** Applies `changes` in order, atomically and durably. */
   writeRows(changes: RowChange[]): Promise<void>;
+  readBlob(table: string, id: string): Promise<Uint8Array | undefined>;
   close(): void;
 }
 

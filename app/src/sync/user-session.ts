@@ -10,6 +10,7 @@ import { Connection } from './connection';
 import { Feed } from './feed';
 import { LocalStore } from './local-store';
 import { Outbox } from './outbox/outbox';
+import { Uploader } from './uploads/uploader';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared between users. */
 export interface UserSession {
@@ -22,6 +23,7 @@ export interface UserSession {
   feed: Feed;
   connection: Connection;
   outbox: Outbox;
+  uploader: Uploader;
   /** Stops all network activity. The store stays open. */
   stopSync(): void;
 }
@@ -55,9 +57,11 @@ export async function openUserSession(
   });
   const feed = new Feed(store, api, device.clock);
   const connection = new Connection(device, api, feed);
-  const outbox = new Outbox({ store, api, feed, connection, clock: device.clock });
+  const uploader = new Uploader(store, database, api);
+  const outbox = new Outbox({ store, api, feed, connection, uploader, clock: device.clock });
   connection.start();
   outbox.start();
+  const stopWiping = uploader.startWiping();
 
   return {
     userId: profile.id,
@@ -68,8 +72,10 @@ export async function openUserSession(
     feed,
     connection,
     outbox,
+    uploader,
     stopSync() {
       isStopped = true;
+      stopWiping();
       outbox.stop();
       connection.stop();
     },

@@ -1,1 +1,3 @@
+export * from './photo-size';
 export * from './routes';
+export * from './schemas';

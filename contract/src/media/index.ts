@@ -1,2 +1,3 @@
 export * from './routes';
 export * from './signed-url';
+export * from './upload';

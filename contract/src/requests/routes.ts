@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { defineCommand, defineRoute } from '../api';
+import { attachmentListSchema } from '../attachments';
 import { createTextSchema, idSchema, instantSchema } from '../common';
 import { requestContentSchema, requestTypeSchema } from './new-request';
 import { requestRecordSchema } from './record';
@@ -41,7 +42,7 @@ export const requestRoutes = {
     name: 'createRequest',
     summary: 'Send a request to an expert group',
     path: '/api/requests',
-    input: { request: requestContentSchema },
+    input: { request: requestContentSchema, attachments: attachmentListSchema.optional() },
   }),
   openRequest: defineCommand({
     name: 'openRequest',
@@ -57,9 +58,13 @@ export const requestRoutes = {
   }),
   addReply: defineCommand({
     name: 'addReply',
-    summary: 'Add an opinion, a question or further information',
+    summary: 'Add an opinion, a question or further information, which can have attachments',
     path: '/api/requests/:requestId/replies',
-    input: { requestId: idSchema, reply: newReplySchema },
+    input: {
+      requestId: idSchema,
+      reply: newReplySchema,
+      attachments: attachmentListSchema.optional(),
+    },
   }),
   redirectRequest: defineCommand({
     name: 'redirectRequest',

@@ -1,3 +1,13 @@
+import { attachmentRecordType } from '@tele/contract/attachments';
 import type { ServerFeature } from '../platform/feature';
+import { loadAttachmentRecords, loadAttachmentSnapshot } from './attachment-records';
 
-export const attachmentsFeature: ServerFeature = {};
+export const attachmentsFeature: ServerFeature = {
+  recordSources: [
+    {
+      type: attachmentRecordType,
+      loadRecords: loadAttachmentRecords,
+      loadSnapshot: loadAttachmentSnapshot,
+    },
+  ],
+};

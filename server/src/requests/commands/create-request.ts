@@ -1,10 +1,12 @@
 import { ApiError } from '@tele/contract/api';
+import type { AttachmentDescriptor } from '@tele/contract/attachments';
 import {
   canGroupReceive,
   findRequestRuleErrors,
   type RequestContent,
   type RequestRecord,
 } from '@tele/contract/requests';
+import { linkAttachments } from '../../attachments/link-attachments';
 import { ensurePatient } from '../../patients/commands';
 import type { UserWork } from '../../platform/context';
 import { createValidationError } from '../../platform/errors';
@@ -14,7 +16,7 @@ import { requireTargetGroup } from './guards';
 
 export async function createRequest(
   work: UserWork,
-  input: { request: RequestContent },
+  input: { request: RequestContent; attachments?: AttachmentDescriptor[] },
   source: RequestRecord['source'],
 ): Promise<void> {
   const ruleErrors = findRequestRuleErrors(input.request, work.now);
@@ -43,6 +45,7 @@ export async function createRequest(
     .executeTakeFirstOrThrow(
       () => new ApiError(409, 'duplicateRequest', `Request ${content.id} already exists`),
     );
+  await linkAttachments(work, request, input.attachments);
   await markRequestRead(work, request.id, request.version);
   await addTimelineEvent(work, request, {
     action: 'request.created',

@@ -1,9 +1,14 @@
+import { SECOND_MS } from '@tele/contract/common';
 import { requestRoutes, type RequestContent } from '@tele/contract/requests';
-import { filterEntriesByRoute, outboxTable } from '../../../sync/outbox/entry';
+import { filterEntriesByRoute, outboxTable, type RetryPolicy } from '../../../sync/outbox/entry';
 import { deleteRow, putRow, type RowChange } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
+import { buildSelection, readSelection } from '../../attachments/selections';
 import { draftTable, getRequestStream } from '../tables';
 import { convertRequestToDraft, type RequestDraft } from './request-draft';
+
+/** An urgent request never stops retrying. */
+const URGENT_RETRY_POLICY: RetryPolicy = { backoffMs: [SECOND_MS, 2 * SECOND_MS] };
 
 export function saveDraft({ store, feed }: UserSession, draft: RequestDraft): Promise<void> {
   const updatedAt = feed.getServerTime().toISOString();
@@ -15,11 +20,16 @@ export function discardDraft({ store }: UserSession, draftId: string): Promise<v
 }
 
 /** Replaces the draft with an outbox entry, in one write. */
-export function sendDraft({ outbox }: UserSession, request: RequestContent): Promise<void> {
+export function sendDraft({ store, outbox }: UserSession, request: RequestContent): Promise<void> {
+  const { attachments, deletions } = readSelection(store, request.id);
   return outbox.enqueueCommand(
     requestRoutes.createRequest,
-    { request },
-    { stream: getRequestStream(request.id), relatedChanges: [deleteRow(draftTable, request.id)] },
+    { request, attachments },
+    {
+      stream: getRequestStream(request.id),
+      retryPolicy: request.urgency === 'urgent' ? URGENT_RETRY_POLICY : undefined,
+      relatedChanges: [deleteRow(draftTable, request.id), ...deletions],
+    },
   );
 }
 
@@ -33,6 +43,7 @@ export function restoreRejectedDrafts({ store, feed }: UserSession): () => void 
         return [
           deleteRow(outboxTable, id),
           putRow(draftTable, draft.id, { ...draft, rejection: lastError }),
+          ...(input.attachments ?? []).map((attachment) => buildSelection(draft.id, attachment)),
         ];
       });
   }

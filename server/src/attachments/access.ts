@@ -1,0 +1,56 @@
+import { attachmentRecordType } from '@tele/contract/attachments';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { UnitOfWork } from '../platform/context';
+import { createNotFoundError } from '../platform/errors';
+import type { Reader } from '../platform/feed/sources';
+import { canReadRequest, listParticipantIds } from '../requests/access';
+import type { AttachmentRow } from './tables';
+
+type AttachmentReference = Pick<AttachmentRow, 'id' | 'authorId' | 'requestId'>;
+
+/** The access predicate of `attachments`: that of the request, or the author while staged. */
+export function canReadAttachment({ userId, now }: Omit<Reader, 'db'>): Expression<SqlBool> {
+  return sql`(
+    case when attachments.request_id is null
+      then attachments.author_id = ${userId}
+        and (attachments.expires_at > ${now} or attachments.claim_device_ids <> '{}')
+      else (select ${canReadRequest(userId)} from requests where id = attachments.request_id)
+    end
+  )`;
+}
+
+export function loadReadableAttachment(
+  reader: Reader,
+  attachmentId: string,
+): Promise<AttachmentRow> {
+  return reader.db
+    .selectFrom('attachments')
+    .selectAll()
+    .where('id', '=', attachmentId)
+    .where(canReadAttachment(reader))
+    .executeTakeFirstOrThrow(() => createNotFoundError('Attachment'));
+}
+
+/** The recipients of the attachment's feed rows. Lock its row first. */
+export async function listAttachmentReaderIds(
+  work: UnitOfWork,
+  { authorId, requestId }: AttachmentReference,
+): Promise<string[]> {
+  if (requestId === null) return [authorId];
+  const request = await work.db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow();
+  return listParticipantIds(work, request);
+}
+
+export async function publishAttachments(
+  work: UnitOfWork,
+  attachments: AttachmentReference[],
+): Promise<void> {
+  for (const attachment of attachments) {
+    const userIds = await listAttachmentReaderIds(work, attachment);
+    work.feed.publishRecord(attachmentRecordType, attachment.id, userIds);
+  }
+}

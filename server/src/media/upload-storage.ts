@@ -1,0 +1,70 @@
+import { ApiError } from '@tele/contract/api';
+import { listUploadChunks } from '@tele/contract/media';
+import pLimit from 'p-limit';
+import type { ServerContext } from '../platform/context';
+import { computeSha256 } from '../platform/crypto';
+import { createNotFoundError } from '../platform/errors';
+import type { Reader } from '../platform/feed/sources';
+import { ObjectNotFoundError } from '../platform/storage/object-storage';
+import type { UploadRow } from './tables';
+
+/** Bounds the memory that whole uploads take in one process. */
+const limitConcurrency = pLimit(4);
+
+export function getChunkPrefix({ storageId }: UploadRow): `${string}/` {
+  return `uploads/${storageId}/`;
+}
+
+/** The prefix of the objects that a command derives from the upload. */
+export function getContentStorageKey({ storageId }: UploadRow): string {
+  return `media/${storageId}`;
+}
+
+/** The access predicate of uploads: only their author uses them. */
+export function loadOwnUpload({ db, userId }: Reader, uploadId: string): Promise<UploadRow> {
+  return db
+    .selectFrom('uploads')
+    .selectAll()
+    .where('id', '=', uploadId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Upload'));
+}
+
+export function createIncompleteUploadError({ id }: UploadRow): ApiError {
+  return new ApiError(409, 'uploadIncomplete', `Upload ${id} is incomplete or not verified`);
+}
+
+/** Reads the chunks back from storage. Unless they have `sha256`, the upload starts over. */
+export function processUploadBytes<Result>(
+  context: ServerContext,
+  upload: UploadRow,
+  sha256: string,
+  processBytes: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
+  return limitConcurrency(async () => {
+    const bytes = await readChunks(context, upload);
+    if (bytes && computeSha256(bytes) === sha256) return processBytes(bytes);
+
+    await context.db
+      .updateTable('uploads')
+      .set({ storedChunkIndexes: [], sha256: null })
+      .where('id', '=', upload.id)
+      .where('isConsumed', '=', false)
+      .execute();
+    const message = `The stored chunks of upload ${upload.id} do not have sha256 ${sha256}`;
+    throw new ApiError(409, 'checksumMismatch', message);
+  });
+}
+
+/** Returns undefined when storage has lost a chunk. */
+async function readChunks(context: ServerContext, upload: UploadRow): Promise<Buffer | undefined> {
+  const reads = listUploadChunks(upload.sizeBytes).map(({ index }) =>
+    context.mediaStore.readObject(`${getChunkPrefix(upload)}${index}`),
+  );
+  try {
+    return Buffer.concat(await Promise.all(reads));
+  } catch (error) {
+    if (error instanceof ObjectNotFoundError) return undefined;
+    throw error;
+  }
+}
