@@ -50,6 +50,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['app/src/device/phone/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'saveToFileAsync',
+          'saveToTemporaryFileAsync',
+          'capturePhotoToFile',
+          'enableFileOutput',
+        ].map((property) => ({
+          property,
+          message: 'Media must never be written to a plain file.',
+        })),
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     rules: {
       'no-restricted-properties': [

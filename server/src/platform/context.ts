@@ -41,6 +41,8 @@ export interface UnitOfWork {
   db: Database;
   now: Date;
   feed: FeedBatch;
+  /** The job runners are notified once of each of these types, after commit. */
+  dueJobTypes: Set<string>;
   runAfterCommit(callback: () => void): void;
 }
 

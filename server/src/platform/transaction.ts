@@ -1,11 +1,13 @@
 import type { DomainEvents, ServerContext, UnitOfWork, UserWork } from './context';
 import { FeedBatch } from './feed/feed-batch';
+import { JOB_DUE_TOPIC } from './jobs/job';
 
 export async function runTransaction<Result>(
   context: ServerContext,
   performWork: (work: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   const feed = new FeedBatch();
+  const dueJobTypes = new Set<string>();
   const commitCallbacks: (() => void)[] = [];
 
   const result = await context.db.transaction().execute(async (db) => {
@@ -15,6 +17,7 @@ export async function runTransaction<Result>(
       db,
       now,
       feed,
+      dueJobTypes,
       runAfterCommit: (callback) => commitCallbacks.push(callback),
     });
     await feed.writeEntries(db, now);
@@ -23,6 +26,7 @@ export async function runTransaction<Result>(
 
   // NOTIFY inside a transaction serialises all commits.
   feed.notifyServers(context.bus);
+  for (const type of dueJobTypes) context.bus.publish(JOB_DUE_TOPIC, type);
   for (const callback of commitCallbacks) callback();
   return result;
 }

@@ -3,6 +3,7 @@ import type { Device } from '../device';
 import { createBrowserAlarm } from './alarm';
 import { createBrowserAudio } from './audio';
 import { createBrowserBiometrics } from './biometrics';
+import { formatBrowserName } from './browser-name';
 import { createBrowserCamera } from './camera';
 import { createBrowserCrashReporter } from './crash-reporter';
 import { createBrowserCredentialStorage } from './credential-storage';
@@ -19,7 +20,7 @@ import { createBrowserScreenPrivacy } from './screen-privacy';
 /** `namespace` prefixes everything that the app stores in this origin. */
 export function createBrowserDevice(namespace: string): Device {
   return {
-    description: { kind: 'browser', name: navigator.platform || 'Browser' },
+    description: { kind: 'browser', name: formatBrowserName(navigator.userAgent) },
     languageTags: navigator.languages,
     hasAddressBar: true,
     clock: systemClock,

@@ -1,4 +1,4 @@
-import { formatPatientName, getPatientSearchText } from '@tele/contract/patients';
+import { formatPatientName, getPatientSearchText, type Patient } from '@tele/contract/patients';
 import { uniqBy } from 'es-toolkit/array';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
@@ -20,14 +20,19 @@ const MAX_RECENT_PATIENTS = 20;
  * the earlier file and its photos keep their own identity.
  */
 export function RecentPatientPicker({
+  otherPatients = [],
   onPick,
 }: {
+  /** Listed before the patients of the user's requests. */
+  otherPatients?: Patient[];
   onPick: (patient: PatientFormValues) => void;
 }): ReactNode {
   const strings = useStrings(patientStrings);
   const formatTraits = usePatientTraitsFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const identifiedPatients = useOwnPatients().filter((patient) => !patient.isProvisional);
+  const identifiedPatients = [...otherPatients, ...useOwnPatients()].filter(
+    (patient) => !patient.isProvisional,
+  );
   if (identifiedPatients.length === 0) return null;
 
   return (

@@ -7,6 +7,7 @@ import type { Connection } from '../connection';
 import { cursorTable, type Feed } from '../feed';
 import type { LocalStore } from '../local-store';
 import { deleteRow, putRow, type RowChange } from '../tables';
+import type { Uploader } from '../uploads/uploader';
 import { deliveryMachine } from './delivery-machine';
 import {
   isPendingEntry,
@@ -22,6 +23,7 @@ export interface OutboxDependencies {
   api: ApiClient;
   feed: Feed;
   connection: Connection;
+  uploader: Uploader;
   clock: Clock;
 }
 

@@ -3,6 +3,7 @@ import { routeTable } from '@tele/contract/routes';
 import type { ApiClient } from '../api-client';
 import { isUnauthenticatedError } from '../authenticated-client';
 import type { Connection } from '../connection';
+import type { Uploader } from '../uploads/uploader';
 import type { SendResult } from './delivery-machine';
 import type { OutboxEntry } from './entry';
 
@@ -10,7 +11,7 @@ const RETRYABLE_CLIENT_STATUSES = [408, 429];
 const NO_RESPONSE_ERROR: ErrorBody = { code: 'network', message: 'No response', details: {} };
 
 export async function sendCommand(
-  { api, connection }: { api: ApiClient; connection: Connection },
+  { api, connection, uploader }: { api: ApiClient; connection: Connection; uploader: Uploader },
   entry: OutboxEntry,
   signal: AbortSignal,
 ): Promise<SendResult> {
@@ -20,6 +21,7 @@ export async function sendCommand(
     return { outcome: 'rejected', error: { code: 'invalidRequest', message, details: {} } };
   }
   try {
+    await uploader.transferUpload(entry, signal);
     const input = { ...entry.input, commandId: entry.id, deviceAt: entry.deviceAt };
     const { cursor } = await api.callRoute(route, input, { signal });
     return { outcome: 'accepted', cursor };
@@ -28,14 +30,15 @@ export async function sendCommand(
   }
 }
 
-export async function classifySendError(
-  error: unknown,
-  connection: Connection,
-): Promise<SendResult> {
+async function classifySendError(error: unknown, connection: Connection): Promise<SendResult> {
   // The session has ended, so the entry waits for the user's next sign-in.
   if (isUnauthenticatedError(error)) return { outcome: 'unreachable' };
   if (error instanceof ApiError) {
-    const isRetryable = error.status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(error.status);
+    // After a checksum mismatch, the next attempt uploads the bytes again.
+    const isRetryable =
+      error.status >= 500 ||
+      error.code === 'checksumMismatch' ||
+      RETRYABLE_CLIENT_STATUSES.includes(error.status);
     return { outcome: isRetryable ? 'retryable' : 'rejected', error: error.toBody() };
   }
   return (await connection.checkReachability())

@@ -29,7 +29,6 @@ export interface Tables {
     onDutyUntil: Date | null;
     disabledAt: Date | null;
     erasedAt: Date | null;
-    searchName: Generated<string>;
   };
   expertGroups: {
     id: Generated<string>;

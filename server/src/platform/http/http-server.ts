@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MINUTE_MS } from '@tele/contract/common';
@@ -23,6 +24,7 @@ import { serveWebApp } from './web-app';
 const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
 /** For receiving one request. Fastify's default is none. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+const MIN_COMPRESSED_BYTES = 8 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
 
 export async function createHttpServer(context: ServerContext): Promise<FastifyInstance> {
@@ -64,6 +66,13 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
     transform: jsonSchemaTransform,
   });
   await serveWebApp(http, context.webDirectory);
+  // After the static files, which are compressed at build time.
+  await http.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    customTypes: /json/,
+    globalDecompression: false,
+  });
   return http;
 }
 

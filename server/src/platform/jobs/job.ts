@@ -63,7 +63,5 @@ export async function scheduleJob<Payload extends object>(
         .doUpdateSet({ payload, runAt, attemptCount: 0, leaseId: null, leaseExpiresAt: null }),
     )
     .execute();
-  if (runAt <= work.now) {
-    work.runAfterCommit(() => work.context.bus.publish(JOB_DUE_TOPIC, type.name));
-  }
+  if (runAt <= work.now) work.dueJobTypes.add(type.name);
 }
