@@ -66,11 +66,13 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
     transform: jsonSchemaTransform,
   });
   await serveWebApp(http, context.webDirectory);
-  // After the static files, which are compressed at build time.
+  // Only JSON is compressed here: static files are compressed at build time, and media by its codec.
+  http.addHook('onRoute', (options) => {
+    if (options.config?.contractRoute?.responseMediaType) options.compress = false;
+  });
   await http.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: MIN_COMPRESSED_BYTES,
-    customTypes: /json/,
     globalDecompression: false,
   });
   return http;
