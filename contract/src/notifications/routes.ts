@@ -13,6 +13,15 @@ export const notificationRoutes = {
     input: { ...pushTokenSchema.shape, language: languageSchema },
     output: z.object({}),
   }),
+  unregisterPushToken: defineRoute({
+    name: 'unregisterPushToken',
+    summary: 'Unbind the token of a phone that cannot show pushes, so that its alerts go by SMS',
+    method: 'DELETE',
+    path: '/api/notifications/token',
+    access: 'user',
+    input: {},
+    output: z.object({}),
+  }),
   setNotificationMuted: defineRoute({
     name: 'setNotificationMuted',
     summary: 'Mute or unmute a category; urgent requests cannot be muted while on duty',

@@ -45,7 +45,7 @@ export const NIHSS_SCALE: Record<
   extinction: { code: '11', maxScore: 2 },
 };
 
-const nihssScoreSchema = z.union([z.int(), z.literal('untestable')]);
+const nihssScoreSchema = z.union([z.int(), z.literal('untestable')], 'required');
 export type NihssScore = z.infer<typeof nihssScoreSchema>;
 export type NihssScores = Record<NihssItem, NihssScore>;
 

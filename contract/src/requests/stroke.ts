@@ -14,15 +14,14 @@ const GLUCOSE_RANGES = {
   'mg/dL': { min: 5, max: 2000 },
 };
 
-const pressureSchema = z
-  .int('invalidPressure')
-  .min(10, 'invalidPressure')
-  .max(350, 'invalidPressure');
-
-/** In mmHg. */
+/** In mmHg. The lower limit refuses a value typed in cmHg, such as 18/11. */
 const bloodPressureSchema = z
-  .object({ systolic: pressureSchema.min(40, 'invalidPressure'), diastolic: pressureSchema })
-  .refine(({ systolic, diastolic }) => systolic > diastolic, 'invalidPressure');
+  .object({ systolic: z.int(), diastolic: z.int() }, 'invalidPressure')
+  .refine(
+    ({ systolic, diastolic }) =>
+      systolic >= 40 && systolic <= 350 && diastolic >= 10 && diastolic < systolic,
+    'invalidPressure',
+  );
 
 export const glucoseUnitSchema = z.enum(['g/L', 'mmol/L', 'mg/dL'], 'required');
 export type GlucoseUnit = z.infer<typeof glucoseUnitSchema>;

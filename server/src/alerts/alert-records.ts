@@ -1,11 +1,32 @@
 import type { Alert, AlertRecipient } from '@tele/contract/alerts';
-import { sql } from 'kysely';
+import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../platform/database/connection';
 import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 import type { Reader } from '../platform/feed/sources';
 import { canReadRequest } from '../requests/access';
 
-/** Loads the alerts that the reader sent or received: all of them, or those of `requestIds`. */
-export function loadAlerts({ db, userId }: Reader, requestIds?: string[]): Promise<Alert[]> {
+const queryAlertsById = prepareQuery((db, { userId, ids }: { userId: string; ids: string[] }) =>
+  selectAlerts(db, userId, sql`alerts.request_id = ${matchAnyId(ids)}`),
+);
+const queryAllAlerts = prepareQuery((db, { userId }: { userId: string }) =>
+  selectAlerts(db, userId, sql`true`),
+);
+
+export function loadAlerts({ db, userId }: Reader, ids: string[]): Promise<Alert[]> {
+  return queryAlertsById(db, { userId, ids });
+}
+
+export function loadAlertSnapshot({ db, userId }: Reader): Promise<Alert[]> {
+  return queryAllAlerts(db, { userId });
+}
+
+/** The alerts that the user sent or received, and whose request they may still read. */
+function selectAlerts(
+  db: Database,
+  userId: string,
+  condition: Expression<SqlBool>,
+): Compilable<Alert> {
   const recipients = sql<AlertRecipient[]>`(
     select coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', users.display_name, 'channel', recipient.channel
@@ -13,7 +34,7 @@ export function loadAlerts({ db, userId }: Reader, requestIds?: string[]): Promi
     from alert_recipients as recipient join users on users.id = recipient.user_id
     where recipient.request_id = requests.id and requests.requester_id = ${userId}
   )`;
-  const query = db
+  return db
     .selectFrom('alerts')
     .innerJoin('requests', 'requests.id', 'alerts.requestId')
     .leftJoin('alertRecipients as reader', (join) =>
@@ -27,9 +48,7 @@ export function loadAlerts({ db, userId }: Reader, requestIds?: string[]): Promi
       formatInstant('reader.ringingSince').$castTo<string | null>().as('ringingSince'),
       recipients.as('recipients'),
     ])
+    .where(condition)
     .where((eb) => eb('requesterId', '=', userId).or('reader.userId', 'is not', null))
     .where(canReadRequest(userId));
-  return (
-    requestIds ? query.where('alerts.requestId', '=', matchAnyId(requestIds)) : query
-  ).execute();
 }

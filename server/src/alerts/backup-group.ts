@@ -24,7 +24,9 @@ export async function addBackupGroup(
     .where('id', '=', previousRequest.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await addTimelineEvent({ ...work, user: undefined, deviceAt: null } as UnitOfWork, request, {
+  // Inside a command, `work` has a user, whom the timeline must not name as the author.
+  const serverWork = { ...work, user: undefined, deviceAt: null };
+  await addTimelineEvent(serverWork, request, {
     action: 'alert.escalated',
     details: { groupName: backup.name },
   });

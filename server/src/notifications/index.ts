@@ -3,7 +3,7 @@ import type { ServerFeature } from '../platform/feature';
 import { handleUserRoute } from '../platform/http/handlers';
 import { handleJob } from '../platform/jobs/job';
 import { runTransaction } from '../platform/transaction';
-import { registerPushToken } from './push-tokens';
+import { deletePushTokens, registerPushToken } from './push-tokens';
 import { routinePushJob, urgentPushJob } from './queue';
 import { sendPushes } from './send-pushes';
 import { loadOwnSettings, setCategoryMuted } from './settings';
@@ -13,6 +13,10 @@ export const notificationsFeature: ServerFeature = {
     handleUserRoute(notificationRoutes.registerPushToken, async ({ context, user, input }) => {
       const row = { ...input, userId: user.id, sessionId: user.sessionId };
       await runTransaction(context, (work) => registerPushToken(work, row));
+      return {};
+    }),
+    handleUserRoute(notificationRoutes.unregisterPushToken, async ({ context, user }) => {
+      await deletePushTokens(context.db, { sessionId: user.sessionId });
       return {};
     }),
     handleUserRoute(notificationRoutes.setNotificationMuted, async ({ context, user, input }) => {
@@ -32,4 +36,10 @@ export const notificationsFeature: ServerFeature = {
       await sendPushes(context, delivery);
     }),
   ),
+  eventHandlers: {
+    async userErased({ db }, { userId }) {
+      await deletePushTokens(db, { userId });
+      await db.deleteFrom('mutedNotificationCategories').where('userId', '=', userId).execute();
+    },
+  },
 };

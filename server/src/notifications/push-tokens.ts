@@ -8,7 +8,7 @@ import type { PushTokenRow } from './tables';
 
 /** Takes the token from the phone's previous user, and replaces the session's previous token. */
 export async function registerPushToken({ db }: UnitOfWork, row: PushTokenRow): Promise<void> {
-  await db.deleteFrom('pushTokens').where('sessionId', '=', row.sessionId).execute();
+  await deletePushTokens(db, { sessionId: row.sessionId });
   await db
     .insertInto('pushTokens')
     .values(row)
@@ -16,13 +16,14 @@ export async function registerPushToken({ db }: UnitOfWork, row: PushTokenRow): 
     .execute();
 }
 
-export async function deletePushToken(
+/** Deletes the tokens that match every field of `filter`. */
+export async function deletePushTokens(
   db: Database,
-  { token, sessionId }: PushTokenRow,
+  filter: { sessionId: string; token?: string } | { userId: string },
 ): Promise<void> {
   await db
     .deleteFrom('pushTokens')
-    .where((eb) => eb.and({ token, sessionId }))
+    .where((eb) => eb.and(filter))
     .execute();
 }
 

@@ -3,7 +3,7 @@ import { scheduleJob } from '../platform/jobs/job';
 import type { PushResult } from '../platform/push/services';
 import { runTransaction } from '../platform/transaction';
 import { KIND_POLICIES, KIND_TEXTS } from './kinds';
-import { deletePushToken, listActiveTokens } from './push-tokens';
+import { deletePushTokens, listActiveTokens } from './push-tokens';
 import { getPushJobType, type Delivery } from './queue';
 import type { PushTokenRow } from './tables';
 
@@ -59,7 +59,9 @@ async function handleFailure(
   result: PushResult,
 ): Promise<void> {
   context.logger.warn({ ...result, service: token.service, kind: delivery.kind }, 'push failed');
-  if (result.outcome === 'invalidToken') await deletePushToken(context.db, token);
+  if (result.outcome === 'invalidToken') {
+    await deletePushTokens(context.db, { sessionId: token.sessionId, token: token.token });
+  }
   if (result.outcome !== 'retry') return;
 
   const runAt = new Date(context.clock.now().getTime() + result.delayMs);

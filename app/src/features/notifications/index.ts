@@ -1,3 +1,8 @@
 import type { AppFeature } from '../../runtime/feature';
+import { NotificationsWrapper } from './NotificationsWrapper';
+import { notificationErrorLabels } from './strings';
 
-export const notificationsFeature: AppFeature = {};
+export const notificationsFeature: AppFeature = {
+  wrapper: NotificationsWrapper,
+  labels: { errors: notificationErrorLabels },
+};

@@ -1,9 +1,11 @@
 import type { NotificationKind } from '@tele/contract/notifications';
 import type { useAppNavigation } from '../../runtime/navigation';
+import type { UserSession } from '../../sync/user-session';
 
 export type NotificationTapHandler = (
   navigation: Pick<ReturnType<typeof useAppNavigation>, 'navigate'>,
   subjectId: string,
+  session: UserSession,
 ) => void;
 
 declare module '../../runtime/feature' {

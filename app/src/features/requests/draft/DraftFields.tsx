@@ -12,7 +12,8 @@ import { RecentPatientPicker } from '../../patients/RecentPatientPicker';
 import { patientStrings } from '../../patients/strings';
 import { DermFields } from '../dermatology/DermFields';
 import { requestStrings } from '../strings';
-import { StrokeFields } from '../stroke/StrokeFields';
+import { OptionalStrokeFields, StrokeFields } from '../stroke/StrokeFields';
+import { StrokePatientFields } from '../stroke/StrokePatientFields';
 import type { RequestDraft } from './request-draft';
 import { RoutingFields } from './RoutingFields';
 import { draftStrings } from './strings';
@@ -22,6 +23,7 @@ export function DraftFields(): ReactElement {
   const { clinicalDetails } = useStrings(draftStrings);
   const { patient: patientTitle } = useStrings(patientStrings);
   const { values: draft, setFieldValue } = useFormikContext<RequestDraft>();
+  const isStroke = draft.type === 'stroke';
   return (
     <>
       <RoutingFields />
@@ -31,17 +33,18 @@ export function DraftFields(): ReactElement {
           <RecentPatientPicker onPick={(patient) => void setFieldValue('patient', patient)} />
         }
       >
-        <PatientFields />
+        {isStroke ? <StrokePatientFields /> : <PatientFields />}
       </Section>
-      {draft.type === 'stroke' && <StrokeFields />}
+      {isStroke && (
+        <>
+          <StrokeFields />
+          <ConsentField />
+          <OptionalStrokeFields />
+        </>
+      )}
       {isDermatologyType(draft.type) && <DermFields />}
       <Section title={clinicalDetails}>
-        <FormTextField
-          name="question"
-          label={strings.question}
-          isOptional={draft.type === 'stroke'}
-          multiline
-        />
+        <FormTextField name="question" label={strings.question} isOptional={isStroke} multiline />
         <FormTextField name="history" label={strings.history} isOptional multiline />
         <DiagnosisField
           label={strings.diagnosis}
@@ -50,14 +53,21 @@ export function DraftFields(): ReactElement {
         />
       </Section>
       <Slot name="draftSection" props={{ draft }} />
-      <Section>
-        <FormChoiceField
-          name="consent"
-          label={strings.consent}
-          layout="list"
-          choices={listChoices(strings.consents)}
-        />
-      </Section>
+      {!isStroke && <ConsentField />}
     </>
+  );
+}
+
+function ConsentField(): ReactElement {
+  const strings = useStrings(requestStrings);
+  return (
+    <Section>
+      <FormChoiceField
+        name="consent"
+        label={strings.consent}
+        layout="list"
+        choices={listChoices(strings.consents)}
+      />
+    </Section>
   );
 }

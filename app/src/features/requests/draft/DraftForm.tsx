@@ -15,7 +15,9 @@ import { convertToFormikErrors } from '../../../ui/form';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
+import { useExpertGroups } from '../../directory/expert-groups';
 import { requestStrings } from '../strings';
+import { findDefaultStrokeGroupId } from '../stroke/default-group';
 import { useRequestNavigation } from '../use-request-navigation';
 import { DraftFields } from './DraftFields';
 import { parseDraft, type RequestDraft } from './request-draft';
@@ -33,9 +35,15 @@ export function DraftForm({ initialDraft }: { initialDraft: RequestDraft }): Rea
   };
   const formatErrorCode = useErrorCodeFormatter();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const groups = useExpertGroups();
+  const [initialValues] = useState(() =>
+    initialDraft.type === 'stroke' && initialDraft.targetGroupId === ''
+      ? { ...initialDraft, targetGroupId: findDefaultStrokeGroupId(session, groups) }
+      : initialDraft,
+  );
 
   const form = useFormik<RequestDraft>({
-    initialValues: initialDraft,
+    initialValues,
     validateOnMount: true,
     validate: (values) =>
       convertToFormikErrors(parseDraft(values, session.feed.getServerTime()).errors),
@@ -60,7 +68,7 @@ export function DraftForm({ initialDraft }: { initialDraft: RequestDraft }): Rea
   return (
     <FormikProvider value={form}>
       <Screen
-        title={strings.newRequest}
+        title={draft.type === 'stroke' ? strings.types.stroke : strings.newRequest}
         onBack={() => navigation.goBack()}
         headerActions={
           <IconButton

@@ -1,56 +1,111 @@
-import { parseTypedDate, parseTypedTime } from '@tele/contract/common';
-import { isFutureOnset, strokeDetailsSchema, type StrokeDetails } from '@tele/contract/requests';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { set } from 'date-fns/set';
+import {
+  computeNihssTotal,
+  strokeDetailsSchema,
+  type GlucoseUnit,
+  type NihssScores,
+  type StrokeDetails,
+} from '@tele/contract/requests';
 import { buildParsedForm, parseTypedNumber, type ParsedForm } from '../../../runtime/parsed-form';
+import {
+  buildPickedOnset,
+  findOnsetErrors,
+  formatOnsetDate,
+  parseOnset,
+  type OnsetFormValues,
+} from './onset-form';
 
-export interface StrokeFormValues {
-  onsetDate: string;
-  onsetTime: string;
-  onsetKind: StrokeDetails['onsetKind'] | null;
+export interface StrokeFormValues extends OnsetFormValues {
+  nihssMethod: 'total' | 'items';
   nihss: string;
+  nihssScores: Partial<NihssScores>;
   anticoagulant: StrokeDetails['anticoagulant'] | null;
+  anticoagulantDrug: string;
+  lastDose: string;
+  deficitSide: NonNullable<StrokeDetails['deficitSide']> | 'unspecified';
+  bloodPressure: string;
+  glucose: { value: string; unit: GlucoseUnit | null };
+  weightKg: string;
+  callbackPhone: string;
 }
 
 export function createEmptyStrokeForm(now: Date): StrokeFormValues {
   return {
-    ...formatOnsetFields(now),
-    onsetTime: '',
     onsetKind: null,
+    onsetDate: formatOnsetDate(now),
+    onsetTime: '',
+    nihssMethod: 'total',
     nihss: '',
+    nihssScores: {},
     anticoagulant: null,
+    anticoagulantDrug: '',
+    lastDose: '',
+    deficitSide: 'unspecified',
+    bloodPressure: '',
+    glucose: { value: '', unit: null },
+    weightKg: '',
+    callbackPhone: '',
   };
 }
 
-export function formatOnsetFields(onset: Date): Pick<StrokeFormValues, 'onsetDate' | 'onsetTime'> {
-  return { onsetDate: format(onset, 'dd/MM/yyyy'), onsetTime: format(onset, 'HH:mm') };
+export function convertStrokeToForm(stroke: StrokeDetails): StrokeFormValues {
+  const { nihssScores, bloodPressure, glucose } = stroke;
+  return {
+    ...buildPickedOnset(new Date(stroke.onsetAt)),
+    onsetKind: stroke.onsetKind,
+    nihssMethod: nihssScores ? 'items' : 'total',
+    nihss: String(stroke.nihss),
+    nihssScores: nihssScores ?? {},
+    anticoagulant: stroke.anticoagulant,
+    anticoagulantDrug: stroke.anticoagulantDrug ?? '',
+    lastDose: stroke.lastDose ?? '',
+    deficitSide: stroke.deficitSide ?? 'unspecified',
+    bloodPressure: bloodPressure ? `${bloodPressure.systolic}/${bloodPressure.diastolic}` : '',
+    glucose: { value: String(glucose?.value ?? ''), unit: glucose?.unit ?? null },
+    weightKg: String(stroke.weightKg ?? ''),
+    callbackPhone: stroke.callbackPhone ?? '',
+  };
 }
 
-export function convertStrokeToForm({
-  onsetAt,
-  nihss,
-  ...details
-}: StrokeDetails): StrokeFormValues {
-  return { ...details, ...formatOnsetFields(new Date(onsetAt)), nihss: String(nihss) };
-}
-
-export function parseOnset(form: StrokeFormValues, now: Date): string | undefined {
-  const { date } = parseTypedDate(form.onsetDate, now);
-  const time = parseTypedTime(form.onsetTime);
-  return date && time ? set(parseISO(date), time).toISOString() : undefined;
-}
-
+/** `now` is the estimated server time. */
 export function parseStrokeForm(form: StrokeFormValues, now: Date): ParsedForm<StrokeDetails> {
-  const onsetAt = parseOnset(form, now);
+  const { nihssMethod, nihssScores } = form;
   const result = strokeDetailsSchema.safeParse({
-    ...form,
-    onsetAt,
-    nihss: parseTypedNumber(form.nihss),
+    onsetAt: parseOnset(form, now),
+    onsetKind: form.onsetKind,
+    ...(nihssMethod === 'items'
+      ? { nihss: computeNihssTotal(nihssScores), nihssScores }
+      : { nihss: parseTypedNumber(form.nihss) }),
+    anticoagulant: form.anticoagulant,
+    ...readOptionalFields(form),
+    sentAt: now.toISOString(),
   });
-  const timeFormatError = parseTypedTime(form.onsetTime) ? undefined : 'invalidTime';
-  return buildParsedForm('stroke', result, {
-    onsetDate: parseTypedDate(form.onsetDate, now).error,
-    onsetTime: onsetAt && isFutureOnset(onsetAt, now) ? 'futureDate' : timeFormatError,
-  });
+  return buildParsedForm('stroke', result, findOnsetErrors(form, now));
+}
+
+function readOptionalFields(form: StrokeFormValues): Record<string, unknown> {
+  const { glucose, deficitSide } = form;
+  return {
+    ...(form.anticoagulant === 'yes' && {
+      anticoagulantDrug: trimToUndefined(form.anticoagulantDrug),
+      lastDose: trimToUndefined(form.lastDose),
+    }),
+    deficitSide: deficitSide === 'unspecified' ? undefined : deficitSide,
+    bloodPressure: trimToUndefined(form.bloodPressure) && parseBloodPressure(form.bloodPressure),
+    glucose: trimToUndefined(glucose.value) && {
+      ...glucose,
+      value: parseTypedNumber(glucose.value),
+    },
+    weightKg: trimToUndefined(form.weightKg) && parseTypedNumber(form.weightKg),
+    callbackPhone: trimToUndefined(form.callbackPhone),
+  };
+}
+
+function trimToUndefined(text: string): string | undefined {
+  return text.trim() || undefined;
+}
+
+/** Returns null, which the schema refuses, unless `text` is two numbers such as "185/110". */
+function parseBloodPressure(text: string): StrokeDetails['bloodPressure'] | null {
+  const match = /^\s*(\d{1,3})[\s/.,-]+(\d{1,3})\s*$/.exec(text);
+  return match && { systolic: Number(match[1]), diastolic: Number(match[2]) };
 }

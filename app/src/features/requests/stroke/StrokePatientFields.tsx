@@ -1,0 +1,73 @@
+import { useField } from 'formik';
+import type { ReactElement } from 'react';
+import { useStrings } from '../../../i18n/language';
+import { useSession } from '../../../sync/hooks';
+import { Button } from '../../../ui/Button';
+import { ChoiceField, listChoices } from '../../../ui/ChoiceField';
+import { FormChoiceField } from '../../../ui/form';
+import { parsePatientForm, type PatientFormValues } from '../../patients/patient-form';
+import { PatientBand } from '../../patients/PatientBand';
+import { PatientFields } from '../../patients/PatientFields';
+import { patientStrings } from '../../patients/strings';
+import { buildProvisionalPatient } from './provisional-identity';
+import { strokeStrings } from './strings';
+
+const AGE_CHOICES = [20, 30, 40, 50, 60, 70, 80, 90].map((value) => ({
+  value,
+  label: `≈ ${value}`,
+}));
+
+/** The patient's identity, or one tap on an estimated age for a provisional one. */
+export function StrokePatientFields(): ReactElement {
+  const { feed } = useSession();
+  const strings = { ...useStrings(patientStrings), ...useStrings(strokeStrings) };
+  const [{ value: form }, , helpers] = useField<PatientFormValues>('patient');
+  const isBlank = form.lastName === '' && form.firstName === '' && form.birthDate === '';
+  const patient = parsePatientForm(form, feed.getServerTime()).value;
+
+  function fillProvisionalIdentity(estimatedAge: number): void {
+    const options = {
+      lastName: strings.provisionalLastName,
+      estimatedAge,
+      now: feed.getServerTime(),
+    };
+    void helpers.setValue(buildProvisionalPatient(form, options));
+  }
+
+  function clearIdentity(): void {
+    void helpers.setValue({
+      ...form,
+      lastName: '',
+      firstName: '',
+      birthDate: '',
+      isProvisional: false,
+    });
+  }
+
+  if (patient?.isProvisional) {
+    return (
+      <>
+        <PatientBand patient={patient} />
+        <FormChoiceField
+          name="patient.sex"
+          label={strings.sex}
+          choices={listChoices(strings.sexes)}
+        />
+        <Button label={strings.changeIdentity} variant="plain" onPress={clearIdentity} />
+      </>
+    );
+  }
+  return (
+    <>
+      {isBlank && (
+        <ChoiceField
+          label={strings.estimatedAge}
+          choices={AGE_CHOICES}
+          value={undefined}
+          onChange={fillProvisionalIdentity}
+        />
+      )}
+      <PatientFields />
+    </>
+  );
+}
