@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createRequiredTextSchema, idSchema, instantSchema } from '../common';
 import { professionalSchema } from '../directory';
+import { keyImageSchema, MAX_KEY_IMAGES_PER_REPLY } from '../viewer/key-image';
 import { MAX_CLINICAL_TEXT_LENGTH } from './new-request';
 import type { RequestAction } from './state-machine';
 
@@ -12,6 +13,7 @@ const replyContentSchema = z.object({
   kind: z.enum(['opinion', 'question', 'info']),
   text: createRequiredTextSchema(MAX_CLINICAL_TEXT_LENGTH),
   conclusion: conclusionSchema.nullable().default(null),
+  keyImages: z.array(keyImageSchema).max(MAX_KEY_IMAGES_PER_REPLY, 'tooManyKeyImages').default([]),
 });
 
 export const newReplySchema = replyContentSchema

@@ -1,5 +1,5 @@
 import type { NewReply, RequestRecord } from '@tele/contract/requests';
-import type { GeneratedAlways, Selectable } from 'kysely';
+import type { GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
 type RecordColumn =
   | 'id'
@@ -37,6 +37,7 @@ declare module '../platform/database/tables' {
       requestId: string;
       authorId: string;
       isLate: boolean;
+      keyImages: JSONColumnType<NewReply['keyImages'], string | undefined>;
       createdAt: Date;
     };
     requestReads: { requestId: string; userId: string; version: number };

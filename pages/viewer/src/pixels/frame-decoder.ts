@@ -1,11 +1,11 @@
 import loadOpenJph from '@cornerstonejs/codec-openjph/wasmjs';
 import type { FrameFormat, ResolutionLevel } from '@tele/contract/archive';
+import type { Samples } from '@tele/contract/viewer';
 
 export interface DecodedFrame {
   width: number;
   height: number;
-  /** Stored values before rescale, row by row. Colour is interleaved RGB. */
-  samples: Uint8Array | Uint16Array | Int16Array;
+  samples: Samples;
 }
 
 /** `segments` are consecutive parts of a codestream, from its start to the end of `level`. */
@@ -15,7 +15,7 @@ export type FrameDecoder = (
   level?: ResolutionLevel,
 ) => DecodedFrame;
 
-const FULL_LEVEL = 2;
+export const FULL_LEVEL = 2;
 
 const SAMPLE_ARRAYS = {
   uint8: Uint8Array,

@@ -1,15 +1,23 @@
 import { ApiError } from '@tele/contract/api';
+import type { AttachmentDescriptor } from '@tele/contract/attachments';
 import {
   ACTION_BY_REPLY_KIND,
   getNextStatus,
   type NewReply,
   type ReplyKind,
 } from '@tele/contract/requests';
+import { linkAttachments } from '../../attachments/link-attachments';
 import type { UserWork } from '../../platform/context';
 import { emitEvent } from '../../platform/transaction';
 import { lockRequest } from '../access';
 import { updateRequest } from '../request-changes';
 import { assertRoleAllows } from './guards';
+
+interface ReplyInput {
+  requestId: string;
+  reply: NewReply;
+  attachments?: AttachmentDescriptor[];
+}
 
 const AUDIT_ACTION_BY_KIND: Record<ReplyKind, string> = {
   opinion: 'opinion.given',
@@ -23,18 +31,30 @@ const AUDIT_ACTION_BY_KIND: Record<ReplyKind, string> = {
  */
 export async function addReply(
   work: UserWork,
-  { requestId, reply }: { requestId: string; reply: NewReply },
+  { requestId, reply, attachments }: ReplyInput,
 ): Promise<void> {
   const previousRequest = await lockRequest(work, requestId);
   const { id, kind, text, conclusion } = reply;
   const action = ACTION_BY_REPLY_KIND[kind];
   assertRoleAllows(work, previousRequest, action);
+  await linkAttachments(work, previousRequest, attachments);
 
   const isLate = previousRequest.isFinished;
   const authorId = work.user.id;
+  const keyImages = JSON.stringify(reply.keyImages);
   await work.db
     .insertInto('replies')
-    .values({ id, kind, text, conclusion, requestId, authorId, isLate, createdAt: work.now })
+    .values({
+      id,
+      kind,
+      text,
+      conclusion,
+      keyImages,
+      requestId,
+      authorId,
+      isLate,
+      createdAt: work.now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(

@@ -1,12 +1,16 @@
 import { requestRoutes, type NewReply, type ReplyKind } from '@tele/contract/requests';
 import { defineLocalTable, deleteRow, putRow } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
+import { readSelection } from '../../attachments/selections';
 import { getRequestStream } from '../tables';
 
-export type ReplyDraft = Omit<NewReply, 'id'>;
+export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'>;
 
 /** By request id. The composer is open for as long as the request has a row here. */
 export const replyDraftTable = defineLocalTable<ReplyDraft>('replyDraft');
+
+/** By request id. The viewer pins them, often before a draft exists, and the next reply takes them. */
+export const pinnedKeyImageTable = defineLocalTable<NewReply['keyImages']>('pinnedKeyImages');
 
 export function createEmptyReplyDraft(kind: ReplyKind): ReplyDraft {
   return { kind, text: '', conclusion: null };
@@ -24,18 +28,24 @@ export function discardReplyDraft({ store }: UserSession, requestId: string): Pr
   return store.write([deleteRow(replyDraftTable, requestId)]);
 }
 
-/** Replaces the draft with an outbox entry, in one write. */
+/** Replaces the draft, its attachments and its key images with an outbox entry, in one write. */
 export function sendReply(
-  { outbox }: UserSession,
+  { outbox, store }: UserSession,
   requestId: string,
   reply: NewReply,
 ): Promise<void> {
+  const keyImages = store.getRow(pinnedKeyImageTable, requestId) ?? [];
+  const { attachments, deletions } = readSelection(store, requestId);
   return outbox.enqueueCommand(
     requestRoutes.addReply,
-    { requestId, reply },
+    { requestId, reply: { ...reply, keyImages }, attachments },
     {
       stream: getRequestStream(requestId),
-      relatedChanges: [deleteRow(replyDraftTable, requestId)],
+      relatedChanges: [
+        deleteRow(replyDraftTable, requestId),
+        deleteRow(pinnedKeyImageTable, requestId),
+        ...deletions,
+      ],
     },
   );
 }

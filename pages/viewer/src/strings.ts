@@ -1,0 +1,83 @@
+import type { Language } from '@tele/contract/common';
+
+const en = {
+  title: 'Image viewer',
+  image: 'Image. Arrow keys change the slice; plus and minus zoom.',
+  slice: 'Slice',
+  tools: 'Tools',
+  toolNames: { browse: 'Scroll', window: 'Window', length: 'Length', probe: 'Value' },
+  series: 'Series',
+  tags: 'Tags',
+  pin: 'Pin',
+  resetZoom: 'Reset zoom',
+  presets: 'Window presets',
+  presetNames: {
+    original: 'Original',
+    brain: 'Brain',
+    stroke: 'Stroke',
+    softTissue: 'Soft tissue',
+    lung: 'Lung',
+    bone: 'Bone',
+    angio: 'Angio',
+  },
+  progress: 'Images loaded',
+  loading: 'Loading…',
+  preview: 'Preview, not for measuring',
+  lossy: 'Lossy original',
+  noSpacing: 'No pixel spacing: lengths are in pixels',
+  faults: {
+    network: 'Cannot load the images. Trying again…',
+    denied: 'This series is no longer available to you.',
+    decoding: 'This slice cannot be displayed.',
+  },
+  hounsfieldUnit: 'HU',
+  sides: { left: 'L', right: 'R', anterior: 'A', posterior: 'P', head: 'H', feet: 'F' },
+  loadingSlice: (sliceNumber: number) => `Loading slice ${sliceNumber}…`,
+  imageCount: (count: number) => (count === 1 ? '1 image' : `${count} images`),
+  instance: (instanceNumber: number) => `Instance ${instanceNumber}`,
+  position: (millimetres: string) => `Position ${millimetres} mm`,
+  thickness: (millimetres: string) => `Thickness ${millimetres} mm`,
+};
+
+export type Strings = typeof en;
+
+const fr: Strings = {
+  title: 'Visionneuse d’images',
+  image: 'Image. Les flèches changent de coupe ; plus et moins règlent le zoom.',
+  slice: 'Coupe',
+  tools: 'Outils',
+  toolNames: { browse: 'Défiler', window: 'Fenêtre', length: 'Mesure', probe: 'Valeur' },
+  series: 'Séries',
+  tags: 'Infos',
+  pin: 'Épingler',
+  resetZoom: 'Annuler le zoom',
+  presets: 'Fenêtres prédéfinies',
+  presetNames: {
+    original: 'D’origine',
+    brain: 'Cerveau',
+    stroke: 'AVC',
+    softTissue: 'Tissus mous',
+    lung: 'Poumon',
+    bone: 'Os',
+    angio: 'Angio',
+  },
+  progress: 'Images chargées',
+  loading: 'Chargement…',
+  preview: 'Aperçu, non mesurable',
+  lossy: 'Original compressé avec perte',
+  noSpacing: 'Taille de pixel inconnue : longueurs en pixels',
+  faults: {
+    network: 'Chargement des images impossible. Nouvel essai…',
+    denied: 'Cette série ne vous est plus accessible.',
+    decoding: 'Cette coupe ne peut pas être affichée.',
+  },
+  hounsfieldUnit: 'UH',
+  sides: { left: 'G', right: 'D', anterior: 'A', posterior: 'P', head: 'S', feet: 'I' },
+  loadingSlice: (sliceNumber) => `Chargement de la coupe ${sliceNumber}…`,
+  imageCount: (count) => (count === 1 ? '1 image' : `${count} images`),
+  instance: (instanceNumber) => `Instance ${instanceNumber}`,
+  position: (millimetres) => `Position ${millimetres} mm`,
+  thickness: (millimetres) => `Épaisseur ${millimetres} mm`,
+};
+
+export const STRINGS: Record<Language, Strings> = { en, fr };

@@ -1,0 +1,1 @@
+alter table replies add column key_images jsonb not null default '[]';
