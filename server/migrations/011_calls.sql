@@ -30,6 +30,7 @@ create table call_participants (
   last_seen_at timestamptz not null,
   left_at timestamptz
 );
+create index on call_participants (call_id);
 create unique index on call_participants (call_id, user_id) where left_at is null;
 create unique index on call_participants (ticket_hash) where ticket_hash is not null;
 

@@ -1,25 +1,35 @@
 import { activeCallRecordType, type ActiveCall } from '@tele/contract/calls';
+import { sql } from 'kysely';
 import { selectProfessional } from '../directory/professionals';
-import { matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 import type { Reader, RecordSource } from '../platform/feed/sources';
 import { canJoinCall } from './access';
 
 export const activeCallSource: RecordSource<ActiveCall> = {
   type: activeCallRecordType,
   loadRecords: loadActiveCalls,
-  loadSnapshot: loadActiveCalls,
+  loadSnapshot: (reader) => loadActiveCalls(reader, null),
 };
 
-async function loadActiveCalls({ db, userId }: Reader, callIds?: string[]): Promise<ActiveCall[]> {
-  let query = db
-    .selectFrom('callSessions')
-    .select(['id', 'kind', 'requestId', 'subjectId', 'ringingUserIds', 'ringsUntil'])
-    .select(selectProfessional('callSessions.callerId').as('caller'))
-    .where('endedAt', 'is', null)
-    .where(canJoinCall(userId));
-  if (callIds) query = query.where('id', '=', matchAnyId(callIds));
+// The query scans the partial index of active calls, of which a region has few at a time.
+const queryActiveCalls = prepareQuery(
+  (db, { userId, callIds }: { userId: string; callIds: string[] | null }) =>
+    db
+      .selectFrom('callSessions')
+      .select(['id', 'kind', 'requestId', 'subjectId', 'ringingUserIds', 'ringsUntil'])
+      .select(selectProfessional('callSessions.callerId').as('caller'))
+      .where('endedAt', 'is', null)
+      .where(sql<boolean>`coalesce(call_sessions.id = any(${callIds}::uuid[]), true)`)
+      .where(canJoinCall(userId)),
+);
 
-  return (await query.execute()).map((call) => ({
+/** Loads every active call of the reader when `callIds` is null. */
+async function loadActiveCalls(
+  { db, userId }: Reader,
+  callIds: string[] | null,
+): Promise<ActiveCall[]> {
+  const calls = await queryActiveCalls(db, { userId, callIds });
+  return calls.map((call) => ({
     id: call.id,
     kind: call.kind,
     subject: { type: call.requestId ? 'request' : 'conversation', id: call.subjectId },

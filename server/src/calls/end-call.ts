@@ -98,11 +98,11 @@ async function endCallIfOver(
   const isRinging = !answeredAt && call.ringingUserIds.length > 0 && call.ringsUntil > work.now;
   if (participants.length >= (isRinging ? 1 : 2)) return;
 
+  const durationMs = await computeDurationMs(work, call);
   for (const participant of participants) {
     await removeParticipant(work, call, participant, 'callEnded');
   }
   const outcome = answeredAt ? 'finished' : unansweredOutcome;
-  const durationMs = answeredAt ? Math.max(0, work.now.getTime() - answeredAt.getTime()) : 0;
   await updateCall(work, call, { endedAt: work.now, outcome, ringingUserIds: [] });
   const details = { outcome, durationMs: String(durationMs) };
   await recordCallEvent(work, call, { action: 'call.ended', details });
@@ -110,4 +110,15 @@ async function endCallIfOver(
   if (conversationId) {
     await addCallEntry(work, { conversationId, callerId, callKind, outcome, durationMs });
   }
+}
+
+/** Runs from the answer to the latest departure, so it excludes the wait for a lost device. */
+async function computeDurationMs(work: UnitOfWork, call: CallRow): Promise<number> {
+  if (!call.answeredAt) return 0;
+  const { leftAt } = await work.db
+    .selectFrom('callParticipants')
+    .select((eb) => eb.fn.max('leftAt').as('leftAt'))
+    .where('callId', '=', call.id)
+    .executeTakeFirstOrThrow();
+  return Math.max(0, (leftAt ?? work.now).getTime() - call.answeredAt.getTime());
 }
