@@ -23,6 +23,7 @@ create table attachments (
 create index on attachments (request_id) where request_id is not null;
 create index on attachments (author_id) where request_id is null or upload_state <> 'uploaded';
 create index on attachments (expires_at) where request_id is null;
+create index on attachments (round_item_id) where round_item_id is not null;
 
 -- Identities that a correction replaced. A photo taken before it can still be on its way.
 create table previous_identities (

@@ -1,1 +1,20 @@
-export const roundRoutes = {};
+import * as z from 'zod';
+import { defineCommand } from '../api';
+import { attachmentListSchema } from '../attachments';
+import { idSchema } from '../common';
+import { roundItemContentSchema } from './schemas';
+
+export const roundRoutes = {
+  saveRoundItem: defineCommand({
+    name: 'saveRoundItem',
+    summary: 'Create a round item or change its note, and move staged attachments into it',
+    path: '/api/round-items',
+    input: { item: roundItemContentSchema, attachments: attachmentListSchema.optional() },
+  }),
+  discardRoundItem: defineCommand({
+    name: 'discardRoundItem',
+    summary: 'Discard a round item and those of its photos that no request or draft uses',
+    path: '/api/round-items/:itemId/discard',
+    input: { itemId: idSchema, reason: z.enum(['user', 'expired']).default('user') },
+  }),
+};

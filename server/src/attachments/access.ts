@@ -54,3 +54,17 @@ export async function publishAttachments(
     work.feed.publishRecord(attachmentRecordType, attachment.id, userIds);
   }
 }
+
+/** Locks in id order, which prevents deadlocks. It applies no access predicate. */
+export function lockAttachments(
+  work: UnitOfWork,
+  condition: Expression<SqlBool>,
+): Promise<AttachmentRow[]> {
+  return work.db
+    .selectFrom('attachments')
+    .selectAll()
+    .where(condition)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}

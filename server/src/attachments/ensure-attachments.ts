@@ -1,9 +1,15 @@
-import { STAGING_LIFETIME_MS, type AttachmentDescriptor } from '@tele/contract/attachments';
+import { ApiError } from '@tele/contract/api';
+import {
+  MAX_STAGED_ATTACHMENTS,
+  STAGING_LIFETIME_MS,
+  type AttachmentDescriptor,
+} from '@tele/contract/attachments';
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { UserWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
 import { createNotFoundError } from '../platform/errors';
+import { lockAttachments } from './access';
 import { assertAttachmentMatches } from './identity-check';
 import type { AttachmentRow } from './tables';
 
@@ -37,18 +43,28 @@ export async function ensureAttachments(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-  const rows = await work.db
-    .selectFrom('attachments')
-    .selectAll()
-    .where('id', '=', matchAnyId(descriptors.map(({ id }) => id)))
-    .where('authorId', '=', authorId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const ids = descriptors.map(({ id }) => id);
+  const rows = await lockAttachments(
+    work,
+    sql`id = ${matchAnyId(ids)} and author_id = ${authorId}`,
+  );
   return uniqBy(descriptors, ({ id }) => id).map((descriptor) => {
     const row = rows.find(({ id, kind }) => id === descriptor.id && kind === descriptor.kind);
     if (!row) throw createNotFoundError('Attachment');
     assertAttachmentMatches(row, descriptor.sourcePatient);
     return row;
   });
+}
+
+export async function assertStagingQuota(work: UserWork): Promise<void> {
+  const { count } = await work.db
+    .selectFrom('attachments')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('authorId', '=', work.user.id)
+    .where('requestId', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (count > MAX_STAGED_ATTACHMENTS) {
+    const message = `A user can stage ${MAX_STAGED_ATTACHMENTS} attachments`;
+    throw new ApiError(429, 'tooManyStagedAttachments', message);
+  }
 }

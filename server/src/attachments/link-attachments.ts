@@ -48,7 +48,6 @@ async function assertWithinLimits(work: StagingWork, requestId: string): Promise
     .selectFrom('attachments')
     .select((eb) => ['kind', eb.fn.countAll<number>().as('count')])
     .where('requestId', '=', requestId)
-    .where('uploadState', '<>', 'failed')
     .groupBy('kind')
     .execute();
   for (const { kind, count } of counts) {

@@ -104,3 +104,7 @@ export class Uploader {
       .flatMap(({ id }) => [deleteRow(uploadTable, id), deleteRow(sentBytesTable, id)]);
   }
 }
+
+function getChunkTimeoutMs({ length }: UploadChunk): number {
+  return BASE_TIMEOUT_MS + Math.ceil(length / MIN_BYTES_PER_SECOND) * SECOND_MS;
+}

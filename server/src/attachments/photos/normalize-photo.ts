@@ -1,0 +1,49 @@
+import { ApiError } from '@tele/contract/api';
+import {
+  encodePhotoWithinLimit,
+  THUMBNAIL_ENCODING,
+  type JpegEncoding,
+} from '@tele/contract/attachments';
+import pLimit from 'p-limit';
+import sharp, { type Sharp } from 'sharp';
+
+const MAX_INPUT_PIXELS = 64_000_000;
+
+/** sharp shares libuv's four threads with token checks, so photos must never take all of them. */
+const limitConcurrency = pLimit(2);
+
+export interface NormalizedPhoto {
+  jpeg: Buffer;
+  thumbnail: Buffer;
+}
+
+/** Re-encodes a JPEG as upright and baseline, with no metadata but its colour profile. */
+export function normalizePhoto(source: Buffer): Promise<NormalizedPhoto> {
+  return limitConcurrency(async () => {
+    const { width, height, space } = await sharp(source, { limitInputPixels: false })
+      .metadata()
+      .catch(throwInvalidPhoto);
+    if (width * height > MAX_INPUT_PIXELS) {
+      const message = `A photo can have ${MAX_INPUT_PIXELS} pixels, got ${width} × ${height}`;
+      throw new ApiError(413, 'tooLarge', message);
+    }
+
+    const jpeg = await encodePhotoWithinLimit((encoding) => {
+      const pipeline = buildPipeline(source, encoding);
+      // Grey and CMYK pixels become sRGB, which their own profile would not describe.
+      return (space === 'srgb' ? pipeline.keepIccProfile() : pipeline).toBuffer();
+    }).catch(throwInvalidPhoto);
+    return { jpeg, thumbnail: await buildPipeline(jpeg, THUMBNAIL_ENCODING).toBuffer() };
+  });
+}
+
+function buildPipeline(source: Buffer, { maxLongSidePx, quality }: JpegEncoding): Sharp {
+  // Some cameras write harmless stray bytes, which the default `failOn: 'warning'` refuses.
+  return sharp(source, { autoOrient: true, failOn: 'error' })
+    .resize(maxLongSidePx, maxLongSidePx, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality });
+}
+
+function throwInvalidPhoto(): never {
+  throw new ApiError(422, 'invalidPhoto', 'The JPEG is damaged or truncated');
+}
