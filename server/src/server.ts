@@ -65,6 +65,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   http.addHook('onClose', async () => {
     broadcaster.stop();
     await jobs.stop();
+    for (const feature of features) await feature.stop?.();
     await closeServerContext(context);
   });
   await jobs.start();

@@ -10,4 +10,6 @@ export interface ServerFeature {
   documentSources?: DocumentSource[];
   jobs?: JobHandler[];
   eventHandlers?: DomainEventHandlers;
+  /** Releases the feature's resources, after its jobs have stopped. */
+  stop?: () => Promise<void>;
 }

@@ -33,6 +33,7 @@ export const requestTimelineLabels = defineStrings({
       `Redirected to ${groupName}${reason ? `: ${reason}` : ''}`,
     'request.patientCorrected': ({ previousName, previousBirthDate }: Details) =>
       `Identity corrected (was ${previousName}, ${previousBirthDate})`,
+    'request.patientIdAdded': 'Patient ID added',
     'request.closed': 'Request closed',
     'request.cancelled': 'Request cancelled',
     'question.asked': 'Question asked',
@@ -48,6 +49,7 @@ export const requestTimelineLabels = defineStrings({
       `Demande réorientée vers ${groupName}${reason ? ` : ${reason}` : ''}`,
     'request.patientCorrected': ({ previousName, previousBirthDate }) =>
       `Identité corrigée (auparavant ${previousName}, ${previousBirthDate})`,
+    'request.patientIdAdded': 'Identifiant du patient ajouté',
     'request.closed': 'Demande clôturée',
     'request.cancelled': 'Demande annulée',
     'question.asked': 'Question posée',

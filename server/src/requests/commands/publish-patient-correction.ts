@@ -1,11 +1,11 @@
-import { formatPatientName } from '@tele/contract/patients';
+import { findIdentityMismatches, formatPatientName } from '@tele/contract/patients';
 import type { DomainEvents, UserWork } from '../../platform/context';
 import { updateRequest } from '../request-changes';
 
 /** Tells the participants of each of the patient's requests that the identity has changed. */
 export async function publishPatientCorrection(
   work: UserWork,
-  { previousPatient }: DomainEvents['patientCorrected'],
+  { previousPatient, patient }: DomainEvents['patientCorrected'],
 ): Promise<void> {
   const requests = await work.db
     .selectFrom('requests')
@@ -18,7 +18,10 @@ export async function publishPatientCorrection(
     previousName: formatPatientName(previousPatient),
     previousBirthDate: previousPatient.birthDate,
   };
+  const isSameIdentity = findIdentityMismatches(previousPatient, patient).length === 0;
+  const isOnlyIdAdded = isSameIdentity && !previousPatient.localId && patient.localId;
+  const action = isOnlyIdAdded ? 'request.patientIdAdded' : 'request.patientCorrected';
   for (const request of requests) {
-    await updateRequest(work, request, {}, { action: 'request.patientCorrected', details });
+    await updateRequest(work, request, {}, { action, details });
   }
 }
