@@ -1,5 +1,6 @@
 import {
   ApiError,
+  type CommandResult,
   type CommandRoute,
   type ParsedRouteInput,
   type Route,
@@ -51,18 +52,27 @@ export function handleCommand<R extends CommandRoute>(
   route: R,
   execute: (work: CommandWork, input: ParsedRouteInput<R>) => Promise<void>,
 ): RouteHandler {
-  return handleUserRoute<CommandRoute>(route, async ({ context, user, input }) => {
-    const { receipt, feed } = await runTransaction(context, async (unitOfWork) => {
-      const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
-      const runCommand = (): Promise<void> => execute(work, input as ParsedRouteInput<R>);
-      return {
-        receipt: await executeCommandOnce(work, { name: route.name, input }, runCommand),
-        feed: work.feed,
-      };
-    });
-    const cursor = feed.getWrittenCursor(user.id) ?? (await readLatestCursor(context.db, user.id));
-    return { receipt, cursor };
+  return handleUserRoute<CommandRoute>(route, (call) =>
+    runCommand(route, call, (work) => execute(work, call.input as ParsedRouteInput<R>)),
+  );
+}
+
+/** The transaction of `handleCommand`, for a handler that has slow work to do before it. */
+export async function runCommand(
+  route: CommandRoute,
+  { context, user, input }: UserRouteCall<CommandRoute>,
+  execute: (work: CommandWork) => Promise<void>,
+): Promise<CommandResult> {
+  const command = { name: route.name, input };
+  const { receipt, feed } = await runTransaction(context, async (unitOfWork) => {
+    const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
+    return {
+      receipt: await executeCommandOnce(work, command, () => execute(work)),
+      feed: work.feed,
+    };
   });
+  const cursor = feed.getWrittenCursor(user.id) ?? (await readLatestCursor(context.db, user.id));
+  return { receipt, cursor };
 }
 
 export function readBearerToken(request: FastifyRequest): string {

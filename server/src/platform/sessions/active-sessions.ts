@@ -40,6 +40,14 @@ export async function authenticateUser(
 ): Promise<SessionUser> {
   const sessionId = await context.accessTokens.readSessionId(accessToken);
   if (!sessionId) throw createUnauthenticatedError();
+  return loadSessionUser(context, sessionId);
+}
+
+/** Throws when the session has ended. */
+export async function loadSessionUser(
+  context: ServerContext,
+  sessionId: string,
+): Promise<SessionUser> {
   const [user] = await querySessionUser(context.db, { sessionId, now: context.clock.now() });
   if (!user) throw createUnauthenticatedError();
   return user;
