@@ -43,6 +43,10 @@ export class LocalStore {
     return this.rowLists.get(table.name) as Value[];
   }
 
+  readBlob(table: Table<unknown>, id: string): Promise<Uint8Array | undefined> {
+    return this.database.readBlob(table.name, id);
+  }
+
   /** Returns a function that unsubscribes. */
   subscribe(table: Table<unknown>, listener: () => void): () => void {
     const listenerId = this.tinybase.addTableListener(table.name, () => listener());
