@@ -1,1 +1,3 @@
+export * from './audit';
 export * from './routes';
+export * from './tickets';

@@ -1,1 +1,4 @@
-export const privacyRoutes = {};
+import { auditRoutes } from './audit';
+import { ticketRoutes } from './tickets';
+
+export const privacyRoutes = { ...ticketRoutes, ...auditRoutes };

@@ -1,0 +1,9 @@
+import { createRequiredTextSchema, foldText } from '../common';
+
+/** The name of a user, an establishment or a group: one line, with a letter or a digit. */
+export const nameSchema = createRequiredTextSchema(120)
+  .overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' '))
+  .refine((name) => foldText(name) !== '', 'required');
+
+/** As typed. The server converts it to E.164 with its default country. */
+export const typedPhoneSchema = createRequiredTextSchema(40).nullable().default(null);
