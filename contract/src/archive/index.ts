@@ -1,3 +1,4 @@
 export * from './link';
 export * from './manifest';
 export * from './routes';
+export * from './series';

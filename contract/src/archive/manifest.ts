@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { seriesLabelSchema } from './series';
 
 export const MAX_SERIES_FRAME_COUNT = 2000;
 
@@ -63,12 +64,7 @@ const manifestStackSchema = z.object({
 export type ManifestStack = z.infer<typeof manifestStackSchema>;
 
 /** Describes an imported series. It holds no patient identity. */
-export const seriesManifestSchema = z.object({
-  modality: z.string(),
-  description: z.string(),
-  /** YYYY-MM-DD and HH:MM, in the archive's time zone. */
-  studyDate: z.string().nullable(),
-  studyTime: z.string().nullable(),
+export const seriesManifestSchema = seriesLabelSchema.extend({
   formats: z.array(frameFormatSchema),
   stacks: z.array(manifestStackSchema),
 });

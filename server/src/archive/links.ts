@@ -1,3 +1,4 @@
+import { ApiError } from '@tele/contract/api';
 import { archiveLinkSchema, type ArchiveLink } from '@tele/contract/archive';
 import { profileRecordType } from '@tele/contract/profile';
 import type { ServerContext, UnitOfWork } from '../platform/context';
@@ -40,6 +41,15 @@ export async function loadArchiveLink(
     await decryptCredential(serverSecret, row.encryptedCredentials),
   );
   return archiveLinkSchema.parse({ url: row.url, credentials });
+}
+
+export async function requireArchiveLink(
+  context: Pick<ServerContext, 'db' | 'serverSecret'>,
+  establishmentId: string,
+): Promise<ArchiveLink> {
+  const link = await loadArchiveLink(context, establishmentId);
+  if (link) return link;
+  throw new ApiError(409, 'archiveNotLinked', `Establishment ${establishmentId} has no archive`);
 }
 
 async function publishLinkState(

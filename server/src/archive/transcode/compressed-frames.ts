@@ -1,0 +1,108 @@
+import codecs from 'dcmjs-codecs';
+import { readBuffers, readFrameCount, type Dataset } from '../dicom/dataset';
+import type { PixelLayout, RawFrame } from './pixel-layout';
+import { InstanceRefusal } from './refusal';
+
+const { Context, NativeCodecs } = codecs;
+
+type DecoderName = Extract<keyof typeof NativeCodecs, `decode${string}`>;
+
+const DECODER_BY_TRANSFER_SYNTAX: Record<string, DecoderName | undefined> = {
+  '1.2.840.10008.1.2.4.50': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.51': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.53': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.55': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.57': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.70': 'decodeJpeg',
+  '1.2.840.10008.1.2.4.80': 'decodeJpegLs',
+  '1.2.840.10008.1.2.4.81': 'decodeJpegLs',
+  '1.2.840.10008.1.2.4.90': 'decodeJpeg2000',
+  '1.2.840.10008.1.2.4.91': 'decodeJpeg2000',
+  '1.2.840.10008.1.2.4.201': 'decodeJpeg2000',
+  '1.2.840.10008.1.2.4.202': 'decodeJpeg2000',
+  '1.2.840.10008.1.2.4.203': 'decodeJpeg2000',
+  '1.2.840.10008.1.2.5': 'decodeRle',
+};
+
+/** EOI in JPEG and JPEG-LS, and EOC in JPEG 2000. Padding can follow it. */
+const END_MARKER = Buffer.from([0xff, 0xd9]);
+
+codecs.log.disableAll();
+
+export async function* decodeCompressedFrames(
+  dataset: Dataset,
+  layout: PixelLayout,
+): AsyncGenerator<RawFrame> {
+  const decoderName = DECODER_BY_TRANSFER_SYNTAX[layout.transferSyntax];
+  if (!decoderName) {
+    const message = `Transfer syntax ${layout.transferSyntax} is not supported`;
+    throw new InstanceRefusal('unsupported', message);
+  }
+  if (!NativeCodecs.isInitialized()) await NativeCodecs.initializeAsync();
+  for (const encodedFrame of joinFragments(dataset)) {
+    // The JPEG decoder would fill the missing rows with grey and report success.
+    if (decoderName === 'decodeJpeg' && encodedFrame.lastIndexOf(END_MARKER) < 0) {
+      throw new InstanceRefusal('damaged', 'The JPEG data is truncated');
+    }
+    yield decodeFrame(decoderName, encodedFrame, layout);
+  }
+}
+
+/** Returns one buffer for each frame. The parser joins fragments only by an offset table. */
+function joinFragments(dataset: Dataset): Buffer[] {
+  const fragments = readBuffers(dataset, 'PixelData');
+  const frameCount = readFrameCount(dataset);
+  if (fragments.length === frameCount) return fragments;
+  if (frameCount === 1) return [Buffer.concat(fragments)];
+
+  const endIndexes = fragments.flatMap((fragment, index) =>
+    fragment.subarray(-3).includes(END_MARKER) ? [index + 1] : [],
+  );
+  if (endIndexes.length !== frameCount) {
+    const message = `PixelData has ${endIndexes.length} of ${frameCount} frames`;
+    throw new InstanceRefusal('damaged', message);
+  }
+  return endIndexes.map((end, index) => Buffer.concat(fragments.slice(endIndexes[index - 1], end)));
+}
+
+function decodeFrame(
+  decoderName: DecoderName,
+  encodedFrame: Buffer,
+  layout: PixelLayout,
+): RawFrame {
+  const bytes = runDecoder(decoderName, encodedFrame, layout);
+  const sampleCount = layout.rows * layout.columns * layout.samplesPerPixel;
+  // The codestream's precision overrides BitsAllocated. The output is padded to an even length.
+  const bitsAllocated = [layout.bitsAllocated, 8, 16].find((bitCount) =>
+    [0, 1].includes(bytes.length - (sampleCount * bitCount) / 8),
+  );
+  if (bitsAllocated === undefined) {
+    throw new InstanceRefusal('damaged', 'The decoded size disagrees with Rows and Columns');
+  }
+  const bitsStored = Math.min(layout.bitsStored, bitsAllocated);
+  return {
+    bytes: bytes.subarray(0, (sampleCount * bitsAllocated) / 8),
+    layout: { ...layout, bitsAllocated, bitsStored, highBit: bitsStored - 1, isPlanar: false },
+  };
+}
+
+function runDecoder(name: DecoderName, encodedBuffer: Buffer, layout: PixelLayout): Uint8Array {
+  try {
+    const input = new Context({
+      encodedBuffer,
+      width: layout.columns,
+      height: layout.rows,
+      bitsAllocated: layout.bitsAllocated,
+      bitsStored: layout.bitsStored,
+      samplesPerPixel: layout.samplesPerPixel,
+      pixelRepresentation: Number(layout.isSigned),
+      photometricInterpretation: layout.photometric,
+      planarConfiguration: 0,
+    });
+    return NativeCodecs[name](input).getDecodedBuffer() ?? new Uint8Array();
+  } catch (error) {
+    // An exception leaks the module's memory and stack, so the next frame gets a new instance.
+    NativeCodecs.release();
+    throw new InstanceRefusal('damaged', `The pixel data cannot be decoded (${String(error)})`);
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  MAX_SERIES_FRAME_COUNT,
+  type ArchiveIdentity,
+  type RefusalCode,
+  type SeriesLabel,
+} from '@tele/contract/archive';
+import { flattenFrameAttributes, readFrameCount, readText, type Dataset } from '../dicom/dataset';
+import { readIdentity, readSeriesLabel } from '../dicom/study-attributes';
+import { decodeCompressedFrames } from './compressed-frames';
+import { readFrameAttributes, type FrameAttributes } from './frame-attributes';
+import { encodeFrame, type Segments } from './htj2k';
+import { isNativeTransferSyntax, readNativeFrames } from './native-frames';
+import { parseDicomFile } from './parse-file';
+import { readPixelLayout } from './pixel-layout';
+import { InstanceRefusal } from './refusal';
+import { normalizeFrame } from './samples';
+
+export interface InstanceHeader {
+  sopInstanceUid: string;
+  identity: ArchiveIdentity;
+  label: SeriesLabel;
+  frameCount: number;
+}
+
+export interface TranscodedFrame extends FrameAttributes {
+  segments: Segments;
+}
+
+export interface TranscodedInstance {
+  /** Absent when the file cannot be parsed. */
+  header?: InstanceHeader;
+  /** Every frame, or none when there is a `refusal`. */
+  frames: TranscodedFrame[];
+  refusal?: { code: RefusalCode; reason: string };
+}
+
+export async function transcodeInstance(file: Uint8Array): Promise<TranscodedInstance> {
+  let header: InstanceHeader | undefined;
+  try {
+    const dataset = parseDicomFile(file);
+    header = {
+      sopInstanceUid: readText(dataset, 'SOPInstanceUID'),
+      identity: readIdentity(dataset),
+      label: readSeriesLabel(dataset),
+      frameCount: readFrameCount(dataset),
+    };
+    return { header, frames: await transcodeFrames(dataset) };
+  } catch (error) {
+    if (!(error instanceof InstanceRefusal)) throw error;
+    return { header, frames: [], refusal: { code: error.code, reason: error.message } };
+  }
+}
+
+async function transcodeFrames(dataset: Dataset): Promise<TranscodedFrame[]> {
+  const layout = readPixelLayout(dataset);
+  const frameCount = readFrameCount(dataset);
+  if (frameCount > MAX_SERIES_FRAME_COUNT) {
+    throw new InstanceRefusal('unsupported', `${frameCount} frames exceed the limit of a series`);
+  }
+  const readFrames = isNativeTransferSyntax(layout.transferSyntax)
+    ? readNativeFrames
+    : decodeCompressedFrames;
+
+  const frames: TranscodedFrame[] = [];
+  for await (const rawFrame of readFrames(dataset, layout)) {
+    const pixels = normalizeFrame(dataset, rawFrame);
+    const attributes = readFrameAttributes(flattenFrameAttributes(dataset, frames.length), pixels);
+    frames.push({ ...attributes, segments: await encodeFrame(pixels) });
+  }
+  return frames;
+}

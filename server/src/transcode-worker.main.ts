@@ -1,0 +1,1 @@
+export { transcodeInstance as default } from './archive/transcode/transcode-instance';
