@@ -8,7 +8,8 @@ import { Button } from '../../ui/Button';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
 import type { AuthController } from './auth-controller';
 import { AuthProvider, useAuth } from './context';
-import { PasswordUnlockScreen } from './PasswordUnlockScreen';
+import { LockedLayout } from './LockedLayout';
+import { PasswordUnlockForm } from './PasswordUnlockForm';
 import { SignInScreen } from './SignInScreen';
 import { authStrings } from './strings';
 
@@ -35,7 +36,7 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
     case 'signedOut':
       return <SignInScreen hasSessionExpired={state.hasSessionExpired} />;
     case 'locked':
-      return <PasswordUnlockScreen onUnlocked={() => auth.restoreSession()} />;
+      return (<LockedLayout description={strings.lockedHelp}><PasswordUnlockForm onUnlocked={() => auth.restoreVerifiedSession()} /></LockedLayout>);
     case 'signedIn':
       return <SessionProvider value={state.session}>{children}</SessionProvider>;
     case 'storageError':

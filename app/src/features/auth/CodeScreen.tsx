@@ -5,8 +5,8 @@ import { useStrings } from '../../i18n/language';
 import { useAsyncAction, type AsyncAction } from '../../runtime/use-async-action';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
-import { TextField } from '../../ui/TextField';
 import { AuthLayout } from './AuthLayout';
+import { CodeField } from './CodeField';
 import { useAuth } from './context';
 import { SignInErrorBanner } from './SignInErrorBanner';
 import { authErrorLabels, authStrings } from './strings';
@@ -35,17 +35,15 @@ export function CodeScreen({ challenge, password, resend, onBack }: Props): Reac
 
   return (
     <AuthLayout title={strings.codeTitle} description={strings.codeSources[challenge.method]}>
-      <TextField
-        label={strings.code}
+      <CodeField
         value={code}
         error={isMalformed ? errorLabels.sixDigits : undefined}
         onChangeText={setCode}
         autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
         onSubmitEditing={() => verification.run()}
       />
-      <SignInErrorBanner action={resend.error ? resend : verification} />
+      <SignInErrorBanner action={resend} />
+<SignInErrorBanner action={verification} />
       <Button
         label={strings.signIn}
         isPending={verification.isPending}

@@ -2,6 +2,7 @@ import type { Challenge } from '@tele/contract/auth';
 import { useState, type ReactElement } from 'react';
 import { useLanguage, useStrings } from '../../i18n/language';
 import { useErrorCodeFormatter } from '../../runtime/labels';
+import { Slot } from '../../runtime/Slot';
 import { useAsyncAction } from '../../runtime/use-async-action';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -65,6 +66,7 @@ export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean
       />
       <SignInErrorBanner action={signIn} />
       <Button label={strings.continue} isPending={signIn.isPending} onPress={signIn.run} />
+      <Slot name="signInAction" props={{ identifier }} />
     </AuthLayout>
   );
 }

@@ -50,6 +50,12 @@ export class AuthController {
     });
   }
 
+  /** Opens the session unlocked, for a user who has just entered the password. */
+  restoreVerifiedSession(): Promise<void> {
+    this.lastActivity.record();
+    return this.restoreSession();
+  }
+
   startSignIn(input: {
     identifier: string;
     password: string;
@@ -71,9 +77,8 @@ export class AuthController {
       device,
     });
     this.revoker.replaceCurrentSession(grant.revocationToken);
-    this.lastActivity.record();
     await this.device.credentialStorage.createCredentials(JSON.stringify(grant), password);
-    await this.restoreSession();
+    await this.restoreVerifiedSession();
   }
 
   /** Erases the credentials and the cache. Unsent work stays, encrypted, for the same user. */

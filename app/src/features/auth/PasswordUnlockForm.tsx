@@ -3,17 +3,14 @@ import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { useAsyncAction } from '../../runtime/use-async-action';
 import { Button } from '../../ui/Button';
-import { AuthLayout } from './AuthLayout';
-import { useAuth } from './context';
 import { PasswordField } from './PasswordField';
 import { authStrings } from './strings';
 
-export function PasswordUnlockScreen({
+export function PasswordUnlockForm({
   onUnlocked,
 }: {
   onUnlocked: () => Promise<void> | void;
 }): ReactElement {
-  const auth = useAuth();
   const { passwordLock } = useDevice().credentialStorage;
   const strings = useStrings(authStrings);
   const [password, setPassword] = useState('');
@@ -26,7 +23,7 @@ export function PasswordUnlockScreen({
   });
 
   return (
-    <AuthLayout title={strings.locked} description={strings.lockedHelp}>
+    <>
       <PasswordField
         label={strings.password}
         value={password}
@@ -36,7 +33,6 @@ export function PasswordUnlockScreen({
         onSubmitEditing={() => unlocking.run()}
       />
       <Button label={strings.unlock} isPending={unlocking.isPending} onPress={unlocking.run} />
-      <Button label={strings.useOtherAccount} variant="plain" onPress={() => void auth.signOut()} />
-    </AuthLayout>
+</>
   );
 }
