@@ -1,10 +1,11 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { serviceWorkerPlugin } from './service-worker-plugin';
 
 export default defineConfig({
   root: path.join(import.meta.dirname, 'web'),
-  plugins: [react()],
+  plugins: [react(), serviceWorkerPlugin],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

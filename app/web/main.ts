@@ -1,6 +1,15 @@
+import { PASSWORD_LINK_PATH } from '@tele/contract/accounts';
 import { createBrowserDevice } from '../src/device/browser';
-import { mountApp } from './mount-app';
+import { mountApp, mountPasswordLinkPage } from './mount-app';
 
 const NAMESPACE = 'tele';
 
-mountApp(createBrowserDevice(NAMESPACE), NAMESPACE);
+/** Without the worker, as where a policy blocks it, the app only needs the network to start. */
+function registerServiceWorker(): void {
+  navigator.serviceWorker?.register('/service-worker.js').catch(console.warn);
+}
+
+const device = createBrowserDevice(NAMESPACE);
+if (location.pathname === PASSWORD_LINK_PATH) mountPasswordLinkPage(device);
+else mountApp(device, NAMESPACE);
+window.addEventListener('load', registerServiceWorker);

@@ -1,8 +1,10 @@
 import { flushSync } from 'react-dom';
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 import type { Device } from '../src/device/device';
+import { SetPasswordScreen } from '../src/features/accounts/password/SetPasswordScreen';
 import { App } from '../src/shell/App';
 import { AppProviders } from '../src/shell/AppProviders';
+import { createApiClient } from '../src/sync/api-client';
 import { InactiveTabScreen } from './InactiveTabScreen';
 import { claimActiveTab } from './active-tab';
 import './page.css';
@@ -11,10 +13,28 @@ function setDocumentLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
-export function mountApp(device: Device, namespace: string): void {
+function createPageRoot(): Root {
   const container = document.getElementById('root');
   if (!container) throw new Error('The page has no element with id "root"');
-  const root = createRoot(container);
+  return createRoot(container);
+}
+
+/** Opens no session, so a link from a mail does not displace the tab in which the app runs. */
+export function mountPasswordLinkPage(device: Device): void {
+  window.addEventListener('hashchange', () => location.reload());
+  createPageRoot().render(
+    <AppProviders device={device} onLanguageChange={setDocumentLanguage}>
+      <SetPasswordScreen
+        api={createApiClient(device.network.serverUrl)}
+        token={location.hash.slice(1)}
+        onExit={() => location.replace('/')}
+      />
+    </AppProviders>,
+  );
+}
+
+export function mountApp(device: Device, namespace: string): void {
+  const root = createPageRoot();
   let onStopped = (): void => {};
 
   function renderInactiveTab(onActivate: () => void): void {

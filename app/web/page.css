@@ -12,3 +12,8 @@ body {
 #root {
   display: flex;
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -8,7 +8,7 @@ import {
   selectActiveSessions,
   type SessionUser,
 } from '../platform/sessions/active-sessions';
-import { runTransaction } from '../platform/transaction';
+import { emitEvent, runTransaction } from '../platform/transaction';
 
 const MAX_LISTED_DEVICES = 100;
 
@@ -34,15 +34,16 @@ export function revokeDeviceSession(
   user: SessionUser,
   sessionId: string,
 ): Promise<void> {
-  return runTransaction(context, async (work) => {
-    const { deviceName } = await work.db
+  return runTransaction(context, async (unitOfWork) => {
+    const work = { ...unitOfWork, user, deviceAt: null };
+    const { deviceId, deviceName } = await work.db
       .selectFrom('sessions')
-      .select('deviceName')
+      .select(['deviceId', 'deviceName'])
       .where('id', '=', sessionId)
       .where('userId', '=', user.id)
       .executeTakeFirstOrThrow(() => createNotFoundError('Session'));
     await revokeSessions(work, { userId: user.id, id: sessionId });
-    const details = { deviceName };
-    await recordAuditEvent({ ...work, user }, { action: 'session.revoked', details });
+    await recordAuditEvent(work, { action: 'session.revoked', details: { deviceName } });
+    await emitEvent(work, 'deviceRevoked', { userId: user.id, deviceId });
   });
 }

@@ -1,25 +1,20 @@
-import type { ReactNode } from 'react';
-import { commonStrings } from '../../i18n/common-strings';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
-import { ChoiceField, type ChoiceFieldProps } from '../../ui/ChoiceField';
-import { useIsBiometricsAvailable } from './pin-hooks';
+import { SwitchField } from '../../ui/SwitchField';
 import { lockStrings } from './strings';
 
-export function BiometricsField(
-  props: Pick<ChoiceFieldProps<boolean>, 'value' | 'onChange' | 'error'>,
-): ReactNode {
+/** Nothing is rendered on a device without biometrics. */
+export function BiometricsField(props: {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}): ReactNode {
+  const { biometrics } = useDevice();
   const strings = useStrings(lockStrings);
-  const common = useStrings(commonStrings);
-  if (!useIsBiometricsAvailable()) return null;
-  return (
-    <ChoiceField
-      {...props}
-      label={strings.useBiometrics}
-      hint={strings.biometricsHint}
-      choices={[
-        { value: true, label: common.yes },
-        { value: false, label: common.no },
-      ]}
-    />
-  );
+  const [isAvailable, setIsAvailable] = useState(false);
+  useEffect(() => {
+    biometrics.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
+  }, [biometrics]);
+  if (!isAvailable) return null;
+  return <SwitchField {...props} label={strings.useBiometrics} hint={strings.biometricsHint} />;
 }

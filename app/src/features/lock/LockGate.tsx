@@ -3,15 +3,17 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/context';
 import { useSession } from '../../sync/hooks';
+import { Cover } from '../../ui/Cover';
 import { useAuth } from '../auth/context';
 import { AppLock } from './app-lock';
 import { AppLockProvider } from './context';
-import { CoverableContent } from './CoverableContent';
 import { inhibitLockInForeground } from './foreground-inhibitor';
+import { HiddenInBackground } from './HiddenInBackground';
 import { LockScreen } from './LockScreen';
 import { usePinSettings } from './pin-hooks';
 import { PinSetupScreen } from './PinSetupScreen';
 
+/** `children` stay mounted while locked, so typed text is kept and alerts still sound. */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
   const lock = useRunningLock();
   const { isLocked } = useStore(lock.state);
@@ -19,8 +21,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   const needsPin = usePinSettings() === undefined && !passwordLock;
   return (
     <AppLockProvider value={lock}>
-      <CoverableContent isCovered={isLocked || needsPin}>{children}</CoverableContent>
-      {isLocked ? <LockScreen /> : needsPin && <PinSetupScreen />}
+<Cover overlay={isLocked ? <LockScreen /> : needsPin && <PinSetupScreen />}><HiddenInBackground>{children}</HiddenInBackground></Cover>
     </AppLockProvider>
   );
 }

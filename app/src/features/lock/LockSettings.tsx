@@ -5,6 +5,7 @@ import { useStrings } from '../../i18n/language';
 import { useAsyncAction } from '../../runtime/use-async-action';
 import { useRow, useSession } from '../../sync/hooks';
 import { putRow, SINGLE_ROW_ID } from '../../sync/tables';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Section } from '../../ui/Section';
@@ -55,10 +56,7 @@ function BiometricsSetting({ settings }: { settings: PinSettings }): ReactElemen
     await writePinSettings(session, { ...settings, hasBiometrics });
   });
   return (
-    <BiometricsField
-      value={settings.hasBiometrics}
-      error={hasFailed ? strings.biometricsFailed : change.errorMessage}
-      onChange={change.run}
-    />
+<><BiometricsField value={settings.hasBiometrics} onChange={change.run} />
+<Banner tone="danger" message={hasFailed ? strings.biometricsFailed : change.errorMessage} /></>
   );
 }

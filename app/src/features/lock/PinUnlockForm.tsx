@@ -1,6 +1,5 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { useAsyncAction } from '../../runtime/use-async-action';
@@ -65,8 +64,6 @@ function BiometricUnlock(props: { isEnabled: boolean; onUnlocked: () => void }):
   const [isInvalidated, setIsInvalidated] = useState(false);
 
   const verification = useAsyncAction(async () => {
-    // A field of the covered screen may still have the keyboard focus.
-    Keyboard.dismiss();
     const result = await verifyBiometrics(session, biometrics, prompt);
     setIsInvalidated(result === 'invalidated');
     if (result === 'verified') onUnlocked();

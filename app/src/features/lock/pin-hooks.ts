@@ -1,6 +1,4 @@
-import { useEffect, useState } from 'react';
 import type { BiometricPrompt } from '../../device/biometrics';
-import { useDevice } from '../../device/context';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
 import { useRow, useSession } from '../../sync/hooks';
@@ -13,15 +11,6 @@ export function usePinSettings(): PinSettings | undefined {
   const { expiresAt } = useSession();
   const settings = useRow(pinSettingsTable, SINGLE_ROW_ID);
   return settings?.sessionExpiresAt === expiresAt ? settings : undefined;
-}
-
-export function useIsBiometricsAvailable(): boolean {
-  const { biometrics } = useDevice();
-  const [isAvailable, setIsAvailable] = useState(false);
-  useEffect(() => {
-    biometrics.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
-  }, [biometrics]);
-  return isAvailable;
 }
 
 export function useBiometricPrompt(): BiometricPrompt {

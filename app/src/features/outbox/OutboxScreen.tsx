@@ -6,8 +6,8 @@ import { useStrings } from '../../i18n/language';
 import { useLabels } from '../../runtime/labels';
 import { useAppNavigation } from '../../runtime/navigation';
 import { Slot } from '../../runtime/Slot';
-import { useRows, useSession } from '../../sync/hooks';
-import { isPendingEntry, isUnsentWork, outboxTable, sortEntries } from '../../sync/outbox/entry';
+import { useSession } from '../../sync/hooks';
+import { isPendingEntry } from '../../sync/outbox/entry';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { DeliveryStatus } from './DeliveryStatus';
 import { outboxStrings } from './strings';
 import { OfflineBanner } from './SyncBanners';
+import { useUnsentWork } from './use-unsent-work';
 
 export function OutboxScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -25,16 +26,17 @@ export function OutboxScreen(): ReactElement {
   const common = useStrings(commonStrings);
   const findCommandLabel = useLabels('commands');
   const { formatDateTime } = useDateFormats();
-  const entries = sortEntries(useRows(outboxTable).filter(isUnsentWork));
+  const entries = useUnsentWork();
   const [entryIdToDiscard, setEntryIdToDiscard] = useState<string>();
 
   return (
     <Screen title={strings.title} onBack={() => navigation.goBack()} pinned={<OfflineBanner />}>
-      {entries.length === 0 && <EmptyState icon={CircleCheck} title={strings.empty} />}
+      {entries.length === 0 && <EmptyState icon={CircleCheck} title={strings.empty} description={strings.emptyHelp} />}
       {entries.map((entry) => (
         <Section key={entry.id} title={findCommandLabel(entry.routeName)}>
           <Text variant="caption" color="muted">
             {formatDateTime(entry.createdAt)}
+{entry.attempts > 0 && ` · ${strings.attemptCount(entry.attempts)}`}
           </Text>
           <Slot name="outboxEntryContent" props={{ entry }} />
           <DeliveryStatus entry={entry}>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tele/contract/common';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -5,25 +6,27 @@ import { useDateFormats } from '../../i18n/dates';
 import { useStrings } from '../../i18n/language';
 import { useAppNavigation } from '../../runtime/navigation';
 import { serverContactTable } from '../../sync/feed';
-import { useConnectionStatus, useRow, useRows } from '../../sync/hooks';
-import { isPendingEntry, isUnsentWork, outboxTable } from '../../sync/outbox/entry';
+import { useConnectionStatus, useRow, useServerTime } from '../../sync/hooks';
+import { isPendingEntry } from '../../sync/outbox/entry';
 import { SINGLE_ROW_ID } from '../../sync/tables';
 import { Banner } from '../../ui/Banner';
 import { outboxStrings } from './strings';
+import { useUnsentWork } from './use-unsent-work';
 
 export function OfflineBanner(): ReactNode {
   const strings = useStrings(outboxStrings);
-  const { formatTime } = useDateFormats();
+  const { formatRecentTime } = useDateFormats();
   const contact = useRow(serverContactTable, SINGLE_ROW_ID);
+  const now = useServerTime(MINUTE_MS);
   if (useConnectionStatus() !== 'offline') return null;
-  const message = contact ? strings.offlineSince(formatTime(contact.serverTime)) : strings.offline;
+  const message = contact ? strings.offlineSince(formatRecentTime(contact.serverTime, now)) : strings.offline;
   return <Banner tone="warning" icon={WifiOff} message={message} />;
 }
 
 export function SyncBanners(): ReactElement {
   const navigation = useAppNavigation();
   const strings = useStrings(outboxStrings);
-  const entries = useRows(outboxTable).filter(isUnsentWork);
+  const entries = useUnsentWork();
   return (
     <>
       <OfflineBanner />
@@ -32,7 +35,7 @@ export function SyncBanners(): ReactElement {
           tone={entries.every(isPendingEntry) ? 'accent' : 'danger'}
           icon={CloudUpload}
           message={strings.unsentCount(entries.length)}
-          action={{ label: strings.title, onPress: () => navigation.navigate('Outbox') }}
+          action={{ label: strings.show, onPress: () => navigation.navigate('Outbox') }}
         />
       )}
     </>
@@ -41,7 +44,7 @@ export function SyncBanners(): ReactElement {
 
 export function UnsentWorkNotice(): ReactNode {
   const strings = useStrings(outboxStrings);
-  const unsentCount = useRows(outboxTable).filter(isUnsentWork).length;
+  const unsentCount = useUnsentWork().length;
   if (unsentCount === 0) return null;
   return (
     <Banner

@@ -1,8 +1,11 @@
 import type { AppFeature } from '../../runtime/feature';
+import { OutboxButton } from './OutboxButton';
 import { OutboxScreen } from './OutboxScreen';
 import { SyncBanners, UnsentWorkNotice } from './SyncBanners';
+import { UnsentWorkReminder } from './UnsentWorkReminder';
 
 export const outboxFeature: AppFeature = {
   screens: { Outbox: OutboxScreen },
-  slots: { requestListBanner: SyncBanners, signOutNotice: UnsentWorkNotice },
+  wrapper: UnsentWorkReminder,
+  slots: { requestListHeaderAction: OutboxButton, requestListBanner: SyncBanners, signOutNotice: UnsentWorkNotice },
 };

@@ -4,6 +4,10 @@ export const outboxStrings = defineStrings({
   en: {
     title: 'Outbox',
     empty: 'Everything has been sent',
+    emptyHelp: 'What you send without a connection waits here, and leaves when it returns.',
+    show: 'Show',
+    attemptCount: (count: number) => `${count} ${count === 1 ? 'attempt' : 'attempts'}`,
+    reminder: 'Open the app when you have a connection, to finish sending.',
     offline: 'Offline',
     offlineSince: (time: string) => `Offline, last synced ${time}`,
     unsentCount: (count: number) => `${count} ${count === 1 ? 'item' : 'items'} not sent yet`,
@@ -21,8 +25,12 @@ export const outboxStrings = defineStrings({
   fr: {
     title: 'Boîte d’envoi',
     empty: 'Tout a été envoyé',
+    emptyHelp: 'Ce que vous envoyez sans réseau attend ici, et part dès son retour.',
+    show: 'Voir',
+    attemptCount: (count) => `${count} ${count === 1 ? 'tentative' : 'tentatives'}`,
+    reminder: 'Ouvrez l’application quand vous avez du réseau pour terminer l’envoi.',
     offline: 'Hors ligne',
-    offlineSince: (time) => `Hors ligne, dernière synchronisation à ${time}`,
+    offlineSince: (time) => `Hors ligne, dernière synchronisation : ${time}`,
     unsentCount: (count) => `${count} ${count === 1 ? 'envoi' : 'envois'} en attente`,
     signOutWarning:
       'Les envois en attente restent sur cet appareil et ne partiront qu’à votre prochaine connexion ici.',
