@@ -36,7 +36,10 @@ async function verifyKey(
   authenticationPrompt: BiometricPrompt,
 ): Promise<BiometricResult> {
   try {
-    const item = await getItem(ITEM_KEY, { service: buildServiceName(userId), authenticationPrompt });
+    const item = await getItem(ITEM_KEY, {
+      service: buildServiceName(userId),
+      authenticationPrompt,
+    });
     return item?.value === userId ? 'verified' : 'invalidated';
   } catch (error) {
     // On Android this error has no code, so `isKeyInvalidatedError` does not recognise it.

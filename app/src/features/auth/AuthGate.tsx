@@ -36,7 +36,11 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
     case 'signedOut':
       return <SignInScreen hasSessionExpired={state.hasSessionExpired} />;
     case 'locked':
-      return (<LockedLayout description={strings.lockedHelp}><PasswordUnlockForm onUnlocked={() => auth.restoreVerifiedSession()} /></LockedLayout>);
+      return (
+        <LockedLayout description={strings.lockedHelp}>
+          <PasswordUnlockForm onUnlocked={() => auth.restoreVerifiedSession()} />
+        </LockedLayout>
+      );
     case 'signedIn':
       return <SessionProvider value={state.session}>{children}</SessionProvider>;
     case 'storageError':

@@ -43,7 +43,7 @@ export function CodeScreen({ challenge, password, resend, onBack }: Props): Reac
         onSubmitEditing={() => verification.run()}
       />
       <SignInErrorBanner action={resend} />
-<SignInErrorBanner action={verification} />
+      <SignInErrorBanner action={verification} />
       <Button
         label={strings.signIn}
         isPending={verification.isPending}

@@ -33,6 +33,6 @@ export function PasswordUnlockForm({
         onSubmitEditing={() => unlocking.run()}
       />
       <Button label={strings.unlock} isPending={unlocking.isPending} onPress={unlocking.run} />
-</>
+    </>
   );
 }

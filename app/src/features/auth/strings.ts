@@ -20,10 +20,12 @@ export const authStrings = defineStrings({
     unreachable: 'Cannot reach sign-in, try again',
     sessionExpired: 'Your session has ended. Sign in again: your drafts and unsent work are kept.',
     locked: 'Locked',
-    lockedHelp: 'Enter your password to continue, even offline. This browser receives no alerts until you do.',
+    lockedHelp:
+      'Enter your password to continue, even offline. This browser receives no alerts until you do.',
     endSessionTitle: 'End this session?',
     endSession: 'End session',
-    endSessionHelp: 'Alerts stop on this device, and signing in again needs a connection. Drafts and unsent work wait here for their author.',
+    endSessionHelp:
+      'Alerts stop on this device, and signing in again needs a connection. Drafts and unsent work wait here for their author.',
     unlock: 'Unlock',
     wrongPassword: 'Wrong password. Try again.',
     useOtherAccount: 'Sign in again, or as someone else',
@@ -50,10 +52,12 @@ export const authStrings = defineStrings({
     sessionExpired:
       'Votre session a pris fin. Reconnectez-vous : vos brouillons et envois en attente sont conservés.',
     locked: 'Verrouillé',
-    lockedHelp: 'Saisissez votre mot de passe pour continuer, même hors ligne. D’ici là, ce navigateur ne reçoit aucune alerte.',
+    lockedHelp:
+      'Saisissez votre mot de passe pour continuer, même hors ligne. D’ici là, ce navigateur ne reçoit aucune alerte.',
     endSessionTitle: 'Fermer cette session ?',
     endSession: 'Fermer la session',
-    endSessionHelp: 'Les alertes cessent sur cet appareil, et il faudra du réseau pour se reconnecter. Les brouillons et envois en attente restent ici pour leur auteur.',
+    endSessionHelp:
+      'Les alertes cessent sur cet appareil, et il faudra du réseau pour se reconnecter. Les brouillons et envois en attente restent ici pour leur auteur.',
     unlock: 'Déverrouiller',
     wrongPassword: 'Mot de passe incorrect. Réessayez.',
     useOtherAccount: 'Se reconnecter ou changer de compte',

@@ -21,7 +21,9 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   const needsPin = usePinSettings() === undefined && !passwordLock;
   return (
     <AppLockProvider value={lock}>
-<Cover overlay={isLocked ? <LockScreen /> : needsPin && <PinSetupScreen />}><HiddenInBackground>{children}</HiddenInBackground></Cover>
+      <Cover overlay={isLocked ? <LockScreen /> : needsPin && <PinSetupScreen />}>
+        <HiddenInBackground>{children}</HiddenInBackground>
+      </Cover>
     </AppLockProvider>
   );
 }

@@ -56,7 +56,9 @@ function BiometricsSetting({ settings }: { settings: PinSettings }): ReactElemen
     await writePinSettings(session, { ...settings, hasBiometrics });
   });
   return (
-<><BiometricsField value={settings.hasBiometrics} onChange={change.run} />
-<Banner tone="danger" message={hasFailed ? strings.biometricsFailed : change.errorMessage} /></>
+    <>
+      <BiometricsField value={settings.hasBiometrics} onChange={change.run} />
+      <Banner tone="danger" message={hasFailed ? strings.biometricsFailed : change.errorMessage} />
+    </>
   );
 }

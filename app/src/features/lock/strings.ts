@@ -29,7 +29,10 @@ export const lockStrings = defineStrings({
   fr: {
     title: 'Verrouillage',
     lockNow: 'Verrouiller',
-    delayLabels: { phone: 'Après ce délai en arrière-plan', browser: 'Après ce délai d’inactivité' },
+    delayLabels: {
+      phone: 'Après ce délai en arrière-plan',
+      browser: 'Après ce délai d’inactivité',
+    },
     delayHint: 'Les alertes sonnent même quand l’application est verrouillée.',
     signedInAs: (name) => `Session ouverte : ${name}`,
     choosePin: 'Choisissez un code PIN',

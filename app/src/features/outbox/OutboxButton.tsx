@@ -8,5 +8,7 @@ import { outboxStrings } from './strings';
 export function OutboxButton(): ReactElement {
   const navigation = useAppNavigation();
   const { title } = useStrings(outboxStrings);
-  return <IconButton label={title} icon={CloudUpload} onPress={() => navigation.navigate('Outbox')} />;
+  return (
+    <IconButton label={title} icon={CloudUpload} onPress={() => navigation.navigate('Outbox')} />
+  );
 }

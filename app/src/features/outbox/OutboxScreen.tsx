@@ -31,12 +31,14 @@ export function OutboxScreen(): ReactElement {
 
   return (
     <Screen title={strings.title} onBack={() => navigation.goBack()} pinned={<OfflineBanner />}>
-      {entries.length === 0 && <EmptyState icon={CircleCheck} title={strings.empty} description={strings.emptyHelp} />}
+      {entries.length === 0 && (
+        <EmptyState icon={CircleCheck} title={strings.empty} description={strings.emptyHelp} />
+      )}
       {entries.map((entry) => (
         <Section key={entry.id} title={findCommandLabel(entry.routeName)}>
           <Text variant="caption" color="muted">
             {formatDateTime(entry.createdAt)}
-{entry.attempts > 0 && ` · ${strings.attemptCount(entry.attempts)}`}
+            {entry.attempts > 0 && ` · ${strings.attemptCount(entry.attempts)}`}
           </Text>
           <Slot name="outboxEntryContent" props={{ entry }} />
           <DeliveryStatus entry={entry}>

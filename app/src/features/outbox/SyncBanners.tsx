@@ -19,7 +19,9 @@ export function OfflineBanner(): ReactNode {
   const contact = useRow(serverContactTable, SINGLE_ROW_ID);
   const now = useServerTime(MINUTE_MS);
   if (useConnectionStatus() !== 'offline') return null;
-  const message = contact ? strings.offlineSince(formatRecentTime(contact.serverTime, now)) : strings.offline;
+  const message = contact
+    ? strings.offlineSince(formatRecentTime(contact.serverTime, now))
+    : strings.offline;
   return <Banner tone="warning" icon={WifiOff} message={message} />;
 }
 

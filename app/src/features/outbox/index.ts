@@ -7,5 +7,9 @@ import { UnsentWorkReminder } from './UnsentWorkReminder';
 export const outboxFeature: AppFeature = {
   screens: { Outbox: OutboxScreen },
   wrapper: UnsentWorkReminder,
-  slots: { requestListHeaderAction: OutboxButton, requestListBanner: SyncBanners, signOutNotice: UnsentWorkNotice },
+  slots: {
+    requestListHeaderAction: OutboxButton,
+    requestListBanner: SyncBanners,
+    signOutNotice: UnsentWorkNotice,
+  },
 };

@@ -37,7 +37,13 @@ function RemovalDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
     await feed.catchUp();
   });
   const submitButton = (
-    <Button label={strings.turnOff} variant="danger" isFlexible isPending={form.isPending} onPress={form.submit} />
+    <Button
+      label={strings.turnOff}
+      variant="danger"
+      isFlexible
+      isPending={form.isPending}
+      onPress={form.submit}
+    />
   );
   return (
     <Dialog title={strings.title} actions={submitButton} onDismiss={onDismiss}>

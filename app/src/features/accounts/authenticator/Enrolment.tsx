@@ -57,7 +57,9 @@ function SecretSection({ secret, uri }: AuthenticatorEnrolment): ReactElement {
   const opening = useAsyncAction(() => Linking.openURL(uri));
   return (
     <Section title={strings.scanTitle}>
-      {kind === 'phone' && <Button label={strings.openApp} variant="secondary" onPress={opening.run} />}
+      {kind === 'phone' && (
+        <Button label={strings.openApp} variant="secondary" onPress={opening.run} />
+      )}
       {opening.error !== undefined && <Banner tone="warning" message={strings.noApp} />}
       <QrCode text={uri} label={strings.qrCode} />
       <Detail label={strings.setupKey} value={secret.match(/.{1,4}/g)?.join(' ')} />

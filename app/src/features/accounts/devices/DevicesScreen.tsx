@@ -34,7 +34,11 @@ export function DevicesScreen(): ReactElement {
   return (
     <Screen title={strings.title} onBack={() => navigation.goBack()}>
       <Banner message={strings.help} />
-      <Banner tone="danger" message={loading.errorMessage} action={{ label: common.retry, onPress: loading.run }} />
+      <Banner
+        tone="danger"
+        message={loading.errorMessage}
+        action={{ label: common.retry, onPress: loading.run }}
+      />
       {!devices && loading.isPending && <LoadingState />}
       {devices?.map((device) => (
         <DeviceSection key={device.sessionId} device={device} onRevoked={loading.run} />
@@ -43,7 +47,13 @@ export function DevicesScreen(): ReactElement {
   );
 }
 
-function DeviceSection({ device, onRevoked }: { device: SignedInDevice; onRevoked: () => void }): ReactElement {
+function DeviceSection({
+  device,
+  onRevoked,
+}: {
+  device: SignedInDevice;
+  onRevoked: () => void;
+}): ReactElement {
   const { api } = useSession();
   const strings = useStrings(deviceStrings);
   const { formatDateTime } = useDateFormats();
@@ -64,7 +74,11 @@ function DeviceSection({ device, onRevoked }: { device: SignedInDevice; onRevoke
         {device.isCurrent ? (
           <Badge label={strings.currentDevice} tone="accent" />
         ) : (
-          <Button label={strings.revoke} variant="secondary" onPress={() => setIsConfirming(true)} />
+          <Button
+            label={strings.revoke}
+            variant="secondary"
+            onPress={() => setIsConfirming(true)}
+          />
         )}
       </Row>
       <DetailGrid>

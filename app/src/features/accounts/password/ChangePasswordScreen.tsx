@@ -23,9 +23,14 @@ export function ChangePasswordScreen(): ReactElement {
   const common = useStrings(commonStrings);
   const [isChanged, setIsChanged] = useState(false);
   const goBack = (): void => navigation.goBack();
-  if (!isChanged) return <ChangePasswordForm onBack={goBack} onChanged={() => setIsChanged(true)} />;
+  if (!isChanged)
+    return <ChangePasswordForm onBack={goBack} onChanged={() => setIsChanged(true)} />;
   return (
-    <Screen title={strings.change} onBack={goBack} footer={<Button label={common.done} onPress={goBack} />}>
+    <Screen
+      title={strings.change}
+      onBack={goBack}
+      footer={<Button label={common.done} onPress={goBack} />}
+    >
       <EmptyState icon={CircleCheck} title={strings.changed} />
     </Screen>
   );

@@ -48,7 +48,12 @@ function ResetDialog(props: { initialIdentifier: string; onDismiss: () => void }
       title={strings.forgot}
       onDismiss={props.onDismiss}
       actions={
-        <Button label={strings.sendLink} isFlexible isPending={form.isPending} onPress={form.submit} />
+        <Button
+          label={strings.sendLink}
+          isFlexible
+          isPending={form.isPending}
+          onPress={form.submit}
+        />
       }
     >
       <Text>{strings.forgotHelp}</Text>

@@ -51,7 +51,12 @@ export function SetPasswordScreen(props: Props): ReactElement {
   );
 }
 
-function SetPasswordForm({ api, token, link, onExit }: Props & { link: PasswordLink }): ReactElement {
+function SetPasswordForm({
+  api,
+  token,
+  link,
+  onExit,
+}: Props & { link: PasswordLink }): ReactElement {
   const strings = useStrings(passwordStrings);
   const auth = useStrings(authStrings);
   const [newPassword, setNewPassword] = useState('');
@@ -69,7 +74,10 @@ function SetPasswordForm({ api, token, link, onExit }: Props & { link: PasswordL
     );
   }
   return (
-    <AuthLayout title={strings.linkTitles[link.purpose]} description={strings.linkHelp[link.purpose]}>
+    <AuthLayout
+      title={strings.linkTitles[link.purpose]}
+      description={strings.linkHelp[link.purpose]}
+    >
       {/* A field and not a text, so that a password manager saves the identifier too. */}
       <TextField
         label={auth.identifier}

@@ -14,7 +14,8 @@ export const passwordStrings = defineStrings({
     forgot: 'Forgot your password?',
     forgotHelp: 'We will e-mail you a link to choose a new one.',
     sendLink: 'Send link',
-    linkSent: 'If this account exists, a link is on its way to its e-mail address. It is valid for one hour.',
+    linkSent:
+      'If this account exists, a link is on its way to its e-mail address. It is valid for one hour.',
     linkTitles: { invitation: 'Choose your password', reset: 'Choose a new password' },
     linkHelp: {
       invitation: 'You will sign in with this identifier, your password and a one-time code.',
@@ -22,7 +23,8 @@ export const passwordStrings = defineStrings({
     },
     savePassword: 'Save password',
     saved: 'Password saved',
-    savedHelp: (identifier: string) => `You can now sign in as ${identifier}, here or on your phone.`,
+    savedHelp: (identifier: string) =>
+      `You can now sign in as ${identifier}, here or on your phone.`,
     linkExpired: 'This link no longer works',
     linkExpiredHelp:
       'It has expired or has already been used. To get a new one, choose “Forgot your password?” on the sign-in screen.',
@@ -41,8 +43,12 @@ export const passwordStrings = defineStrings({
     forgot: 'Mot de passe oublié ?',
     forgotHelp: 'Nous vous enverrons par e-mail un lien pour en choisir un nouveau.',
     sendLink: 'Envoyer le lien',
-    linkSent: 'Si ce compte existe, un lien est envoyé à son adresse e-mail. Il est valable une heure.',
-    linkTitles: { invitation: 'Choisissez votre mot de passe', reset: 'Choisissez un nouveau mot de passe' },
+    linkSent:
+      'Si ce compte existe, un lien est envoyé à son adresse e-mail. Il est valable une heure.',
+    linkTitles: {
+      invitation: 'Choisissez votre mot de passe',
+      reset: 'Choisissez un nouveau mot de passe',
+    },
     linkHelp: {
       invitation:
         'Vous vous connecterez avec cet identifiant, votre mot de passe et un code à usage unique.',
