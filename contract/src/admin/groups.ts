@@ -1,24 +1,25 @@
 import * as z from 'zod';
 import { defineRoute } from '../api';
-import { idSchema, type FieldErrors } from '../common';
+import { idSchema } from '../common';
 import { specialtySchema } from '../directory';
 import { nameSchema, typedPhoneSchema } from './fields';
 
 /** Every device holds the whole list of groups. */
 export const MAX_GROUP_COUNT = 500;
 
-export const groupFieldsSchema = z.object({
-  name: nameSchema,
-  specialty: z.enum(specialtySchema.options, 'required'),
-  phone: typedPhoneSchema,
-  backupGroupId: idSchema.nullable().default(null),
-});
+export const groupFieldsSchema = z
+  .object({
+    name: nameSchema,
+    specialty: z.enum(specialtySchema.options, 'required'),
+    phone: typedPhoneSchema,
+    backupGroupId: idSchema.nullable().default(null),
+  })
+  // The sender of a stroke alert that is not delivered is offered the group's phone.
+  .refine(({ specialty, phone }) => specialty !== 'stroke' || phone !== null, {
+    path: ['phone'],
+    error: 'strokePhoneRequired',
+  });
 export type GroupFields = z.infer<typeof groupFieldsSchema>;
-
-/** The sender of a stroke alert that is not delivered is offered the group's phone. */
-export function findGroupRuleErrors({ specialty, phone }: GroupFields): FieldErrors {
-  return specialty === 'stroke' && phone === null ? { phone: 'strokePhoneRequired' } : {};
-}
 
 export const groupRoutes = {
   saveGroup: defineRoute({

@@ -19,6 +19,10 @@ export const userFieldsSchema = z.object({
 });
 export type UserFields = z.infer<typeof userFieldsSchema>;
 
+/** As an administrator enters them: the identifier defaults to the e-mail address. */
+export const typedUserFieldsSchema = userFieldsSchema.partial({ identifier: true });
+export type TypedUserFields = z.infer<typeof typedUserFieldsSchema>;
+
 const userStatusSchema = z.enum(['active', 'invited', 'disabled']);
 export type UserStatus = z.infer<typeof userStatusSchema>;
 
@@ -84,7 +88,7 @@ export const userRoutes = {
     method: 'PUT',
     path: '/api/admin/users/:userId',
     access: 'admin',
-    input: { userId: idSchema, ...userFieldsSchema.shape },
+    input: { userId: idSchema, ...typedUserFieldsSchema.shape },
     output: emptyOutput,
   }),
   resendInvitation: defineUserAction('resendInvitation', 'invite', 'Mail a new invitation'),

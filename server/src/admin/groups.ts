@@ -1,4 +1,5 @@
-import { findGroupRuleErrors, MAX_GROUP_COUNT, type GroupFields } from '@tele/contract/admin';
+import { groupFieldsSchema, MAX_GROUP_COUNT, type GroupFields } from '@tele/contract/admin';
+import { collectFieldErrors } from '@tele/contract/common';
 import type { CountryCode } from 'libphonenumber-js';
 import { addMemberships, removeMemberships, type Membership } from '../directory/membership';
 import { recordAuditEvent } from '../platform/audit';
@@ -14,8 +15,9 @@ export async function saveGroup(
   { groupId, ...fields }: GroupFields & { groupId: string },
   phoneCountry: CountryCode,
 ): Promise<void> {
-  const ruleErrors = findGroupRuleErrors(fields);
-  if (Object.keys(ruleErrors).length > 0) throw createValidationError(ruleErrors);
+  // The route checks each field, but not the rules between fields.
+  const { error } = groupFieldsSchema.safeParse(fields);
+  if (error) throw createValidationError(collectFieldErrors(error));
   const group = { ...fields, phone: parsePhoneField(fields.phone, phoneCountry) };
   const { name, specialty, phone, backupGroupId } = group;
 

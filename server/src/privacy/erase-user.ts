@@ -1,7 +1,8 @@
 import { disableUnlessLastAdministrator } from '../admin/users/account-actions';
 import { setUserGroups } from '../directory/membership';
-import type { UnitOfWork } from '../platform/context';
+import type { UserWork } from '../platform/context';
 import { generateToken } from '../platform/crypto';
+import { emitEvent } from '../platform/transaction';
 
 /** Tables whose rows serve only the user in their `userId` column. */
 const PERSONAL_TABLES = [
@@ -11,17 +12,19 @@ const PERSONAL_TABLES = [
   'mutedNotificationCategories',
   'pushTokens',
   'signInChallenges',
+  'testAlerts',
 ] as const;
 
 /**
  * Closes the account for good. Its name, profession and establishment stay, because medical records
  * and audit rows must keep their author.
  */
-export async function eraseUser(work: UnitOfWork, userId: string): Promise<void> {
+export async function eraseUser(work: UserWork, userId: string): Promise<void> {
   await disableUnlessLastAdministrator(work, userId);
   for (const table of PERSONAL_TABLES) {
     await work.db.deleteFrom(table).where('userId', '=', userId).execute();
   }
+  await emitEvent(work, 'userErased', { userId });
   // The revoked sessions stay, so that each device is told to wipe its cache.
   await work.db
     .updateTable('sessions')

@@ -17,7 +17,11 @@ export function createUserRoutes(phoneCountry: CountryCode): RouteHandler[] {
       loadManagedUser(reader, input.userId),
     ),
     handleUserAction(adminRoutes.saveUser, (work, { userId, ...fields }) =>
-      saveUser(work, userId, { ...fields, phone: parsePhoneField(fields.phone, phoneCountry) }),
+      saveUser(work, userId, {
+        ...fields,
+        identifier: fields.identifier ?? fields.email,
+        phone: parsePhoneField(fields.phone, phoneCountry),
+      }),
     ),
     handleAccountAction(adminRoutes.resendInvitation, resendInvitation),
     handleAccountAction(adminRoutes.unlockUser, unlockUser),

@@ -39,6 +39,9 @@ export async function updateUser(
   if (account.hasPassword && fixedField) {
     throw createValidationError({ [fixedField]: 'invitationAccepted' });
   }
+  if (fields.role !== 'clinician' && account.groupIds.length > 0) {
+    throw createValidationError({ role: 'isGroupMember' });
+  }
 
   const { role, ...columns } = fields;
   await work.db

@@ -1,0 +1,11 @@
+export {};
+
+declare module '../../runtime/navigation' {
+  interface TabParams {
+    Audit: undefined;
+  }
+
+  interface ScreenParams {
+    AuditLog: undefined;
+  }
+}
