@@ -1,20 +1,18 @@
 import { accountRoutes, type SignedInDevice } from '@tele/contract/accounts';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { commonStrings } from '../../../i18n/common-strings';
+import { useState, type ReactElement } from 'react';
 import { useDateFormats } from '../../../i18n/dates';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
-import { useAsyncAction } from '../../../runtime/use-async-action';
-import { useSession } from '../../../sync/hooks';
+import { useRouteMutation, useRouteQuery } from '../../../sync/route-queries';
 import { Badge } from '../../../ui/Badge';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/Dialog';
-import { LoadingState } from '../../../ui/EmptyState';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Layout';
+import { QueryErrorBanner, QueryState } from '../../../ui/QueryState';
 import { Screen } from '../../../ui/Screen';
 import { Detail, DetailGrid, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
@@ -22,48 +20,25 @@ import { deviceStrings } from './strings';
 
 export function DevicesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { api } = useSession();
   const strings = useStrings(deviceStrings);
-  const common = useStrings(commonStrings);
-  const [devices, setDevices] = useState<SignedInDevice[]>();
-  const loading = useAsyncAction(async () => {
-    setDevices((await api.callRoute(accountRoutes.listSignedInDevices, {})).devices);
-  });
-  const loadDevices = useEffectEvent(loading.run);
-  useEffect(() => loadDevices(), []);
+  const query = useRouteQuery(accountRoutes.listSignedInDevices, {});
   return (
     <Screen title={strings.title} onBack={() => navigation.goBack()}>
       <Banner message={strings.help} />
-      <Banner
-        tone="danger"
-        message={loading.errorMessage}
-        action={{ label: common.retry, onPress: loading.run }}
-      />
-      {!devices && loading.isPending && <LoadingState />}
-      {devices?.map((device) => (
-        <DeviceSection key={device.sessionId} device={device} onRevoked={loading.run} />
+      {query.data ? <QueryErrorBanner query={query} /> : <QueryState query={query} />}
+      {query.data?.devices.map((device) => (
+        <DeviceSection key={device.sessionId} device={device} />
       ))}
     </Screen>
   );
 }
 
-function DeviceSection({
-  device,
-  onRevoked,
-}: {
-  device: SignedInDevice;
-  onRevoked: () => void;
-}): ReactElement {
-  const { api } = useSession();
+function DeviceSection({ device }: { device: SignedInDevice }): ReactElement {
+  const mutate = useRouteMutation();
   const strings = useStrings(deviceStrings);
   const { formatDateTime } = useDateFormats();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function revokeDevice(): Promise<void> {
-    await api.callRoute(accountRoutes.revokeDeviceSession, { sessionId: device.sessionId });
-    onRevoked();
-  }
-
+  const { sessionId } = device;
   return (
     <Section>
       <Row gap="md">
@@ -90,7 +65,7 @@ function DeviceSection({
           title={strings.revokeTitle(device.name)}
           confirmLabel={strings.revoke}
           isDestructive
-          onConfirm={revokeDevice}
+          onConfirm={() => mutate(accountRoutes.revokeDeviceSession, { sessionId })}
           onDismiss={() => setIsConfirming(false)}
         >
           <Text>{strings.revokeHelp}</Text>
