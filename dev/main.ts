@@ -4,6 +4,7 @@ import { createLogger } from '../server/src/platform/logger';
 import { createServer } from '../server/src/server';
 import { ensureDatabase, PostgresSetupError } from './postgres';
 import { SAMPLE_PASSWORD, sampleAccounts } from './sample/directory';
+import { updateSampleArchiveUrl } from './sample/insert-archive';
 import { loadSampleRegion } from './sample/load-region';
 import { startStandIns } from './stand-ins';
 import { Inbox } from './stand-ins/inbox';
@@ -47,6 +48,7 @@ const { http, context } = await createServer({
   publicUrl,
   webDirectory,
 });
+await updateSampleArchiveUrl(context.db, standIns.archive);
 await loadSampleRegion(context, standIns);
 
 http.get('/dev', { schema: { hide: true } }, (_request, reply) => reply.redirect('/dev/'));

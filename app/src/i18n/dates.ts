@@ -10,6 +10,7 @@ import { useLanguage } from './language';
 /** Each function takes an ISO instant or calendar date. Months are named, so no date is ambiguous. */
 interface DateFormats {
   formatDate: (iso: string) => string;
+  formatMonth: (iso: string) => string;
   formatTime: (iso: string) => string;
   formatDateTime: (iso: string) => string;
   /** As short as possible while still clear at `now`. */
@@ -22,6 +23,7 @@ function createDateFormats(locale: typeof enGB): DateFormats {
     format(parseISO(iso), pattern, { locale });
   return {
     formatDate: (iso) => formatIso(iso, 'd MMM yyyy'),
+    formatMonth: (iso) => formatIso(iso, 'MMM yyyy'),
     formatTime: (iso) => formatIso(iso, 'HH:mm'),
     formatDateTime: (iso) => formatIso(iso, 'd MMM yyyy, HH:mm'),
     formatRecentTime(iso, now) {
