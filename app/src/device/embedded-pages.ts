@@ -11,6 +11,8 @@ export interface PageFrameProps {
   /** The frame's accessible name. */
   title: string;
   hasMediaAccess: boolean;
+  /** The page keeps running, but takes no focus. */
+  isHidden: boolean;
   onMessage: (data: string) => void;
   /** The page did not load, or its process ended. A browser reports neither. */
   onFailure: () => void;

@@ -13,6 +13,8 @@ export interface PageConnection<HostMessage> {
 interface Props<HostMessage, PageMessage> {
   protocol: PageProtocol<HostMessage, PageMessage>;
   title: string;
+  /** The parent keeps the page out of sight, so it must take no focus. */
+  isHidden?: boolean;
   /** The page listens. Called again, with a new connection, if the page reloads. */
   onConnect: (connection: PageConnection<HostMessage>) => void;
   onMessage: (message: PageMessage) => void;
@@ -24,7 +26,7 @@ interface Props<HostMessage, PageMessage> {
 export function EmbeddedPage<HostMessage, PageMessage>(
   props: Props<HostMessage, PageMessage>,
 ): ReactElement {
-  const { protocol, title, onConnect, onMessage, onFailure } = props;
+  const { protocol, title, isHidden = false, onConnect, onMessage, onFailure } = props;
   const { embeddedPages, network } = useDevice();
   const frame = useRef<PageFrameHandle>(null);
   const isConnected = useRef(false);
@@ -58,6 +60,7 @@ export function EmbeddedPage<HostMessage, PageMessage>(
       url={`${network.serverUrl}/pages/${protocol.name}/`}
       title={title}
       hasMediaAccess={protocol.hasMediaAccess ?? false}
+      isHidden={isHidden}
       onMessage={receiveMessage}
       onFailure={onFailure}
     />

@@ -25,7 +25,7 @@ const host = connectToHost<{ host: ViewerHostMessage; page: ViewerPageMessage }>
 const store = createViewerStore();
 const cache = new SegmentCache();
 const openingClient = new OpeningClient(host);
-const source = new SeriesSource(openingClient, cache);
+const source = new SeriesSource(openingClient, cache, location.origin);
 const navigator = new SliceNavigator(store, source, cache);
 
 function receiveMessage(message: ViewerHostMessage): void {

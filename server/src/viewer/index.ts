@@ -1,3 +1,31 @@
+import { parseSegmentList, viewerRoutes } from '@tele/contract/viewer';
 import type { ServerFeature } from '../platform/feature';
+import { handleCommand, handleUserRoute } from '../platform/http/handlers';
+import { handleSignedRoute } from '../platform/storage/signed-urls';
+import { assertKeyImagesBelongToRequest } from './key-image-check';
+import { renderKeyImage } from './key-image-picture';
+import { openSeries, readOpeningDetail } from './open-series';
+import { recordSeriesViewing } from './record-viewing';
+import { readSegments } from './segments';
+import { loadReadableSeries } from './stored-series';
 
-export const viewerFeature: ServerFeature = {};
+const THUMBNAIL_SIDE_PX = 192;
+
+export const viewerFeature: ServerFeature = {
+  routes: [
+    handleUserRoute(viewerRoutes.openSeries, openSeries),
+    handleUserRoute(viewerRoutes.readOpeningDetail, readOpeningDetail),
+    handleSignedRoute(viewerRoutes.readSegments, async ({ context, reader, input }) => {
+      const series = await loadReadableSeries(reader, input.attachmentId);
+      const segmentIds = parseSegmentList(input.segments);
+      return Buffer.concat(await readSegments(context, series, input.stackIndex, segmentIds));
+    }),
+    handleUserRoute(viewerRoutes.renderKeyImage, async ({ context, reader, input }) => {
+      const series = await loadReadableSeries(reader, input.keyImage.attachmentId);
+      const jpeg = await renderKeyImage(context, series, input.keyImage, THUMBNAIL_SIDE_PX);
+      return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+    }),
+    handleCommand(viewerRoutes.recordSeriesViewing, recordSeriesViewing),
+  ],
+  eventHandlers: { replyAdded: assertKeyImagesBelongToRequest },
+};

@@ -3,7 +3,8 @@ import type { EmbeddedPages, PageFrameProps } from '../embedded-pages';
 
 const FRAME_STYLE = { flex: 1, width: '100%', minHeight: 0, border: 0 };
 
-function InlineFrame({ ref, url, title, hasMediaAccess, onMessage }: PageFrameProps): ReactElement {
+function InlineFrame(props: PageFrameProps): ReactElement {
+  const { ref, url, title, hasMediaAccess, isHidden, onMessage } = props;
   const frame = useRef<HTMLIFrameElement>(null);
   const { origin } = new URL(url);
 
@@ -26,6 +27,7 @@ function InlineFrame({ ref, url, title, hasMediaAccess, onMessage }: PageFramePr
       ref={frame}
       src={url}
       title={title}
+      inert={isHidden}
       allow={hasMediaAccess ? 'camera; microphone; autoplay' : "camera 'none'; microphone 'none'"}
       style={FRAME_STYLE}
     />

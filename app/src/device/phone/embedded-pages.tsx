@@ -11,7 +11,7 @@ const ALL_ORIGINS = ['*'];
 
 // The HTTP cache stays enabled for the page's code. API responses are `no-store`.
 function WebViewFrame(props: PageFrameProps): ReactElement {
-  const { ref, url, title, hasMediaAccess, onMessage, onFailure } = props;
+  const { ref, url, title, hasMediaAccess, isHidden, onMessage, onFailure } = props;
   const webView = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ postMessage: (data) => webView.current?.postMessage(data) }));
 
@@ -20,6 +20,7 @@ function WebViewFrame(props: PageFrameProps): ReactElement {
       ref={webView}
       source={{ uri: url }}
       accessibilityLabel={title}
+      focusable={!isHidden}
       style={styles.webView}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={(request) => request.url === url}

@@ -2,6 +2,7 @@ export {};
 
 declare module '../../runtime/navigation' {
   interface ScreenParams {
-    Viewer: { attachmentId: string };
+    /** With `keyImageId`, it opens on that key image's slice, window and measurement. */
+    Viewer: { attachmentId: string; keyImageId?: string };
   }
 }

@@ -21,6 +21,7 @@ export class SeriesSource {
   constructor(
     private readonly client: Pick<OpeningClient, 'requestOpening'>,
     private readonly cache: SegmentCache,
+    private readonly origin: string,
   ) {}
 
   /** The first call for a series also loads the preview at `position`. */
@@ -45,12 +46,13 @@ export class SeriesSource {
     };
     const opening = this.loadOpening(attachmentId);
     try {
-      await fetchSegments((await opening).segmentsUrl.url, request);
+      await fetchSegments(this.origin + (await opening).segmentsUrl.url, request);
     } catch (error) {
       if (!(error instanceof HttpError && REFUSAL_STATUSES.includes(error.status))) throw error;
       // Requests that were refused with the same URL share one renewal.
       if (this.openingsById.get(attachmentId) === opening) this.openingsById.delete(attachmentId);
-      await fetchSegments((await this.loadOpening(attachmentId)).segmentsUrl.url, request);
+      const renewedOpening = await this.loadOpening(attachmentId);
+      await fetchSegments(this.origin + renewedOpening.segmentsUrl.url, request);
     }
   }
 

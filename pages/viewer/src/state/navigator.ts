@@ -56,6 +56,7 @@ export class SliceNavigator {
       if (keyImage) this.showKeyImage(getItem(stacks, keyImage.stackIndex), keyImage);
       else if (!this.store.getState().stack) this.showStack(getItem(stacks, 0));
       await openingFrameDelivery;
+      this.updateProgress();
       this.focusLoader();
     } catch (error) {
       if (generation !== this.generation) return;

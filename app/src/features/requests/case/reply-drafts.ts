@@ -1,6 +1,7 @@
 import { requestRoutes, type NewReply, type ReplyKind } from '@tele/contract/requests';
 import { defineLocalTable, deleteRow, putRow } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
+import { discardSelection } from '../../attachments/remove-attachments';
 import { readSelection } from '../../attachments/selections';
 import { getRequestStream } from '../tables';
 
@@ -24,8 +25,8 @@ export function saveReplyDraft(
   return store.write([putRow(replyDraftTable, requestId, draft)]);
 }
 
-export function discardReplyDraft({ store }: UserSession, requestId: string): Promise<void> {
-  return store.write([deleteRow(replyDraftTable, requestId)]);
+export function discardReplyDraft(session: UserSession, requestId: string): Promise<void> {
+  return discardSelection(session, requestId, [deleteRow(replyDraftTable, requestId)]);
 }
 
 /** Replaces the draft, its attachments and its key images with an outbox entry, in one write. */

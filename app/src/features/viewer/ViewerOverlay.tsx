@@ -1,0 +1,80 @@
+import { isFinalStatus } from '@tele/contract/requests';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { commonStrings } from '../../i18n/common-strings';
+import { useLanguage, useStrings } from '../../i18n/language';
+import { useAppNavigation } from '../../runtime/navigation';
+import { useRow } from '../../sync/hooks';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { createStylesHook } from '../../ui/theme';
+import { attachmentTable } from '../attachments/tables';
+import { useCase } from '../requests/case/use-case';
+import { usePinning } from './key-images/use-pinning';
+import type { Presentation } from './presentation';
+import { viewerStrings } from './strings';
+import { useViewableSeries } from './use-viewable-series';
+import { ViewerHeader } from './ViewerHeader';
+import { ViewerPage } from './ViewerPage';
+
+export function ViewerOverlay({ presentation }: { presentation: Presentation }): ReactNode {
+  const { requestId, attachmentId, phase } = presentation;
+  const styles = useStyles();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const record = useCase(requestId ?? '')?.record;
+  const attachment = useRow(attachmentTable, attachmentId);
+  const patient = requestId ? record?.patient : attachment?.sourcePatient;
+  const { pinKeyImage, notice } = usePinning(requestId ?? '');
+  // A failure is tied to its presentation, so that the next tap tries again by itself.
+  const [failedPresentation, setFailedPresentation] = useState<Presentation>();
+  const seriesList = useViewableSeries().filter((series) =>
+    requestId ? series.requestId === requestId : series.attachmentId === attachmentId,
+  );
+  if (!patient || seriesList.length === 0) return null;
+
+  const isShown = phase === 'shown';
+  const canPin = record !== undefined && !isFinalStatus(record.status);
+  const closeViewer = (): void => {
+    if (isShown) navigation.goBack();
+  };
+  return (
+    <SafeAreaView aria-hidden={!isShown} style={[styles.overlay, !isShown && styles.hidden]}>
+      {isShown && <ViewerHeader patient={patient} onBack={closeViewer} />}
+      <View style={styles.content}>
+        {failedPresentation === presentation ? (
+          isShown && <LoadFailure onRetry={() => setFailedPresentation(undefined)} />
+        ) : (
+          <ViewerPage
+            presentation={presentation}
+            settings={{ language, seriesList, canPin }}
+            onPin={pinKeyImage}
+            onClose={closeViewer}
+            onFailure={() => setFailedPresentation(presentation)}
+          />
+        )}
+        <View style={styles.notice}>{isShown && notice && <Banner {...notice} />}</View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const strings = { ...useStrings(commonStrings), ...useStrings(viewerStrings) };
+  return (
+    <EmptyState icon={ImageOff} title={strings.failed}>
+      <Button label={strings.retry} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overlay: { position: 'absolute', inset: 0, backgroundColor: colors.media },
+  // `display: none` would unmount the native WebView.
+  hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
+  content: { flex: 1 },
+  notice: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+}));

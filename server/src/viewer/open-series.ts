@@ -1,0 +1,47 @@
+import type { SeriesManifest } from '@tele/contract/archive';
+import { viewerRoutes, type FramePosition, type SeriesOpening } from '@tele/contract/viewer';
+import { recordAuditEvent } from '../platform/audit';
+import type { UserRouteCall } from '../platform/http/handlers';
+import { signUrl } from '../platform/storage/signed-urls';
+import { buildSeriesAuditEntry } from './record-viewing';
+import { readFrameSegments } from './segments';
+import { loadReadableSeries } from './stored-series';
+
+/** Every signed URL and every preview comes from here, so no pixel leaves without an audit row. */
+export async function openSeries(
+  call: UserRouteCall<typeof viewerRoutes.openSeries>,
+): Promise<SeriesOpening> {
+  const { context, reader, user, input } = call;
+  const { attachmentId } = input;
+  const series = await loadReadableSeries(reader, attachmentId);
+  const position = input.position ?? getDefaultPosition(series.manifest);
+  const [previewSegments] = await Promise.all([
+    readFrameSegments(context, series, position, [0]),
+    recordAuditEvent(
+      { ...reader, user },
+      buildSeriesAuditEntry('series.fetched', series.attachment),
+    ),
+  ]);
+  return {
+    manifest: series.manifest,
+    segmentsUrl: signUrl(call, viewerRoutes.readSegments, { attachmentId }),
+    position,
+    preview: Buffer.concat(previewSegments).toString('base64'),
+  };
+}
+
+/** Called beside `openSeries`, whose preview these segments need in order to decode. */
+export async function readOpeningDetail({
+  context,
+  reader,
+  input,
+}: UserRouteCall<typeof viewerRoutes.readOpeningDetail>): Promise<{ segments: string[] }> {
+  const series = await loadReadableSeries(reader, input.attachmentId);
+  const position = input.position ?? getDefaultPosition(series.manifest);
+  const segments = await readFrameSegments(context, series, position, [1, 2]);
+  return { segments: segments.map((segment) => segment.toString('base64')) };
+}
+
+function getDefaultPosition({ stacks }: SeriesManifest): FramePosition {
+  return { stackIndex: 0, frameIndex: Math.floor((stacks[0]?.frames.length ?? 0) / 2) };
+}
