@@ -12,7 +12,7 @@ import {
 const renditionSchema = z.enum(['content', 'thumbnail', 'dicom']);
 export type Rendition = z.infer<typeof renditionSchema>;
 
-const attachmentIdsSchema = z.array(idSchema).max(5 * MAX_STAGED_ATTACHMENTS);
+export const attachmentIdsSchema = z.array(idSchema).max(5 * MAX_STAGED_ATTACHMENTS);
 
 export const attachmentRoutes = {
   addAttachment: defineCommand({

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineCommand } from '../api';
-import { attachmentListSchema } from '../attachments';
+import { attachmentIdsSchema, attachmentListSchema } from '../attachments';
 import { idSchema } from '../common';
 import { roundItemContentSchema } from './schemas';
 
@@ -13,8 +13,12 @@ export const roundRoutes = {
   }),
   discardRoundItem: defineCommand({
     name: 'discardRoundItem',
-    summary: 'Discard a round item and those of its photos that no request or draft uses',
+    summary: 'Discard a round item with the listed attachments; a draft may still use the others',
     path: '/api/round-items/:itemId/discard',
-    input: { itemId: idSchema, reason: z.enum(['user', 'expired']).default('user') },
+    input: {
+      itemId: idSchema,
+      attachmentIds: attachmentIdsSchema,
+      reason: z.enum(['user', 'expired']).default('user'),
+    },
   }),
 };

@@ -1,3 +1,4 @@
+import { seriesRecordType } from '@tele/contract/archive';
 import { attachmentRecordType } from '@tele/contract/attachments';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
@@ -6,7 +7,7 @@ import type { Reader } from '../platform/feed/sources';
 import { canReadRequest, listParticipantIds } from '../requests/access';
 import type { AttachmentRow } from './tables';
 
-type AttachmentReference = Pick<AttachmentRow, 'id' | 'authorId' | 'requestId'>;
+type AttachmentReference = Pick<AttachmentRow, 'id' | 'kind' | 'authorId' | 'requestId'>;
 
 /** The access predicate of `attachments`: that of the request, or the author while staged. */
 export function canReadAttachment({ userId, now }: Omit<Reader, 'db'>): Expression<SqlBool> {
@@ -34,7 +35,7 @@ export function loadReadableAttachment(
 /** The recipients of the attachment's feed rows. Lock its row first. */
 export async function listAttachmentReaderIds(
   work: UnitOfWork,
-  { authorId, requestId }: AttachmentReference,
+  { authorId, requestId }: Pick<AttachmentRow, 'authorId' | 'requestId'>,
 ): Promise<string[]> {
   if (requestId === null) return [authorId];
   const request = await work.db
@@ -45,13 +46,18 @@ export async function listAttachmentReaderIds(
   return listParticipantIds(work, request);
 }
 
+/** Without `userIds`, each attachment goes to its current readers. */
 export async function publishAttachments(
   work: UnitOfWork,
   attachments: AttachmentReference[],
+  userIds?: string[],
 ): Promise<void> {
   for (const attachment of attachments) {
-    const userIds = await listAttachmentReaderIds(work, attachment);
-    work.feed.publishRecord(attachmentRecordType, attachment.id, userIds);
+    const recipientIds = userIds ?? (await listAttachmentReaderIds(work, attachment));
+    work.feed.publishRecord(attachmentRecordType, attachment.id, recipientIds);
+    if (attachment.kind === 'archiveSeries') {
+      work.feed.publishRecord(seriesRecordType, attachment.id, recipientIds);
+    }
   }
 }
 

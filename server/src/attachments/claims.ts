@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array';
-import { sql, type Expression, type SqlBool, type UpdateObject } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
@@ -44,14 +44,14 @@ export async function claimAttachments(
   );
 }
 
-/** Expires the user's staged attachments that meet `condition`, and releases them for the device. */
+/** Expires those of `attachmentIds` that the user has staged, and releases them for the device. */
 export async function discardStagedAttachments(
   work: CommandWork,
-  condition: Expression<SqlBool>,
+  attachmentIds: string[],
 ): Promise<void> {
   const rows = await lockAttachments(
     work,
-    sql`author_id = ${work.user.id} and request_id is null and ${condition}`,
+    sql`author_id = ${work.user.id} and request_id is null and id = ${matchAnyId(attachmentIds)}`,
   );
   await updateRows(work, rows, { expiresAt: work.now });
   await publishAttachments(work, rows);

@@ -1,5 +1,6 @@
 import { ApiError } from '@tele/contract/api';
 import {
+  assertAttachmentMatches,
   MAX_STAGED_ATTACHMENTS,
   STAGING_LIFETIME_MS,
   type AttachmentDescriptor,
@@ -10,7 +11,6 @@ import type { UserWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
 import { createNotFoundError } from '../platform/errors';
 import { lockAttachments } from './access';
-import { assertAttachmentMatches } from './identity-check';
 import type { AttachmentRow } from './tables';
 
 /** `deviceId` is absent when the user acts through the portal. */

@@ -1,14 +1,6 @@
-import { ApiError } from '@tele/contract/api';
-import { findIdentityMismatches, type PatientIdentity } from '@tele/contract/patients';
+import { assertAttachmentMatches, isAttachmentOfPatient } from '@tele/contract/attachments';
 import type { Database } from '../platform/database/connection';
 import type { AttachmentRow } from './tables';
-
-export function assertAttachmentMatches(attachment: AttachmentRow, patient: PatientIdentity): void {
-  const fields = findIdentityMismatches(attachment.sourcePatient, patient).join(', ');
-  if (fields === '') return;
-  const message = `Attachment ${attachment.id} is of a patient with a different ${fields}`;
-  throw new ApiError(409, 'attachmentMismatch', message, { attachmentId: attachment.id, fields });
-}
 
 export async function assertAttachmentsMatchPatient(
   db: Database,
@@ -28,12 +20,10 @@ export async function assertAttachmentsMatchPatient(
 
   // A photo follows a correction of its patient even when the correction reaches the server first.
   // A series does not: its identity is the archive's.
-  const predatesCorrection = ({ kind, sourcePatient }: AttachmentRow): boolean =>
-    kind !== 'archiveSeries' &&
-    sourcePatient.id === patientId &&
-    corrections.some(
-      ({ identity }) => findIdentityMismatches(identity, sourcePatient).length === 0,
-    );
+  const predatesCorrection = (attachment: AttachmentRow): boolean =>
+    attachment.kind !== 'archiveSeries' &&
+    attachment.sourcePatient.id === patientId &&
+    corrections.some(({ identity }) => isAttachmentOfPatient(attachment, identity));
 
   for (const attachment of attachments) {
     if (!predatesCorrection(attachment)) assertAttachmentMatches(attachment, patient);

@@ -1,7 +1,5 @@
 import { attachmentRecordType, attachmentRoutes } from '@tele/contract/attachments';
-import { sql } from 'kysely';
 import { handleUploadCommand } from '../media/upload-command';
-import { matchAnyId } from '../platform/database/expressions';
 import type { ServerFeature } from '../platform/feature';
 import { handleCommand, handleUserRoute } from '../platform/http/handlers';
 import { handleSignedRoute } from '../platform/storage/signed-urls';
@@ -29,7 +27,7 @@ export const attachmentsFeature: ServerFeature = {
       addAttachment,
     ),
     handleCommand(attachmentRoutes.discardAttachments, (work, { attachmentIds }) =>
-      discardStagedAttachments(work, sql`id = ${matchAnyId(attachmentIds)}`),
+      discardStagedAttachments(work, attachmentIds),
     ),
     handleUserRoute(attachmentRoutes.claimAttachments, async ({ context, user, input }) => {
       const device = { userId: user.id, deviceId: user.deviceId };

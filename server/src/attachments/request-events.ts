@@ -1,16 +1,14 @@
-import { attachmentRecordType } from '@tele/contract/attachments';
 import { sql } from 'kysely';
 import type { DomainEvents, UserWork } from '../platform/context';
-import { lockAttachments } from './access';
+import { lockAttachments, publishAttachments } from './access';
 import { scheduleTagUpdates } from './photos/photo-tags';
 
 export async function republishAttachments(
   work: UserWork,
   { request, userIds }: DomainEvents['requestAccessChanged'],
 ): Promise<void> {
-  for (const { id } of await lockAttachments(work, sql`request_id = ${request.id}`)) {
-    work.feed.publishRecord(attachmentRecordType, id, userIds);
-  }
+  const attachments = await lockAttachments(work, sql`request_id = ${request.id}`);
+  await publishAttachments(work, attachments, userIds);
 }
 
 export async function followPatientCorrection(

@@ -1,11 +1,13 @@
 import { ApiError, type CommandRoute, type ParsedRouteInput } from '@tele/contract/api';
 import type { idSchema } from '@tele/contract/common';
-import { executeCommandOnce } from '../platform/commands';
-import { readLatestCursor } from '../platform/feed/read-feed';
-import { handleUserRoute, type CommandWork, type UserRouteCall } from '../platform/http/handlers';
+import {
+  handleUserRoute,
+  runCommand,
+  type CommandWork,
+  type UserRouteCall,
+} from '../platform/http/handlers';
 import type { RouteHandler } from '../platform/http/register-route';
 import { scheduleJob } from '../platform/jobs/job';
-import { runTransaction } from '../platform/transaction';
 import { deleteChunksJobType } from './retention';
 import {
   createIncompleteUploadError,
@@ -33,7 +35,7 @@ export function handleUploadCommand<R extends UploadCommandRoute, Content>(
   execute: (work: CommandWork, input: ParsedRouteInput<R>, content: Content) => Promise<void>,
 ): RouteHandler {
   return handleUserRoute<UploadCommandRoute>(route, async (call) => {
-    const { context, user, input } = call;
+    const { context, input } = call;
     const routeCall = call as UserRouteCall<R>;
     const upload = await loadOwnUpload(call.reader, input.uploadId);
     const { sha256 } = upload;
@@ -46,16 +48,12 @@ export function handleUploadCommand<R extends UploadCommandRoute, Content>(
           content: await storeContent(routeCall, { bytes, sha256, storageKey }),
         }));
 
-    const receipt = await runTransaction(context, (unitOfWork) => {
-      const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
-      return executeCommandOnce(work, { name: route.name, input }, async () => {
-        if (!stored || !(await consumeUpload(work, upload.id))) {
-          throw new ApiError(409, 'uploadConflict', `Another command used upload ${upload.id}`);
-        }
-        await execute(work, routeCall.input, stored.content);
-      });
+    return runCommand(route, call, async (work) => {
+      if (!stored || !(await consumeUpload(work, upload.id))) {
+        throw new ApiError(409, 'uploadConflict', `Another command used upload ${upload.id}`);
+      }
+      await execute(work, routeCall.input, stored.content);
     });
-    return { receipt, cursor: await readLatestCursor(context.db, user.id) };
   });
 }
 

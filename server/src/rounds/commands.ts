@@ -1,4 +1,5 @@
 import { ApiError, type CommandInput } from '@tele/contract/api';
+import { assertAttachmentMatches } from '@tele/contract/attachments';
 import { getRoundItemExpiry, roundItemRecordType, type roundRoutes } from '@tele/contract/rounds';
 import { sql } from 'kysely';
 import { lockAttachments, publishAttachments } from '../attachments/access';
@@ -8,7 +9,6 @@ import {
   ensureAttachments,
   type StagingWork,
 } from '../attachments/ensure-attachments';
-import { assertAttachmentMatches } from '../attachments/identity-check';
 import { recordAuditEvent } from '../platform/audit';
 import { matchAnyId } from '../platform/database/expressions';
 import { createNotFoundError } from '../platform/errors';
@@ -60,7 +60,7 @@ export async function saveRoundItem(
 /** The item may never have reached the server. Its discard is audited all the same. */
 export async function discardRoundItem(
   work: CommandWork,
-  { itemId, reason }: CommandInput<typeof roundRoutes.discardRoundItem>,
+  { itemId, attachmentIds, reason }: CommandInput<typeof roundRoutes.discardRoundItem>,
 ): Promise<void> {
   const item = await work.db
     .deleteFrom('roundItems')
@@ -68,7 +68,7 @@ export async function discardRoundItem(
     .where('authorId', '=', work.user.id)
     .returning('patient')
     .executeTakeFirst();
-  await discardStagedAttachments(work, sql`round_item_id = ${itemId}`);
+  await discardStagedAttachments(work, attachmentIds);
   await recordAuditEvent(work, {
     action: 'roundItem.discarded',
     patientId: item?.patient.id,

@@ -1,4 +1,4 @@
-import type { AttachmentDescriptor } from '@tele/contract/attachments';
+import { attachmentDescriptorSchema, type AttachmentDescriptor } from '@tele/contract/attachments';
 import { sortBy } from 'es-toolkit/array';
 import type { LocalStore } from '../../sync/local-store';
 import { defineLocalTable, deleteRow, putRow, type RowChange } from '../../sync/tables';
@@ -13,10 +13,13 @@ export interface Selection {
 export const selectionTable = defineLocalTable<Selection>('attachmentSelection');
 
 export function buildSelection(requestId: string, attachment: AttachmentDescriptor): RowChange {
-  return putRow(selectionTable, attachment.id, { requestId, attachment });
+  return putRow(selectionTable, attachment.id, {
+    requestId,
+    attachment: attachmentDescriptorSchema.parse(attachment),
+  });
 }
 
-export function filterSelectedAttachments(
+function filterSelectedAttachments(
   selections: readonly Selection[],
   requestId: string,
 ): AttachmentDescriptor[] {

@@ -1,10 +1,10 @@
-import { ApiError, type Route } from '@tele/contract/api';
+import type { Route } from '@tele/contract/api';
 import { SECOND_MS } from '@tele/contract/common';
 import { listUploadChunks, mediaRoutes, type UploadChunk } from '@tele/contract/media';
 import { sumBy } from 'es-toolkit/math';
 import pLimit, { type Limit } from 'p-limit';
 import type { LocalDatabase } from '../../device/local-database';
-import { NetworkError, type ApiClient } from '../api-client';
+import type { ApiClient } from '../api-client';
 import type { LocalStore } from '../local-store';
 import { outboxTable, type OutboxEntry } from '../outbox/entry';
 import { deleteRow, putRow, type RowChange } from '../tables';
@@ -47,13 +47,7 @@ export class Uploader {
     const limit = this.limits.get(entry.routeName) ?? pLimit(CONCURRENT_TRANSFERS);
     this.limits.set(entry.routeName, limit);
     const sha256 = await limit(() => this.sendMissingChunks(uploadId, signal));
-    try {
-      await this.api.callRoute(mediaRoutes.verifyUpload, { uploadId, sha256 }, { signal });
-    } catch (error) {
-      // The bytes were damaged on the way, so another attempt can succeed.
-      const isDamaged = error instanceof ApiError && error.code === 'checksumMismatch';
-      throw isDamaged ? new NetworkError(error.message) : error;
-    }
+    await this.api.callRoute(mediaRoutes.verifyUpload, { uploadId, sha256 }, { signal });
   }
 
   /** Returns the SHA-256 of the whole upload. */

@@ -108,3 +108,8 @@ async function buildImageTags(jpeg: Buffer): Promise<Record<string, unknown>> {
     _vrMap: { PixelData: 'OB' },
   };
 }
+
+/** A UID under the 2.25 root, which takes any 128-bit number. Equal `parts` give the same UID. */
+function deriveUid(...parts: unknown[]): string {
+  return `2.25.${BigInt(`0x${computeSha256(JSON.stringify(parts)).slice(0, 32)}`)}`;
+}

@@ -7,7 +7,7 @@ import { computeHmac, deriveKey } from '../crypto';
 import { createUnauthenticatedError } from '../errors';
 import type { UserRouteCall } from '../http/handlers';
 import { createRouteHandler, type RouteHandler } from '../http/register-route';
-import { selectActiveSessions, type SessionUser } from '../sessions/active-sessions';
+import { loadSessionUser, type SessionUser } from '../sessions/active-sessions';
 
 type SignedRoute = Route & { access: 'credential' };
 
@@ -61,11 +61,7 @@ async function authenticateSignedUrl(
   const expectedSignature = computeSignature(context, route, path, `${sessionId}.${expiresAtMs}`);
   const isAuthentic = timingSafeEqual(Buffer.from(signature), Buffer.from(expectedSignature));
   if (!isAuthentic || Number(expiresAtMs) <= now.getTime()) throw createUnauthenticatedError();
-
-  return selectActiveSessions(context.db, now)
-    .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirstOrThrow(createUnauthenticatedError);
+  return loadSessionUser(context, sessionId);
 }
 
 function computeSignature(

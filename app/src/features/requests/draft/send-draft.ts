@@ -1,28 +1,40 @@
+import type { CommandInput } from '@tele/contract/api';
+import { assertAttachmentMatches } from '@tele/contract/attachments';
 import { SECOND_MS } from '@tele/contract/common';
 import { requestRoutes, type RequestContent } from '@tele/contract/requests';
-import { filterEntriesByRoute, outboxTable, type RetryPolicy } from '../../../sync/outbox/entry';
+import {
+  filterEntriesByRoute,
+  outboxTable,
+  type OutboxEntry,
+  type RetryPolicy,
+} from '../../../sync/outbox/entry';
 import { deleteRow, putRow, type RowChange } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
+import { discardSelection } from '../../attachments/remove-attachments';
 import { buildSelection, readSelection } from '../../attachments/selections';
 import { draftTable, getRequestStream } from '../tables';
 import { convertRequestToDraft, type RequestDraft } from './request-draft';
 
 /** An urgent request never stops retrying. */
-const URGENT_RETRY_POLICY: RetryPolicy = { backoffMs: [SECOND_MS, 2 * SECOND_MS] };
+export const URGENT_RETRY_POLICY: RetryPolicy = { backoffMs: [SECOND_MS, 2 * SECOND_MS] };
 
 export function saveDraft({ store, feed }: UserSession, draft: RequestDraft): Promise<void> {
   const updatedAt = feed.getServerTime().toISOString();
   return store.write([putRow(draftTable, draft.id, { ...draft, updatedAt })]);
 }
 
-export function discardDraft({ store }: UserSession, draftId: string): Promise<void> {
-  return store.write([deleteRow(draftTable, draftId)]);
+export function discardDraft(session: UserSession, draftId: string): Promise<void> {
+  return discardSelection(session, draftId, [deleteRow(draftTable, draftId)]);
 }
 
 /** Replaces the draft with an outbox entry, in one write. */
-export function sendDraft({ store, outbox }: UserSession, request: RequestContent): Promise<void> {
+export async function sendDraft(
+  { store, outbox }: UserSession,
+  request: RequestContent,
+): Promise<void> {
   const { attachments, deletions } = readSelection(store, request.id);
-  return outbox.enqueueCommand(
+  for (const attachment of attachments) assertAttachmentMatches(attachment, request.patient);
+  await outbox.enqueueCommand(
     requestRoutes.createRequest,
     { request, attachments },
     {
@@ -33,19 +45,26 @@ export function sendDraft({ store, outbox }: UserSession, request: RequestConten
   );
 }
 
+/** Replaces a queued request with its draft, attachments included. */
+export function buildDraftRestoration(
+  { feed }: UserSession,
+  { id, input, lastError }: OutboxEntry<CommandInput<typeof requestRoutes.createRequest>>,
+): RowChange[] {
+  const draft = convertRequestToDraft(input.request, feed.getServerTime());
+  return [
+    deleteRow(outboxTable, id),
+    putRow(draftTable, draft.id, { ...draft, rejection: lastError }),
+    ...(input.attachments ?? []).map((attachment) => buildSelection(draft.id, attachment)),
+  ];
+}
+
 /** Turns each request that the server refuses back into a draft, with the reason. */
-export function restoreRejectedDrafts({ store, feed }: UserSession): () => void {
+export function restoreRejectedDrafts(session: UserSession): () => void {
+  const { store } = session;
   function buildRestorations(): RowChange[] {
     return filterEntriesByRoute(store.listRows(outboxTable), requestRoutes.createRequest)
       .filter((entry) => entry.state === 'rejected')
-      .flatMap(({ id, input, lastError }) => {
-        const draft = convertRequestToDraft(input.request, feed.getServerTime());
-        return [
-          deleteRow(outboxTable, id),
-          putRow(draftTable, draft.id, { ...draft, rejection: lastError }),
-          ...(input.attachments ?? []).map((attachment) => buildSelection(draft.id, attachment)),
-        ];
-      });
+      .flatMap((entry) => buildDraftRestoration(session, entry));
   }
   // After a failed write the entry stays in the outbox, where the user sees it.
   const restoreDrafts = (): void => void store.write(buildRestorations).catch(() => undefined);

@@ -1,5 +1,0 @@
-import type { Camera } from '../camera';
-
-export function createBrowserCamera(): Camera {
-  return {};
-}
