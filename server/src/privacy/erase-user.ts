@@ -9,8 +9,6 @@ const PERSONAL_TABLES = [
   'authenticatorEnrolments',
   'commandReceipts',
   'feedEntries',
-  'mutedNotificationCategories',
-  'pushTokens',
   'signInChallenges',
   'testAlerts',
 ] as const;

@@ -2,7 +2,7 @@ export {};
 
 declare module '../platform/context' {
   interface DomainEvents {
-    /** For personal data whose erasure takes more than deleting rows, such as stored media. */
+    /** An administrator erased the account. Delete its data that is in no medical record. */
     userErased: { userId: string };
   }
 }
