@@ -44,6 +44,15 @@ export const authRoutes = {
     input: { refreshToken: opaqueTokenSchema, rotationId: idSchema },
     output: tokenPairSchema,
   }),
+  checkSession: defineRoute({
+    name: 'checkSession',
+    summary: 'Tell a device whose credentials are locked whether its session is still active',
+    method: 'POST',
+    path: '/api/auth/check-session',
+    access: 'public',
+    input: { revocationToken: opaqueTokenSchema },
+    output: z.object({ isActive: z.boolean() }),
+  }),
   signOut: defineRoute({
     name: 'signOut',
     summary: 'Revoke the session of revocationToken; an unknown or used token is ignored',

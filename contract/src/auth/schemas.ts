@@ -38,7 +38,7 @@ export const sessionGrantSchema = tokenPairSchema.extend({
   expiresAt: instantSchema,
   /** Hex AES-256 key of this user's local store on this device. It is the same at each sign-in. */
   storageKey: z.string(),
-  /** Can only end the session, so a device may keep it after erasing its credentials. */
+  /** Can only check or end the session, so a device may keep it outside its secure storage. */
   revocationToken: z.string(),
   profile: profileSchema,
 });

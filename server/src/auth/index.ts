@@ -2,7 +2,7 @@ import { authRoutes } from '@tele/contract/auth';
 import type { ServerFeature } from '../platform/feature';
 import { handlePublicRoute } from '../platform/http/handlers';
 import { authRetentionJob } from './retention';
-import { refreshTokens, signOut, type SessionLifetimes } from './sessions';
+import { isSessionActive, refreshTokens, signOut, type SessionLifetimes } from './sessions';
 import { startSignIn } from './start-sign-in';
 import { verifyCode } from './verify-code';
 
@@ -22,6 +22,9 @@ export function createAuthFeature({ sessionLifetimesMs }: AuthServices): ServerF
       handlePublicRoute(authRoutes.refreshTokens, ({ context, input }) =>
         refreshTokens(context, input),
       ),
+      handlePublicRoute(authRoutes.checkSession, async ({ context, input }) => ({
+        isActive: await isSessionActive(context, input.revocationToken),
+      })),
       handlePublicRoute(authRoutes.signOut, async ({ context, input }) => {
         await signOut(context, input.revocationToken);
         return {};

@@ -92,6 +92,17 @@ export async function refreshTokens(
   return { accessToken, refreshToken: nextToken };
 }
 
+export async function isSessionActive(
+  { db, clock }: ServerContext,
+  revocationToken: string,
+): Promise<boolean> {
+  const session = await selectActiveSessions(db, clock.now())
+    .select('sessions.id')
+    .where('tokenFamilyHash', '=', computeSha256(revocationToken))
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
 export function signOut(context: ServerContext, revocationToken: string): Promise<void> {
   return runTransaction(context, async (work) => {
     const session = await selectActiveSessions(work.db, work.now)

@@ -1,7 +1,12 @@
 import { accountRoutes } from '@tele/contract/accounts';
 import type { AccessProbe } from '../scenario';
 
-export const publicRouteNames = ['requestPasswordReset', 'checkPasswordLink', 'setPassword'];
+export const publicRouteNames = [
+  'checkSession',
+  'requestPasswordReset',
+  'checkPasswordLink',
+  'setPassword',
+];
 
 const WRONG_PASSWORD = 'not the password';
 

@@ -45,7 +45,7 @@ export class AuthController {
       await this.deleteOrphanedCredentials();
       const stored = await this.device.credentialStorage.readCredentials();
       if (stored.status === 'available') await this.openSession(stored.value);
-      else if (stored.status === 'locked') this.setState({ status: 'locked' });
+      else if (stored.status === 'locked') this.enterLockedState();
       else this.setState({ status: 'signedOut', hasSessionExpired: false });
     });
   }
@@ -92,7 +92,7 @@ export class AuthController {
   /** Like `signOut`, but the server is not told, so pushes continue until the next sign-in. */
   expireSession(): Promise<void> {
     return this.runTransition(async () => {
-      if (this.state.getState().status !== 'signedIn') return;
+      if (this.state.getState().status === 'signedOut') return;
       await this.eraseSession();
       this.setState({ status: 'signedOut', hasSessionExpired: true });
     });
@@ -123,6 +123,14 @@ export class AuthController {
       watchOfflineExpiry(session, onExpired),
     ];
     this.setState({ status: 'signedIn', session });
+  }
+
+  /** A lost browser that was cut off must erase its key even though nobody unlocks it. */
+  private enterLockedState(): void {
+    this.setState({ status: 'locked' });
+    void this.revoker.hasCurrentSessionEnded().then(async (hasEnded) => {
+      if (hasEnded && this.state.getState().status === 'locked') await this.expireSession();
+    });
   }
 
   private async eraseSession(): Promise<void> {

@@ -35,6 +35,16 @@ export class SessionRevoker {
     this.start();
   }
 
+  /** Resolves to false when the server does not answer. */
+  async hasCurrentSessionEnded(): Promise<boolean> {
+    const revocationToken = this.device.preferences.getValue(CURRENT_TOKEN_KEY);
+    if (!revocationToken) return false;
+    return this.api.callRoute(authRoutes.checkSession, { revocationToken }).then(
+      ({ isActive }) => !isActive,
+      () => false,
+    );
+  }
+
   start(): void {
     this.unsubscribeFromNetwork ??= this.device.network.subscribeToChanges(() => this.start());
     this.sendPendingTokens().catch(() => this.scheduleRetry());

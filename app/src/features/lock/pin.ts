@@ -58,10 +58,7 @@ export async function verifyPin(
   const isCorrect = hashPin(session, pin) === settings.pinHash;
   const failureCount = isCorrect ? 0 : settings.failureCount + 1;
   // On a full disk the right PIN still unlocks, but a failure that cannot be counted is the last.
-  const isCountSaved = await writePinSettings(session, { ...settings, failureCount }).then(
-    () => true,
-    () => false,
-  );
+  const isCountSaved = await tryWritePinSettings(session, { ...settings, failureCount });
   if (isCorrect) return 'verified';
   return isCountSaved && failureCount < MAX_PIN_FAILURES ? 'refused' : 'exhausted';
 }
@@ -74,10 +71,19 @@ export async function verifyBiometrics(
 ): Promise<BiometricResult> {
   const result = await biometrics.verifyKey(session.userId, prompt);
   const settings = readPinSettings(session);
-  if (settings && result === 'invalidated') {
-    await writePinSettings(session, { ...settings, hasBiometrics: false });
+  if (settings && result !== 'refused') {
+    const changes = result === 'verified' ? { failureCount: 0 } : { hasBiometrics: false };
+    await tryWritePinSettings(session, { ...settings, ...changes });
   }
   return result;
+}
+
+/** Resolves to false when the write fails. */
+function tryWritePinSettings(session: PinSession, settings: PinSettings): Promise<boolean> {
+  return writePinSettings(session, settings).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** No hash makes six digits costly to guess: the encrypted store and the attempt limit protect it. */

@@ -61,7 +61,7 @@ export const passwordStrings = defineStrings({
       `Vous pouvez vous connecter avec l’identifiant ${identifier}, ici ou sur votre téléphone.`,
     linkExpired: 'Ce lien n’est plus valable',
     linkExpiredHelp:
-      'Il a expiré ou a déjà servi. Pour en recevoir un autre, choisissez « Mot de passe oublié ? » sur l’écran de connexion.',
+      'Il a expiré ou a déjà servi. Pour en recevoir un autre, choisissez « Mot de passe oublié ? » sur l’écran de connexion.',
     linkUnchecked: 'Impossible d’ouvrir ce lien',
     goToSignIn: 'Aller à la connexion',
   },
