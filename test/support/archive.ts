@@ -62,3 +62,16 @@ export async function attachSeries(
   if (failure) throw new Error(`The import failed: ${failure.message}`);
   return attached;
 }
+
+/** Makes the archive withhold the last instance of `series` until `release` is called. */
+export function blockLastInstance(series: StoredSeries) {
+  const instance = series.instances.at(-1);
+  const { loadFile } = instance;
+  const block = { requestCount: 0, release: () => {} };
+  const released = new Promise<void>((resolve) => (block.release = resolve));
+  instance.loadFile = () => {
+    block.requestCount++;
+    return released.then(loadFile);
+  };
+  return block;
+}
