@@ -40,7 +40,10 @@
       <p id="status" role="status"></p>
       <p id="warnings"></p>
     </div>
-    <button id="reset-zoom" hidden></button>
+    <div id="stage-actions">
+      <button id="clear-length" hidden></button>
+      <button id="reset-zoom" hidden></button>
+    </div>
 
     <div id="series-list" role="group" hidden></div>
     <template id="series-entry">

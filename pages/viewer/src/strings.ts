@@ -9,6 +9,7 @@ const en = {
   series: 'Series',
   tags: 'Tags',
   pin: 'Pin',
+  clearLength: 'Clear length',
   resetZoom: 'Reset zoom',
   presets: 'Window presets',
   presetNames: {
@@ -50,6 +51,7 @@ const fr: Strings = {
   series: 'Séries',
   tags: 'Infos',
   pin: 'Épingler',
+  clearLength: 'Effacer la mesure',
   resetZoom: 'Annuler le zoom',
   presets: 'Fenêtres prédéfinies',
   presetNames: {

@@ -11,6 +11,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { createStylesHook } from '../../ui/theme';
+import { radii, sizes } from '../../ui/tokens';
 import { attachmentTable } from '../attachments/tables';
 import { useCase } from '../requests/case/use-case';
 import { usePinning } from './key-images/use-pinning';
@@ -76,5 +77,14 @@ const useStyles = createStylesHook((colors) => ({
   // `display: none` would unmount the native WebView.
   hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' },
   content: { flex: 1 },
-  notice: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  notice: {
+    position: 'absolute',
+    top: sizes.header,
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: sizes.dialogWidth,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    pointerEvents: 'none',
+  },
 }));

@@ -10,8 +10,10 @@ import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 're
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/language';
 import { EmbeddedPage, type PageConnection } from '../../runtime/EmbeddedPage';
-import { useConnectionStatus, useSession } from '../../sync/hooks';
+import { useConnectionStatus, useRow, useSession } from '../../sync/hooks';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
+import { IncompleteSeriesBanner } from '../archive/IncompleteSeriesBanner';
+import { seriesTable } from '../archive/tables';
 import { OpeningRelay } from './opening-relay';
 import type { Presentation } from './presentation';
 import { reportViewing } from './report-viewing';
@@ -32,6 +34,9 @@ export function ViewerPage(props: Props): ReactElement {
   const strings = useStrings(viewerStrings);
   const [relay] = useState(() => new OpeningRelay(session.api));
   const [page, setPage] = useState<PageConnection<ViewerHostMessage>>();
+  const [viewedId, setViewedId] = useState(presentation.attachmentId);
+  const viewedSeries = useRow(seriesTable, viewedId);
+  const isShown = presentation.phase === 'shown';
   const isOffline = useConnectionStatus() === 'offline';
   const isWaitingForNetwork = isOffline && !page;
 
@@ -56,6 +61,7 @@ export function ViewerPage(props: Props): ReactElement {
         if (page) void relay.answerRequest(message, page);
         return;
       case 'viewed':
+        setViewedId(message.attachmentId);
         return reportViewing(session, message.attachmentId);
       case 'pin':
         return onPin(message.keyImage);
@@ -71,15 +77,16 @@ export function ViewerPage(props: Props): ReactElement {
   }
   return (
     <>
+      {isShown && viewedSeries && <IncompleteSeriesBanner series={viewedSeries} />}
       <EmbeddedPage
         protocol={viewerProtocol}
         title={strings.title}
-        isHidden={presentation.phase !== 'shown'}
+        isHidden={!isShown}
         onConnect={setPage}
         onMessage={receiveMessage}
         onFailure={onFailure}
       />
-      {!page && presentation.phase === 'shown' && (
+      {isShown && !page && (
         <View style={StyleSheet.absoluteFill}>
           <LoadingState />
         </View>

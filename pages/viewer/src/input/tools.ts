@@ -1,7 +1,7 @@
 import { measureLine, type Point } from '@tele/contract/viewer';
 import type { SliceNavigator } from '../state/navigator';
 import { getWindow, isPreview } from '../state/slice';
-import type { Slice, ToolName, ViewerStore } from '../state/store';
+import { setMeasurement, type Slice, type ToolName, type ViewerStore } from '../state/store';
 import {
   clamp,
   convertToImagePoint,
@@ -79,9 +79,7 @@ function startMeasurement({ store, slice, viewport, start }: DragContext): DragH
       convertToImagePoint(end, viewport),
       frame.format,
     );
-    store.setState(({ measurements }) => ({
-      measurements: new Map(measurements).set(frame, measurement),
-    }));
+    setMeasurement(store, frame, measurement);
   };
 }
 

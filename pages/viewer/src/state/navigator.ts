@@ -7,7 +7,8 @@ import type { SeriesSource } from '../loading/series-source';
 import { getItem, getMiddleFrame, type Stack } from '../loading/stack';
 import { RETRY_DELAY_MS, StackLoader } from '../loading/stack-loader';
 import type { FrameDecoder } from '../pixels/frame-decoder';
-import type { ViewerState, ViewerStore } from './store';
+import { findFrameAtSamePosition } from './slice';
+import { setMeasurement, type ViewerState, type ViewerStore } from './store';
 import { clamp, FITTED_CAMERA } from './viewport';
 
 /** Decides which slice is on screen, and keeps the loader focused on it. */
@@ -68,9 +69,13 @@ export class SliceNavigator {
     }
   }
 
+  /** Between two stacks of one series, such as b=0 and b=1000, the position is kept. */
   openStack(stack: Stack): void {
+    const { slice } = this.store.getState();
+    const matchingFrame = slice && findFrameAtSamePosition(slice, stack);
     this.closeStack();
-    this.showStack(stack);
+    const view = this.savedViews.get(stack);
+    this.showStack(stack, matchingFrame ? { ...view, index: matchingFrame.index } : view);
     this.focusLoader();
   }
 
@@ -90,11 +95,7 @@ export class SliceNavigator {
   }
 
   private showKeyImage(stack: Stack, { frameIndex, window, measurement }: KeyImage): void {
-    const frame = getItem(stack.frames, frameIndex);
-    const measurements = new Map(this.store.getState().measurements);
-    if (measurement) measurements.set(frame, measurement);
-    else measurements.delete(frame);
-    this.store.setState({ measurements, tool: 'browse' });
+    setMeasurement(this.store, getItem(stack.frames, frameIndex), measurement);
     this.showStack(stack, { index: frameIndex, window });
   }
 

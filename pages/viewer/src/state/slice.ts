@@ -1,6 +1,6 @@
 import type { DisplayWindow } from '@tele/contract/archive';
 import { rescaleSample, type Point } from '@tele/contract/viewer';
-import { getMiddleFrame } from '../loading/stack';
+import { getMiddleFrame, type Frame, type Stack } from '../loading/stack';
 import { FULL_LEVEL } from '../pixels/frame-decoder';
 import type { Slice } from './store';
 
@@ -22,4 +22,13 @@ export function readPixelValues({ frame, pixels }: Slice, point: Point): number[
   return frame.format.sampleType === 'rgb8'
     ? [...pixels.samples.subarray(index * 3, index * 3 + 3)]
     : [rescaleSample(pixels.samples[index] ?? NaN, frame.format)];
+}
+
+export function findFrameAtSamePosition(
+  { stack, frame }: Slice,
+  otherStack: Stack,
+): Frame | undefined {
+  const otherFrame = otherStack.frames[frame.index];
+  const isSameSeries = otherStack.attachmentId === stack.attachmentId;
+  return isSameSeries && otherFrame?.positionMm === frame.positionMm ? otherFrame : undefined;
 }

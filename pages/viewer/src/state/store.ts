@@ -67,3 +67,15 @@ export function watchState<Key extends keyof ViewerState>(
     if (keys.some((key) => state[key] !== previousState[key])) listener(state);
   });
 }
+
+/** A frame has at most one measurement, and null removes it. */
+export function setMeasurement(
+  store: ViewerStore,
+  frame: Frame,
+  measurement: Measurement | null,
+): void {
+  const measurements = new Map(store.getState().measurements);
+  if (measurement) measurements.set(frame, measurement);
+  else measurements.delete(frame);
+  store.setState({ measurements });
+}

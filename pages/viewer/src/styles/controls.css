@@ -149,8 +149,8 @@ button[aria-pressed='true'] {
   flex: none;
   grid-template: auto auto / 64px minmax(0, 1fr);
   gap: 0 8px;
-  width: 13rem;
-  padding: 6px;
+  max-width: 13rem;
+  padding: 6px 12px 6px 6px;
   text-align: left;
 }
 
@@ -173,4 +173,5 @@ button[aria-pressed='true'] {
 #series-list small {
   font-size: inherit;
   font-weight: 400;
+  white-space: pre-line;
 }

@@ -15,8 +15,14 @@
   background: #000;
   color: var(--text);
   color-scheme: dark;
-  font-family: system-ui, sans-serif;
-  font-variant-numeric: tabular-nums;
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+}
+
+/* On iOS this makes rem follow the user's text size. */
+@supports (-webkit-touch-callout: none) {
+  :root {
+    font: -apple-system-body;
+  }
 }
 
 * {
@@ -39,6 +45,7 @@ body {
   height: 100%;
   overflow: hidden;
   font-size: 0.8125rem;
+  font-variant-numeric: tabular-nums;
   line-height: 1.35;
   touch-action: pan-x pan-y;
   user-select: none;
@@ -53,7 +60,7 @@ body:not(.visible) {
 
 #stage,
 #notices,
-#reset-zoom {
+#stage-actions {
   grid-area: stage;
 }
 

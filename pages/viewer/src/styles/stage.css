@@ -117,10 +117,15 @@
   color: var(--warning);
 }
 
-#reset-zoom {
+#stage-actions {
   z-index: 1;
+  display: grid;
   place-self: end;
+  gap: 8px;
   margin: 0 8px 52px;
+}
+
+#stage-actions button {
   padding: 0 12px;
   border: 1px solid var(--border);
   background: var(--surface);

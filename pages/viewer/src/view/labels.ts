@@ -14,6 +14,7 @@ export function mountLabels(store: ViewerStore): void {
       '#tags-toggle span': strings.tags,
       '#series-toggle span': strings.series,
       '#pin span': strings.pin,
+      '#clear-length': strings.clearLength,
       '#reset-zoom': strings.resetZoom,
     };
     const accessibleNames = {

@@ -45,7 +45,7 @@ export function mountSeriesList(dependencies: Dependencies): void {
 
   function createStackEntry(stack: Stack, title: string): HTMLElement {
     const imageCount = STRINGS[store.getState().language].imageCount(stack.frames.length);
-    const caption = joinParts([stack.label, imageCount], ' · ');
+    const caption = joinParts([stack.label, imageCount], '\n');
     const entry = createEntry(title, caption, () => navigator.openStack(stack));
     entriesByStack.set(stack, entry);
     loadWhenVisible(entry, () => drawThumbnail(dependencies, stack, getElement('canvas', entry)));

@@ -1,7 +1,7 @@
 import type { ViewerPageMessage } from '@tele/contract/viewer';
 import type { Host } from '../../../bridge/host';
 import { getWindow, isPreview } from '../state/slice';
-import { watchState, type ToolName, type ViewerStore } from '../state/store';
+import { setMeasurement, watchState, type ToolName, type ViewerStore } from '../state/store';
 import { FITTED_CAMERA } from '../state/viewport';
 import { getElement, setAttributes } from './dom';
 
@@ -12,12 +12,8 @@ export function mountToolbar(store: ViewerStore, host: Host<ViewerPageMessage>):
   mountToggle(store, '#tags-toggle', 'areTagsVisible');
   mountToggle(store, '#series-toggle', 'isSeriesListOpen');
   mountPinButton(store, host);
-
-  const resetButton = getElement('#reset-zoom');
-  resetButton.addEventListener('click', () => store.setState({ camera: FITTED_CAMERA }));
-  watchState(store, ['camera'], ({ camera }) => {
-    resetButton.hidden = camera.zoom === 1;
-  });
+  mountResetZoomButton(store);
+  mountClearLengthButton(store);
 }
 
 function mountToolButton(store: ViewerStore, name: ToolName): void {
@@ -56,5 +52,25 @@ function mountPinButton(store: ViewerStore, host: Host<ViewerPageMessage>): void
       measurement: measurements.get(slice.frame) ?? null,
     };
     host.postMessage({ type: 'pin', keyImage });
+  });
+}
+
+function mountResetZoomButton(store: ViewerStore): void {
+  const button = getElement('#reset-zoom');
+  button.addEventListener('click', () => store.setState({ camera: FITTED_CAMERA }));
+  watchState(store, ['camera'], ({ camera }) => {
+    button.hidden = camera.zoom === 1;
+  });
+}
+
+function mountClearLengthButton(store: ViewerStore): void {
+  const button = getElement('#clear-length');
+  watchState(store, ['tool', 'slice', 'measurements'], ({ tool, slice, measurements }) => {
+    button.hidden = !(tool === 'length' && slice && measurements.has(slice.frame));
+  });
+
+  button.addEventListener('click', () => {
+    const { slice } = store.getState();
+    if (slice) setMeasurement(store, slice.frame, null);
   });
 }

@@ -1,9 +1,10 @@
-import { formatLength, formatWindow, type KeyImage } from '@tele/contract/viewer';
+import { formatLength, formatWindow, viewerRoutes, type KeyImage } from '@tele/contract/viewer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { Image, Pressable, View } from 'react-native';
 import { useLanguage, useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
+import { useRouteQuery } from '../../../sync/route-queries';
 import { Icon } from '../../../ui/Icon';
 import { Column } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
@@ -11,7 +12,6 @@ import { createStylesHook } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
 import { viewerStrings } from '../strings';
 import { useViewableSeries } from '../use-viewable-series';
-import { useThumbnailUrl } from './use-thumbnail-url';
 
 const THUMBNAIL_SIZE = 64;
 
@@ -23,7 +23,7 @@ export function KeyImageLink({ keyImage }: { keyImage: KeyImage }): ReactElement
   const language = useLanguage();
   const navigation = useAppNavigation();
   const series = useViewableSeries().find((item) => item.attachmentId === attachmentId);
-  const uri = useThumbnailUrl(keyImage);
+  const uri = useRouteQuery(viewerRoutes.renderKeyImage, { keyImage }).data?.dataUrl;
   const details = [
     formatWindow(window, language),
     measurement && formatLength(measurement, language),
