@@ -31,6 +31,11 @@ create table messages (
   primary key (conversation_id, position)
 );
 
+create table voice_notes (
+  message_id uuid primary key references messages (id),
+  media_key text not null
+);
+
 -- Directory search. Both extensions are trusted, so the database's owner may create them.
 create extension if not exists pg_trgm;
 create extension if not exists unaccent;

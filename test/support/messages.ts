@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { messageRoutes } from '@tele/contract/messages';
+import { getVoiceDurationMs, messageRoutes, VOICE_SAMPLE_RATE } from '@tele/contract/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../server/src/platform/database/connection';
+import { computeSha256 } from '../../server/src/platform/crypto';
+import { mediaRoutes } from '@tele/contract/media';
 import type { UserClient } from './user-client';
 
 export function openPair(user: UserClient, colleague: { userId: string }) {
@@ -21,6 +23,24 @@ export function sendText(user: UserClient, conversationId: string, body: string)
   return user.sendCommand(messageRoutes.sendMessage, input);
 }
 
+/** Returns the id of the message. */
+export async function sendVoiceNote(
+  user: UserClient,
+  conversationId: string,
+  bytes: Uint8Array = new Uint8Array(VOICE_SAMPLE_RATE),
+  durationMs = getVoiceDurationMs(bytes.length),
+) {
+  const messageId = randomUUID();
+  const uploadId = await uploadBytes(user, Buffer.from(bytes));
+  await user.sendCommand(messageRoutes.sendVoiceNote, {
+    conversationId,
+    messageId,
+    uploadId,
+    durationMs,
+  });
+  return messageId;
+}
+
 /** Fills an empty conversation with "Message 1" to "Message <count>", already read by everyone. */
 export async function insertHistory(db: Database, conversationId: string, count: number) {
   await sql`
@@ -38,4 +58,20 @@ export async function insertHistory(db: Database, conversationId: string, count:
       last_message_at - (last_position - position) * interval '20 minutes'
     from conversation, generate_series(1, last_position) as position
   `.execute(db);
+}
+
+async function uploadBytes(user: UserClient, bytes: Buffer) {
+  const uploadId = randomUUID();
+  const { url } = await user.callRoute(mediaRoutes.startUpload, {
+    uploadId,
+    sizeBytes: bytes.length,
+  });
+  const headers = { 'Content-Type': 'application/octet-stream' };
+  await user.callRoute(
+    mediaRoutes.putUploadChunk,
+    { chunkIndex: 0 },
+    { url, headers, data: bytes },
+  );
+  await user.callRoute(mediaRoutes.verifyUpload, { uploadId, sha256: computeSha256(bytes) });
+  return uploadId;
 }

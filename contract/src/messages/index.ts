@@ -1,3 +1,4 @@
 export * from './conversation';
 export * from './message';
 export * from './routes';
+export * from './voice-note';

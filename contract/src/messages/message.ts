@@ -12,6 +12,7 @@ export type CallEntry = z.infer<typeof callEntrySchema>;
 
 const messageContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), body: z.string() }),
+  z.object({ kind: z.literal('voice'), durationMs: z.int() }),
   callEntrySchema,
   z.object({ kind: z.literal('membersAdded'), memberIds: z.array(idSchema) }),
   z.object({ kind: z.literal('membersRemoved'), memberIds: z.array(idSchema) }),

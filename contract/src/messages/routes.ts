@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { defineCommand, defineRoute } from '../api';
 import { createRequiredTextSchema, idSchema } from '../common';
+import { signedUrlInput, signedUrlSchema } from '../media';
 import { conversationSchema, MAX_GROUP_MEMBERS } from './conversation';
 import { messageSchema } from './message';
+import { MAX_VOICE_NOTE_MS, MIN_VOICE_NOTE_MS, VOICE_MEDIA_TYPE } from './voice-note';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_GROUP_TITLE_LENGTH = 80;
@@ -69,6 +71,36 @@ export const messageRoutes = {
       messageId: idSchema,
       body: createRequiredTextSchema(MAX_MESSAGE_LENGTH),
     },
+  }),
+  sendVoiceNote: defineCommand({
+    name: 'sendVoiceNote',
+    summary: `Send a verified upload of ${VOICE_MEDIA_TYPE} as a voice note`,
+    path: '/api/conversations/:conversationId/voice-notes',
+    input: {
+      conversationId: idSchema,
+      messageId: idSchema,
+      uploadId: idSchema,
+      durationMs: z.int().min(MIN_VOICE_NOTE_MS).max(MAX_VOICE_NOTE_MS, 'tooLong'),
+    },
+  }),
+  getVoiceNoteUrl: defineRoute({
+    name: 'getVoiceNoteUrl',
+    summary: 'Get a short-lived signed URL of a voice note',
+    method: 'GET',
+    path: '/api/voice-notes/:messageId/url',
+    access: 'clinician',
+    input: { messageId: idSchema },
+    output: signedUrlSchema,
+  }),
+  downloadVoiceNote: defineRoute({
+    name: 'downloadVoiceNote',
+    summary: 'Read the sound of a voice note through its signed URL',
+    method: 'GET',
+    path: '/api/voice-notes/:messageId',
+    access: 'credential',
+    input: { ...signedUrlInput, messageId: idSchema },
+    output: z.unknown(),
+    responseMediaType: VOICE_MEDIA_TYPE,
   }),
   markConversationRead: defineCommand({
     name: 'markConversationRead',

@@ -31,5 +31,6 @@ declare module '../platform/database/tables' {
       sentAt: Date;
       deviceAt: Date | null;
     };
+    voiceNotes: { messageId: string; mediaKey: string };
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isCommandRoute } from '@tele/contract/api';
 import { directoryRoutes } from '@tele/contract/directory';
 import { messageRoutes } from '@tele/contract/messages';
-import { createGroup, openPair, sendText } from '../../support/messages';
+import { createGroup, openPair, sendText, sendVoiceNote } from '../../support/messages';
 import { CANARY, type AccessProbe } from '../scenario';
 
 /** The outsider aims `route` at a group of the requester and the expert. */
@@ -36,6 +36,29 @@ export const probes: AccessProbe[] = [
     title: 'Same id',
     memberIds: [expert.userId],
   })),
+  probeGroupRoute(messageRoutes.getVoiceNoteUrl, async ({ requester }, conversationId) => ({
+    messageId: await sendVoiceNote(requester, conversationId),
+  })),
+  {
+    route: messageRoutes.sendVoiceNote,
+    expected: 404,
+    callAsOutsider: async ({ requester, expert, outsider }) =>
+      sendVoiceNote(outsider, (await openPair(requester, expert)).id),
+  },
+  {
+    route: messageRoutes.downloadVoiceNote,
+    expected: 401,
+    async callAsOutsider({ requester, expert, outsider }) {
+      const foreignId = await sendVoiceNote(requester, (await openPair(requester, expert)).id);
+      const ownId = await sendVoiceNote(outsider, (await openPair(outsider, expert)).id);
+      const { url } = await outsider.callRoute(messageRoutes.getVoiceNoteUrl, { messageId: ownId });
+      return outsider.callRoute(
+        messageRoutes.downloadVoiceNote,
+        {},
+        { url: url.replace(ownId, foreignId) },
+      );
+    },
+  },
   {
     route: messageRoutes.openPairConversation,
     expected: 'ownDataOnly',

@@ -1,16 +1,13 @@
+import type { MessageContent } from '@tele/contract/messages';
 import type { UserWork } from '../../platform/context';
 import { createNotFoundError } from '../../platform/errors';
 import { appendMessage } from '../append-message';
 
 export async function sendMessage(
   work: UserWork,
-  { conversationId, messageId, body }: { conversationId: string; messageId: string; body: string },
+  { conversationId, messageId }: { conversationId: string; messageId: string },
+  content: MessageContent,
 ): Promise<void> {
-  const isAppended = await appendMessage(work, {
-    id: messageId,
-    conversationId,
-    senderId: work.user.id,
-    content: { kind: 'text', body },
-  });
-  if (!isAppended) throw createNotFoundError('Conversation');
+  const message = { id: messageId, conversationId, senderId: work.user.id, content };
+  if (!(await appendMessage(work, message))) throw createNotFoundError('Conversation');
 }
