@@ -38,12 +38,14 @@ function getQueryClient(session: UserSession): QueryClient {
 export function useRouteQuery<R extends Route>(
   route: R,
   input: RouteInput<R>,
+  { keepsPreviousResult }: Pick<QueryOptions, 'keepsPreviousResult'> = {},
 ): UseQueryResult<RouteOutput<R>> {
   const session = useSession();
   return useQuery(
     {
       queryKey: [route.name, input],
       queryFn: ({ signal }) => session.api.callRoute(route, input, { signal }),
+      placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
     },
     getQueryClient(session),
   );

@@ -7,5 +7,9 @@ declare module '../../runtime/navigation' {
   }
   interface ScreenParams {
     Conversation: { conversationId: string };
+    NewMessage: undefined;
+    NewGroupConversation: undefined;
+    ConversationMembers: { conversationId: string };
+    AddConversationMembers: { conversationId: string };
   }
 }

@@ -1,0 +1,34 @@
+import type { Professional } from '@tele/contract/directory';
+import type { ReactElement } from 'react';
+import { useStrings } from '../../i18n/language';
+import { Column } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { Avatar } from './Avatar';
+import { directoryStrings } from './strings';
+
+/** The content of a row about one person. */
+export function ContactIdentity({
+  contact,
+}: {
+  contact: Professional & { groupNames?: string[] };
+}): ReactElement {
+  const { displayName, profession, establishmentName, groupNames = [] } = contact;
+  const { professions } = useStrings(directoryStrings);
+  return (
+    <>
+      <Avatar displayName={displayName} />
+      <Column gap="xxs" isFlexible>
+        <Text variant="strong">{displayName}</Text>
+        <Text
+          variant="caption"
+          color="muted"
+        >{`${professions[profession]} · ${establishmentName}`}</Text>
+        {groupNames.length > 0 && (
+          <Text variant="caption" color="muted">
+            {groupNames.join(' · ')}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from '../../../i18n/strings';
+
+export const groupStrings = defineStrings({
+  en: {
+    newGroup: 'New group',
+    groupName: 'Group name',
+    next: 'Next',
+    create: 'Create group',
+    memberCount: (count: number) => (count === 1 ? '1 member' : `${count} members`),
+    deselect: (name: string) => `Deselect ${name}`,
+    addMembers: 'Add members',
+    addHelp: 'New members see only the messages sent after they join.',
+    leave: 'Leave group',
+    leaveTitle: 'Leave this group?',
+    leaveHelp: 'You will no longer be able to read its messages.',
+    remove: 'Remove',
+    removeMember: (name: string) => `Remove ${name}`,
+    removeHelp: 'They will no longer be able to read the messages. The group will be told.',
+  },
+  fr: {
+    newGroup: 'Nouveau groupe',
+    groupName: 'Nom du groupe',
+    next: 'Suivant',
+    create: 'Créer le groupe',
+    memberCount: (count: number) => (count === 1 ? '1 membre' : `${count} membres`),
+    deselect: (name: string) => `Désélectionner ${name}`,
+    addMembers: 'Ajouter des membres',
+    addHelp: 'Les nouveaux membres ne voient que les messages envoyés après leur arrivée.',
+    leave: 'Quitter le groupe',
+    leaveTitle: 'Quitter ce groupe ?',
+    leaveHelp: 'Vous ne pourrez plus lire ses messages.',
+    remove: 'Retirer',
+    removeMember: (name: string) => `Retirer ${name}`,
+    removeHelp: 'Cette personne ne pourra plus lire les messages. Le groupe en sera informé.',
+  },
+});
