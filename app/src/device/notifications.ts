@@ -21,8 +21,6 @@ type TapListener = (payload: NotificationPayload) => void;
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Absent in a browser, which has no way to open its settings. */
-  openSettings?: () => Promise<void>;
   /** A phone shows it even when the app is closed; a browser only while the tab is open. */
   scheduleReminder(reminder: LocalNotification, delayMs: number): void;
   /** Also removes the reminder if it is already shown. */

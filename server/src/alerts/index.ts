@@ -3,7 +3,7 @@ import type { ServerFeature } from '../platform/feature';
 import { handleUserRoute } from '../platform/http/handlers';
 import { handleJob } from '../platform/jobs/job';
 import { runTransaction } from '../platform/transaction';
-import { loadAlerts } from './alert-records';
+import { loadAlerts, loadAlertSnapshot } from './alert-records';
 import { deliverAlert, deliverAlertJob, sendAlertSms, sendSmsJob } from './delivery';
 import { dutyExpiryJob, endDuty, loadOwnDuty, startDuty, warnIfLastOnDuty } from './duty';
 import { deadlineJob } from './lifecycle';
@@ -27,7 +27,7 @@ export const alertsFeature: ServerFeature = {
     }),
   ],
   recordSources: [
-    { type: alertRecordType, loadRecords: loadAlerts, loadSnapshot: loadAlerts },
+    { type: alertRecordType, loadRecords: loadAlerts, loadSnapshot: loadAlertSnapshot },
     { type: dutyRecordType, loadRecords: loadOwnDuty, loadSnapshot: loadOwnDuty },
   ],
   jobs: [

@@ -8,7 +8,6 @@ import {
 } from 'react-native-notifications';
 import {
   checkNotifications,
-  openSettings,
   requestNotifications,
   type NotificationOption,
   type NotificationsResponse,
@@ -31,7 +30,6 @@ export function createPhoneNotifications(): Notifications {
     getPermission: async () => convertPermission(await checkNotifications()),
     requestPermission: async () =>
       convertPermission(await requestNotifications(PERMISSION_OPTIONS)),
-    openSettings: () => openSettings('notifications'),
     scheduleReminder: ({ id, title, body }, delayMs) =>
       NativeAlerts.scheduleReminder(id, title, body, delayMs),
     cancelReminder: (id) => NativeAlerts.cancelReminder(id),

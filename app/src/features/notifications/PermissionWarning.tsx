@@ -9,7 +9,7 @@ import { notificationStrings } from './strings';
 
 export function PermissionWarning(): ReactNode {
   const strings = useStrings(notificationStrings);
-  const { openSettings } = useDevice().notifications;
+  const { openSettings } = useDevice();
   const { permission, enableNotifications } = useNotificationPermission();
   const enabling = useAsyncAction(enableNotifications);
   if (permission === undefined || permission === 'granted') return null;

@@ -4,5 +4,6 @@ import { notificationErrorLabels } from './strings';
 
 export const notificationsFeature: AppFeature = {
   wrapper: NotificationsWrapper,
+  onSignedOut: ({ notifications }) => notifications.push?.unregister(),
   labels: { errors: notificationErrorLabels },
 };

@@ -29,7 +29,7 @@ export function usePermissionState(): PermissionState {
   async function enableNotifications(): Promise<void> {
     const result = await device.notifications.requestPermission();
     setPermission(result);
-    if (result !== 'granted') await device.notifications.openSettings?.();
+    if (result !== 'granted') await device.openSettings?.();
   }
   return { permission, enableNotifications };
 }

@@ -75,6 +75,7 @@ function RoutingChoices(): ReactElement {
     <>
       <ChoiceField
         label={strings.type}
+        layout="grid"
         choices={listChoices(strings.types)}
         value={draft.type}
         onChange={changeType}

@@ -1,4 +1,5 @@
-import { useField } from 'formik';
+import type { RequestContent } from '@tele/contract/requests';
+import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { useSession } from '../../../sync/hooks';
@@ -12,6 +13,11 @@ import { patientStrings } from '../../patients/strings';
 import { buildProvisionalPatient } from './provisional-identity';
 import { strokeStrings } from './strings';
 
+interface FormValues {
+  patient: PatientFormValues;
+  consent: RequestContent['consent'] | null;
+}
+
 const AGE_CHOICES = [20, 30, 40, 50, 60, 70, 80, 90].map((value) => ({
   value,
   label: `≈ ${value}`,
@@ -21,7 +27,8 @@ const AGE_CHOICES = [20, 30, 40, 50, 60, 70, 80, 90].map((value) => ({
 export function StrokePatientFields(): ReactElement {
   const { feed } = useSession();
   const strings = { ...useStrings(patientStrings), ...useStrings(strokeStrings) };
-  const [{ value: form }, , helpers] = useField<PatientFormValues>('patient');
+  const { values, setValues, setFieldValue } = useFormikContext<FormValues>();
+  const form = values.patient;
   const isBlank = form.lastName === '' && form.firstName === '' && form.birthDate === '';
   const patient = parsePatientForm(form, feed.getServerTime()).value;
 
@@ -31,11 +38,13 @@ export function StrokePatientFields(): ReactElement {
       estimatedAge,
       now: feed.getServerTime(),
     };
-    void helpers.setValue(buildProvisionalPatient(form, options));
+    // A patient who cannot give a name cannot be asked for consent either.
+    const consent = values.consent ?? 'emergency';
+    void setValues({ ...values, consent, patient: buildProvisionalPatient(form, options) });
   }
 
   function clearIdentity(): void {
-    void helpers.setValue({
+    void setFieldValue('patient', {
       ...form,
       lastName: '',
       firstName: '',

@@ -26,6 +26,8 @@ export interface StrokeFormValues extends OnsetFormValues {
   glucose: { value: string; unit: GlucoseUnit | null };
   weightKg: string;
   callbackPhone: string;
+  /** Set when the form was restored from an alert that did not go. */
+  previousSentAt?: string;
 }
 
 export function createEmptyStrokeForm(now: Date): StrokeFormValues {
@@ -63,6 +65,7 @@ export function convertStrokeToForm(stroke: StrokeDetails): StrokeFormValues {
     glucose: { value: String(glucose?.value ?? ''), unit: glucose?.unit ?? null },
     weightKg: String(stroke.weightKg ?? ''),
     callbackPhone: stroke.callbackPhone ?? '',
+    previousSentAt: stroke.sentAt,
   };
 }
 

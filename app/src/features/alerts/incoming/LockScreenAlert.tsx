@@ -1,0 +1,26 @@
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/language';
+import { useSession } from '../../../sync/hooks';
+import { Banner } from '../../../ui/Banner';
+import { acknowledgeAlert, useRingingAlerts } from './ringing-alerts';
+import { incomingStrings } from './strings';
+
+export function LockScreenAlert(): ReactNode {
+  const session = useSession();
+  const strings = useStrings(incomingStrings);
+  const alerts = useRingingAlerts();
+  if (alerts.length === 0) return null;
+
+  function silenceAlerts(): void {
+    for (const alert of alerts) acknowledgeAlert(session, alert.id);
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon={Siren}
+      message={strings.unlockToSee}
+      action={{ label: strings.silence, onPress: silenceAlerts }}
+    />
+  );
+}
