@@ -1,7 +1,62 @@
-import { findButton, findField, findRequestRow, findText, chooseOption } from '../support/app-page';
-import { sendRequest } from '../support/requests';
+import type { Page, Route } from '@playwright/test';
+import { HOUR_MS, SECOND_MS } from '@tele/contract/common';
+import {
+  fillNewRequest,
+  findButton,
+  findField,
+  findRequestRow,
+  findText,
+  chooseOption,
+} from '../support/app-page';
+import { unlockOnPage } from '../support/lock';
+import { readRequest, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, test } from './fixtures';
+import { expect, expectNoAxeViolations, test } from './fixtures';
+
+const GROUP_PHONE_LABEL = /^Call Stroke unit, Valmont\s\+33 1 99 00 10 01$/;
+
+/** Returns a function that tells whether the page has an audio context running. */
+async function watchSound(page: Page) {
+  const statesById = new Map<string, string>();
+  const devTools = await page.context().newCDPSession(page);
+  for (const event of ['WebAudio.contextCreated', 'WebAudio.contextChanged'] as const) {
+    devTools.on(event, ({ context }) => statesById.set(context.contextId, context.contextState));
+  }
+  await devTools.send('WebAudio.enable');
+  return () => [...statesById.values()].includes('running');
+}
+
+/** Headless Chromium has no notification centre. Returns a function that taps the notification. */
+async function installNotificationStandIn(page: Page) {
+  const shownNotifications = await page.evaluateHandle(() => {
+    const notifications: EventTarget[] = [];
+    class Notification extends EventTarget {
+      constructor() {
+        super();
+        notifications.push(this);
+      }
+      close() {}
+    }
+    Object.assign(window, { Notification: Object.assign(Notification, { permission: 'granted' }) });
+    return notifications;
+  });
+  return () =>
+    page.waitForFunction(
+      ([notification]) => notification?.dispatchEvent(new Event('click')),
+      shownNotifications,
+    );
+}
+
+async function sendUnidentifiedAlert(page: Page) {
+  await findButton(page, 'Stroke alert').click();
+  await chooseOption(page, 'Identity unknown? Tap the estimated age', '≈ 70');
+  await chooseOption(page, 'Witnessed onset, how long ago?', '30 min');
+  await chooseOption(page, 'On anticoagulant', 'Unknown');
+  await findField(page, 'NIHSS (0–42)').click();
+  await page.keyboard.type('14');
+  await expectNoAxeViolations(page);
+  await findButton(page, 'Send').click();
+}
 
 test('acceptance 3: NIHSS 50 shows an error and disables Send', async ({ openApp }) => {
   const page = await openApp('emergency');
@@ -24,7 +79,117 @@ test('acceptance 8: opening a stroke request makes it received for the requester
   const expert = await openApp('neurologist');
   await expect(findRequestRow(requester)).toContainText('Sent');
 
-  await findRequestRow(expert).click();
+  await findButton(expert, 'Open').click();
 
   await expect(findRequestRow(requester)).toContainText('Received');
+});
+
+test('an alert goes in 8 taps from a clock 21 hours fast, and its progress is live', async ({
+  openApp,
+}) => {
+  const requester = await openApp('emergency');
+  const expert = await openApp('neurologist');
+  await requester.clock.setSystemTime(Date.now() + 21 * HOUR_MS);
+  await requester.reload();
+  await unlockOnPage(requester);
+  await findButton(requester, 'Refresh').click();
+  await expect(findButton(requester, 'Refresh')).toBeEnabled();
+  const taps = await requester.evaluateHandle(() => {
+    const counter = { count: 0 };
+    for (const type of ['pointerdown', 'keydown'])
+      addEventListener(type, () => counter.count++, true);
+    return counter;
+  });
+
+  await sendUnidentifiedAlert(requester);
+
+  expect(await taps.jsonValue()).toEqual({ count: 8 });
+  for (const page of [requester, expert]) {
+    await expect(page.getByRole('timer')).toHaveText(/^Since onset3[01] min \d\d s$/);
+    await expect(findText(page, 'Provisional identity')).toBeVisible();
+    await expectNoAxeViolations(page);
+  }
+  const progress = requester.getByRole('list', { name: 'Alerted experts' }).getByRole('listitem');
+  await expect(progress).toHaveText(['Dr Claire VasseurSMS sent', 'Dr Hugo MarchalSMS sent']);
+  await findButton(expert, 'Open').click();
+  await expect(progress.first()).toContainText('Opened it');
+  await findButton(expert, /^Take/).click();
+  await expect(findText(requester, 'Dr Claire Vasseur has the case.')).toBeVisible();
+});
+
+test('an alert unconfirmed after 10 s says NOT DELIVERED, with the phone number, until it goes', async ({
+  openApp,
+}) => {
+  const page = await openApp('emergency');
+  const stalledRoutes: Route[] = [];
+  await page.route('**/api/requests', (route) => stalledRoutes.push(route));
+  await sendUnidentifiedAlert(page);
+  await expect(page.getByRole('timer')).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + 10 * SECOND_MS);
+
+  const screen = page.getByRole('alertdialog', { name: 'NOT DELIVERED' });
+  await expect(screen.getByRole('button', { name: GROUP_PHONE_LABEL })).toBeVisible();
+  await expectNoAxeViolations(page);
+  await stalledRoutes[0]?.continue();
+  await expect(findText(page, 'Alert sent. Nobody has taken the case yet.')).toBeVisible();
+  await expect(screen).toBeHidden();
+});
+
+test('an alert sent offline can be withdrawn as handled by phone', async ({ openApp }) => {
+  const page = await openApp('emergency');
+  await expect(findText(page, 'No requests yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await sendUnidentifiedAlert(page);
+
+  await page
+    .getByRole('alertdialog', { name: 'NOT DELIVERED' })
+    .getByRole('button', { name: 'Handled by phone' })
+    .click();
+  await findButton(page, 'Withdraw').click();
+
+  await expect(findButton(page, /X\. U\. \d{4}/)).toContainText('Draft');
+});
+
+test('an alert takes over the screen with sound, and keeps what was being typed', async ({
+  openApp,
+  region,
+}) => {
+  const page = await openApp('neurologist');
+  const isSounding = await watchSound(page);
+  await fillNewRequest(page);
+  const requester = await signIn(region, 'emergency');
+
+  const { id } = await sendRequest(region, requester, { type: 'stroke' });
+
+  await expect.poll(isSounding).toBe(true);
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Take the case' }).click();
+  await expect.poll(isSounding).toBe(false);
+  await expect
+    .poll(() => readRequest(requester, id))
+    .toMatchObject({ assignedExpert: { id: region.userIds.neurologist } });
+  await findButton(page, 'Back').click();
+  await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
+});
+
+test('a locked app sounds, and a tapped notification opens its case after unlocking', async ({
+  openApp,
+  region,
+}) => {
+  const page = await openApp('neurologist');
+  const isSounding = await watchSound(page);
+  const tapNotification = await installNotificationStandIn(page);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await findButton(page, 'Lock now').click();
+  const requester = await signIn(region, 'emergency');
+
+  const { id } = await sendRequest(region, requester, { type: 'stroke' });
+
+  await expect.poll(isSounding).toBe(true);
+  await tapNotification();
+  await expect(findText(page, 'Urgent request. Unlock to see it.')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  expect(await readRequest(requester, id)).toMatchObject({ status: 'sent' });
+  await unlockOnPage(page);
+  await expect(page.getByTestId('case-status')).toContainText('Received');
 });

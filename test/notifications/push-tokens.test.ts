@@ -18,6 +18,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   await resetAlerts(region, ['neurologist']);
+  await region.db.deleteFrom('pushTokens').execute();
   phone = await stopAfterTest(startHeadlessApp(region, 'neurologist'));
   await syncToken('ward-phone');
 });
