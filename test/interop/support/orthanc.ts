@@ -13,7 +13,7 @@ const PLUGIN_PATHS = ['libOrthancDicomWeb.so', 'libOrthancGdcm.so'].map((fileNam
 export type Orthanc = Awaited<ReturnType<typeof startOrthanc>>;
 
 /** Starts an empty Orthanc on loopback, with DICOMweb, a password and no DIMSE port. */
-export async function startOrthanc(settings: Record<string, unknown> = {}) {
+export async function startOrthanc() {
   const directory = await mkdtemp(path.join(tmpdir(), 'tele-orthanc-'));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
@@ -33,7 +33,6 @@ export async function startOrthanc(settings: Record<string, unknown> = {}) {
       StorageDirectory: path.join(directory, 'storage'),
       SyncStorageArea: false,
       Plugins: PLUGIN_PATHS,
-      ...settings,
     }),
   );
   const preloadPath = path.join(directory, 'bind-loopback.so');
