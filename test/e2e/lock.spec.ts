@@ -1,7 +1,13 @@
+import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@tele/contract/common';
-import { fillNewRequest, findButton, findField } from '../support/app-page';
+import { fillNewRequest, findButton, findField, findText } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
 import { expect, expectNoAxeViolations, test } from './fixtures';
+
+async function reloadAtMinute(page: Page, minute: number) {
+  await page.clock.setSystemTime(Date.now() + minute * MINUTE_MS);
+  await page.reload();
+}
 
 test('an idle browser locks, and keeps the typed text out of reach until it is unlocked offline', async ({
   openApp,
@@ -22,20 +28,9 @@ test('an idle browser locks, and keeps the typed text out of reach until it is u
   await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
 });
 
-test('a reload neither resets the idle time nor unlocks', async ({ openApp }) => {
-  const page = await openApp('gp');
-  await page.clock.setSystemTime(Date.now() + 6 * MINUTE_MS);
-  await page.reload();
-  await expect(findButton(page, 'Unlock')).toBeVisible();
-
-  await page.clock.setSystemTime(Date.now());
-  await page.reload();
-
-  await expect(findButton(page, 'Unlock')).toBeVisible();
-  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
-});
-
-test('input inside an embedded page counts as activity', async ({ openApp }) => {
+test('idle time runs from the last input, embedded pages included, and no reload resets it', async ({
+  openApp,
+}) => {
   const page = await openApp('gp');
   await page.evaluate(
     () =>
@@ -48,8 +43,12 @@ test('input inside an embedded page counts as activity', async ({ openApp }) => 
   await page.clock.setSystemTime(Date.now() + 3 * MINUTE_MS);
   await findButton(page.frameLocator('iframe'), 'Next slice').press('Enter');
 
-  await page.clock.setSystemTime(Date.now() + 6 * MINUTE_MS);
-  await page.getByRole('tab', { name: 'Profile' }).press('Enter');
+  await reloadAtMinute(page, 6);
+  await expect(findButton(page, 'New request')).toBeVisible();
 
-  await expect(findButton(page, 'Lock now')).toBeVisible();
+  await reloadAtMinute(page, 9);
+  await expect(findButton(page, 'Unlock')).toBeVisible();
+
+  await page.reload();
+  await expect(findText(page, 'Enter your password to continue')).toBeVisible();
 });
