@@ -15,6 +15,7 @@ create table call_sessions (
   check (num_nonnulls(request_id, conversation_id) = 1)
 );
 create unique index on call_sessions (subject_id) where ended_at is null;
+create index on call_sessions (caller_id, started_at);
 
 create table call_participants (
   id uuid primary key default gen_random_uuid(),

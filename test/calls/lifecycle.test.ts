@@ -157,6 +157,15 @@ describe('rooms', () => {
     });
   });
 
+  test('an eleventh call within a minute is refused', async () => {
+    const { id } = await createGroup(nurse, [gp]);
+    for (let callCount = 0; callCount < 10; callCount++) {
+      await nurse.callRoute(callRoutes.leaveCall, await startConversationCall(nurse, id));
+    }
+
+    await expect(startConversationCall(nurse, id)).rejects.toMatchObject({ status: 429 });
+  });
+
   test('a cancelled request cannot start a call', async () => {
     const requestId = await sendStrokeRequest();
     await requester.sendCommand(requestRoutes.cancelRequest, { requestId });

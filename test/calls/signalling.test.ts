@@ -85,7 +85,7 @@ describe('removal from the room', () => {
     const callee = await signIn(region, 'internist');
     const socket = await openSocket((await startAnsweredCall(callee)).calleeAccess);
 
-    await callee.callRoute(authRoutes.signOut, {});
+    await callee.callRoute(authRoutes.signOut, callee.grant);
     socket.sendRequest(MUTED_HEARTBEAT);
 
     expect(await socket.waitForUpdate('ended')).toMatchObject({ outcome: 'finished' });

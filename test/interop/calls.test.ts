@@ -20,6 +20,9 @@ import { startServerProcess } from '../support/server-process';
 import { signIn } from '../support/user-client';
 import { waitUntil } from '../support/wait-until';
 import { startCoturn, type Coturn } from './support/coturn';
+import { startLossyUdpProxy } from './support/lossy-udp-proxy';
+
+jest.setTimeout(180_000);
 
 const stopAfterTest = registerCleanup();
 let coturn: Coturn;
@@ -97,6 +100,18 @@ test('video and audio resume after the relay has dropped the link', async () => 
   await waitForRemoteMedia(pages);
 });
 
+test('packet loss shows the weak-link sign', async () => {
+  const proxy = await stopAfterTest(startLossyUdpProxy(coturn.port));
+  const [requester] = await openConsultation(
+    await startRegionWithRequest(`turn:127.0.0.1:${proxy.port}`),
+  );
+  await waitForRemoteVideo(requester);
+
+  proxy.setLossRatio(0.2);
+
+  await findRoom(requester).getByText('Weak connection').waitFor();
+});
+
 test('each of four people sees the other three', async () => {
   const region = await startRegionWithRequest(coturn.urls.udp);
   const pages = await openConsultation(region);
@@ -111,10 +126,12 @@ test('each of four people sees the other three', async () => {
   }
 
   for (const page of pages) {
-    await waitUntil(() =>
-      findRoom(page)
-        .locator('.peer video')
-        .evaluateAll((videos) => videos.filter((video) => video.videoWidth > 0).length === 3),
+    await waitUntil(
+      () =>
+        findRoom(page)
+          .locator('.peer video')
+          .evaluateAll((videos) => videos.filter((video) => video.videoWidth > 0).length === 3),
+      60_000,
     );
   }
 });

@@ -1,46 +1,56 @@
 import {
   useContext,
-  useEffect,
+  useLayoutEffect,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ContentCoveredContext } from '../runtime/visibility';
+
+interface Props extends PropsWithChildren {
+  overlay?: ReactNode;
+  /** Set it when the caller draws the overlay itself, to keep that overlay mounted. */
+  isCovered?: boolean;
+}
 
 /**
  * Draws `overlay`, when there is one, over the whole of `children`. They stay mounted, so typed
- * text and scroll positions survive, but touch, focus and screen readers cannot reach them.
+ * text survives, but touch, focus and screen readers cannot reach them.
  */
-export function Cover({
-  overlay,
-  children,
-}: PropsWithChildren<{ overlay: ReactNode }>): ReactElement {
-  const hasOverlay = Boolean(overlay);
+export function Cover({ overlay, isCovered = Boolean(overlay), children }: Props): ReactElement {
   const isCoveredByParent = useContext(ContentCoveredContext);
-  useEffect(() => {
-    if (hasOverlay && !isCoveredByParent) Keyboard.dismiss();
-  }, [hasOverlay, isCoveredByParent]);
-
   // `inert` exists only in the browser, where it removes the content from the tab order.
-  const hidingProps = { 'aria-hidden': hasOverlay, inert: hasOverlay };
+  const hidingProps = { 'aria-hidden': isCovered, inert: isCovered };
   return (
     <View style={styles.filling}>
       <View
         {...hidingProps}
         collapsable={false}
-        style={[styles.filling, hasOverlay && styles.covered]}
+        style={[styles.filling, isCovered && styles.covered]}
       >
-        <ContentCoveredContext value={hasOverlay || isCoveredByParent}>
+        <ContentCoveredContext value={isCovered || isCoveredByParent}>
           {children}
         </ContentCoveredContext>
       </View>
-      {hasOverlay && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
+      {isCovered && !isCoveredByParent && <KeyboardDismissal />}
+      {Boolean(overlay) && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
     </View>
   );
 }
 
+/** Rendered before the overlay, so that it runs before a field of the overlay takes the focus. */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
 const styles = StyleSheet.create({
   filling: { flex: 1 },
-  covered: { opacity: 0, pointerEvents: 'none' },
+  covered: {
+    opacity: 0,
+    pointerEvents: 'none',
+    // Android's hardware keyboard focuses transparent views. On iOS, `display` would unmount them.
+    ...Platform.select<object>({ android: { display: 'none' }, web: { visibility: 'hidden' } }),
+  },
 });

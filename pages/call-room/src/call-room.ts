@@ -124,6 +124,7 @@ export class CallRoom {
     const link = new PeerLink({
       isOfferer: ownId < recipientId,
       localTracks: this.media.tracks,
+      getPeerCount: () => this.peersById.size,
       getIceConfiguration: () => this.iceConfiguration,
       sendSignal: (signal) => this.socket?.sendRequest({ type: 'signal', recipientId, signal }),
       onTrack: (track) => tile.playTrack(track),

@@ -6,6 +6,7 @@ interface Options {
   /** Exactly one end of a link makes offers, so two offers never collide. */
   isOfferer: boolean;
   localTracks: LocalTracks;
+  getPeerCount: () => number;
   /** Undefined while the signalling socket is down. */
   getIceConfiguration: () => IceConfiguration | undefined;
   sendSignal: (signal: PeerSignal) => void;
@@ -58,6 +59,7 @@ export class PeerLink {
     if (this.connection?.connectionState === 'connected') {
       this.attemptDeadline = 0;
       this.measureQuality(this.connection).catch(logFailure);
+      this.scaleVideo(this.connection).catch(logFailure);
     } else if (this.options.isOfferer && performance.now() >= this.attemptDeadline) {
       this.sendOffer().catch(logFailure);
     }
@@ -68,6 +70,18 @@ export class PeerLink {
     this.isWeak = isWeakLink(this.lastSample ?? sample, sample);
     this.lastSample = sample;
     this.options.onStatusChange();
+  }
+
+  /** A device encodes and uploads its video once for each peer, so a group gets a smaller one. */
+  private async scaleVideo(connection: RTCPeerConnection): Promise<void> {
+    const sender = connection.getSenders().find(({ track }) => track?.kind === 'video');
+    if (!sender) return;
+    const scale = this.options.getPeerCount() > 1 ? 2 : 1;
+    const parameters = sender.getParameters();
+    const [encoding] = parameters.encodings;
+    if (!encoding || (encoding.scaleResolutionDownBy ?? 1) === scale) return;
+    encoding.scaleResolutionDownBy = scale;
+    await sender.setParameters(parameters);
   }
 
   private async sendOffer(): Promise<void> {

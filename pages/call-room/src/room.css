@@ -13,7 +13,11 @@ body {
   background: #000;
   color: #fff;
   font:
-    600 14px/19px system-ui,
+    600 14px/19px -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 

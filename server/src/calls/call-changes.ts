@@ -13,6 +13,8 @@ interface CallEvent {
   /** Absent for an event of the call as a whole. */
   userId?: string;
   details?: Record<string, string>;
+  /** Defaults to true. A call in a conversation has no timeline. */
+  isInTimeline?: boolean;
 }
 
 export function findActiveCall(work: UnitOfWork, subjectId: string): Promise<CallRow | undefined> {
@@ -58,11 +60,11 @@ export async function publishCall(work: UnitOfWork, call: CallRow): Promise<void
 export async function recordCallEvent(
   work: UnitOfWork,
   call: CallRow,
-  { action, userId, details }: CallEvent,
+  { action, userId, details, isInTimeline = true }: CallEvent,
 ): Promise<void> {
   const source = { ...work, user: userId ? { id: userId } : undefined };
   const entry = { action, details: { callId: call.id, kind: call.kind, ...details } };
-  if (call.requestId) {
+  if (call.requestId && isInTimeline) {
     await addTimelineEvent(source, await loadRequest(work, call.requestId), entry);
   } else {
     await recordAuditEvent(source, entry);

@@ -46,7 +46,8 @@ export async function removeParticipant(
   await work.db.updateTable('callParticipants').set({ leftAt }).where('id', '=', id).execute();
   await work.db.deleteFrom('callSignals').where('recipientId', '=', id).execute();
   const details = { reason, leftAt: leftAt.toISOString() };
-  await recordCallEvent(work, call, { action: 'call.left', userId, details });
+  const isInTimeline = call.answeredAt !== null;
+  await recordCallEvent(work, call, { action: 'call.left', userId, details, isInTimeline });
   work.runAfterCommit(() => notifyRoom(work.context.bus, call.id));
 }
 

@@ -5,6 +5,7 @@ import {
   type CallSubject,
   type RoomAccess,
 } from '@tele/contract/calls';
+import { MINUTE_MS } from '@tele/contract/common';
 import { isFinalStatus } from '@tele/contract/requests';
 import { lockConversation } from '../messages/access';
 import { queueNotification } from '../notifications/queue';
@@ -15,6 +16,8 @@ import { listParticipantIds, lockRequest } from '../requests/access';
 import type { RequestRow } from '../requests/tables';
 import { findActiveCall, publishCall, recordCallEvent } from './call-changes';
 import { addParticipant, joinCall } from './join-call';
+
+const MAX_STARTS_PER_MINUTE = 10;
 
 /** Of two users who call each other at once, the second joins the call of the first. */
 export async function startCall(
@@ -28,6 +31,7 @@ export async function startCall(
   const activeCall = await findActiveCall(work, subject.id);
   if (activeCall) return joinCall(work, activeCall);
 
+  await assertBelowStartLimit(work, subject);
   const ringingUserIds = memberIds.filter((userId) => userId !== work.user.id);
   const call = await work.db
     .insertInto('callSessions')
@@ -45,6 +49,19 @@ export async function startCall(
   await recordCallEvent(work, call, { action: 'call.started', userId: work.user.id });
   await queueNotification(work, { kind: 'call', subjectId: call.id, userIds: ringingUserIds });
   return addParticipant(work, call);
+}
+
+async function assertBelowStartLimit(work: UserWork, subject: CallSubject): Promise<void> {
+  const recentCalls = await work.db
+    .selectFrom('callSessions')
+    .select('id')
+    .where('callerId', '=', work.user.id)
+    .where('subjectId', '=', subject.id)
+    .where('startedAt', '>', new Date(work.now.getTime() - MINUTE_MS))
+    .execute();
+  if (recentCalls.length < MAX_STARTS_PER_MINUTE) return;
+  const message = `A user can start ${MAX_STARTS_PER_MINUTE} calls a minute in one ${subject.type}`;
+  throw new ApiError(429, 'rateLimited', message);
 }
 
 /** An expert rings the requester. The requester rings the owner, or else the experts on duty. */

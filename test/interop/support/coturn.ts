@@ -42,6 +42,7 @@ export async function startCoturn() {
 
   let program = await startServer();
   return {
+    port,
     secret,
     urls: {
       udp: `turn:${HOST}:${port}?transport=udp`,

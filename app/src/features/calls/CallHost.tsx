@@ -10,9 +10,9 @@ import {
 import { BackHandler, Platform } from 'react-native';
 import { createActor } from 'xstate';
 import { useDevice } from '../../device/context';
-import { CoverableContent } from '../../runtime/CoverableContent';
 import { useAppNavigation } from '../../runtime/navigation';
 import { useSession } from '../../sync/hooks';
+import { Cover } from '../../ui/Cover';
 import { useIncomingCall } from './active-calls';
 import { callMachine } from './call-machine';
 import { CallOverlay } from './CallOverlay';
@@ -60,10 +60,18 @@ export function CallHost({ children }: PropsWithChildren): ReactElement {
     openCall({ callId, subject, kind, title: caller.displayName });
   }
 
+  const incomingScreen = incoming && (
+    <IncomingCallScreen
+      call={incoming.call}
+      isInCall={isInCall}
+      onAccept={acceptCall}
+      onDecline={incoming.declineCall}
+    />
+  );
   return (
     <CallLauncherProvider value={launcher}>
-      <CoverableContent isCovered={incoming !== undefined}>
-        <CoverableContent isCovered={isFullScreen}>{children}</CoverableContent>
+      <Cover overlay={incomingScreen}>
+        <Cover isCovered={isFullScreen}>{children}</Cover>
         {call && (
           <CallOverlay
             key={call.actor.sessionId}
@@ -74,15 +82,7 @@ export function CallHost({ children }: PropsWithChildren): ReactElement {
             onClose={closeCall}
           />
         )}
-      </CoverableContent>
-      {incoming && (
-        <IncomingCallScreen
-          call={incoming.call}
-          isInCall={isInCall}
-          onAccept={acceptCall}
-          onDecline={incoming.declineCall}
-        />
-      )}
+      </Cover>
     </CallLauncherProvider>
   );
 }

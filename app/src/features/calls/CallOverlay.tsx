@@ -3,8 +3,8 @@ import { SECOND_MS } from '@tele/contract/common';
 import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/language';
-import { CoverableContent } from '../../runtime/CoverableContent';
 import { EmbeddedPage } from '../../runtime/EmbeddedPage';
+import { Cover } from '../../ui/Cover';
 import { useLockInhibitor } from '../lock/use-lock-inhibitor';
 import { CallControls } from './CallControls';
 import { CallEndingNotice, CameraFailureBanner } from './CallNotices';
@@ -47,9 +47,9 @@ export function CallOverlay(props: Props): ReactElement {
       <CallHeader call={call} isCompact={isCompact} onShrink={() => onCompactChange(true)} />
       {cameraFailure && !isCompact && !ending && <CameraFailureBanner failure={cameraFailure} />}
       <View style={isCompact ? styles.compactRoom : styles.room}>
-        <CoverableContent isCovered={hasNotice}>
+        <Cover isCovered={hasNotice}>
           <EmbeddedPage protocol={callRoomProtocol} title={strings.room} {...pageListeners} />
-        </CoverableContent>
+        </Cover>
         {isCompact && (
           <Pressable
             role="button"

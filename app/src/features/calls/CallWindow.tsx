@@ -22,7 +22,12 @@ export function CallWindow({ label, corner, children }: Props): ReactElement {
     paddingLeft: insets.left,
   };
   const layout = corner
-    ? [styles.compact, isDeskWidth && styles.deskCompact, corner.style]
+    ? [
+        styles.compact,
+        isDeskWidth && styles.deskCompact,
+        corner.isDragging && styles.dragged,
+        corner.style,
+      ]
     : [StyleSheet.absoluteFill, safeArea];
   return (
     <View
@@ -46,5 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     borderRadius: radii.lg,
   },
+  // Otherwise a browser clicks the button on which the drag began.
+  dragged: { pointerEvents: 'box-only' },
   deskCompact: { width: 6 * sizes.touchTarget },
 }));

@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../ui/tokens';
 
 export interface Corner {
   style: ViewStyle;
+  isDragging: boolean;
   dragHandlers: GestureResponderHandlers;
   /** Moves clockwise, for users who cannot drag. */
   moveToNext: () => void;
@@ -49,6 +50,7 @@ export function useCorner(): Corner {
       ...(isLeft ? { left: insets.left + spacing.sm } : { right: insets.right + spacing.sm }),
       transform: [{ translateX: drag.dx }, { translateY: drag.dy }],
     },
+    isDragging: drag !== NO_DRAG,
     dragHandlers: panResponder.panHandlers,
     moveToNext: () => setCorner({ isTop: isLeft, isLeft: !isTop }),
   };
