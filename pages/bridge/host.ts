@@ -22,7 +22,7 @@ export function connectToHost<Messages extends { host: unknown; page: unknown }>
   window.addEventListener(
     'message',
     (event) => {
-      if (isFromHost(event)) onMessage(JSON.parse(event.data));
+      if (isFromHost(event)) onMessage(JSON.parse(event.data) as Messages['host']);
     },
     { capture: true },
   );

@@ -20,7 +20,6 @@ const test = base.extend<{ openInbox: (series: StoredSeries) => Promise<Page> }>
         openApp('internist', { hasTouch: true, serviceWorkers: 'block' }),
         attachSeries(region, await signIn(region, 'emergency'), series),
       ]);
-      await page.getByRole('tab', { name: /^Received/ }).click();
       return page;
     });
   },

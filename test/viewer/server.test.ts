@@ -28,11 +28,12 @@ beforeAll(async () => {
   requester = await signIn(region, 'emergency');
   expert = await signIn(region, 'internist');
 });
-beforeEach(async () => {
+afterAll(() => region.stop());
+
+async function attachNewSeries() {
   attached = await attachSeries(region, requester, generateNumberedSeries(FRAME_COUNT));
   ({ attachmentId, requestId } = attached);
-});
-afterAll(() => region.stop());
+}
 
 /** The loading code of the page, connected to that of the app. */
 async function openSeriesInPage({ isPrefetched = false } = {}) {
@@ -84,6 +85,8 @@ function sendKeyImages(keyImages: KeyImage[]) {
 }
 
 describe('loading', () => {
+  beforeAll(attachNewSeries);
+
   test('opening a series delivers its middle slice at quarter size', async () => {
     const { width, samples } = (await openSeriesInPage()).decodeCachedFrame(2);
 
@@ -115,6 +118,22 @@ describe('loading', () => {
     expect(page.decodeCachedFrame(1).samples).toEqual(fillSlice(1));
   });
 
+  test('segments may not be cached', async () => {
+    expect((await fetchSegmentList('0.0')).headers.get('cache-control')).toBe('no-store');
+  });
+
+  test.each([
+    ['a frame outside the stack', `${FRAME_COUNT}.0`],
+    ['an unknown level', '0.3'],
+    ['65 segments', Array(65).fill('0.0').join()],
+  ])('a list with %s is refused', async (_fault, segments) => {
+    expect((await fetchSegmentList(segments)).status).toBe(400);
+  });
+});
+
+describe('lost access', () => {
+  beforeEach(attachNewSeries);
+
   test('a valid URL stops working when the request goes to another group', async () => {
     const page = await openSeriesInPage();
 
@@ -137,21 +156,11 @@ describe('loading', () => {
 
     await expect(page.loadFrames(1)).rejects.toThrow(AccessDeniedError);
   });
-
-  test('segments may not be cached', async () => {
-    expect((await fetchSegmentList('0.0')).headers.get('cache-control')).toBe('no-store');
-  });
-
-  test.each([
-    ['a frame outside the stack', `${FRAME_COUNT}.0`],
-    ['an unknown level', '0.3'],
-    ['65 segments', Array(65).fill('0.0').join()],
-  ])('a list with %s is refused', async (_fault, segments) => {
-    expect((await fetchSegmentList(segments)).status).toBe(400);
-  });
 });
 
 describe('audit', () => {
+  beforeEach(attachNewSeries);
+
   const recordViewing = () =>
     expert.sendCommand(viewerRoutes.recordSeriesViewing, { attachmentId });
 
@@ -180,6 +189,8 @@ describe('audit', () => {
 });
 
 describe('key images', () => {
+  beforeAll(attachNewSeries);
+
   const measurement = {
     start: { x: 0, y: 16 },
     end: { x: 32, y: 16 },
