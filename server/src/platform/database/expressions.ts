@@ -2,7 +2,8 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /** For `where(column, '=', matchAnyId(ids))`. Unlike `in`, it accepts an empty array. */
 export function matchAnyId(ids: string[]): Expression<string> {
-  return sql<string>`any(${ids}::uuid[])`;
+  // The subquery hides the array's length, which would make PostgreSQL plan every call anew.
+  return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
 }
 
 /** Formats a timestamptz `column` as `Date.prototype.toISOString` does. */
