@@ -6,6 +6,7 @@ import {
   type Route,
   type RouteOutput,
 } from '@tele/contract/api';
+import { once } from 'es-toolkit/function';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
@@ -44,6 +45,7 @@ export function createRouteHandler<R extends Route, Caller>(
       bodyLimit: route.maxBodyBytes,
       config: { contractRoute: route },
       schema: buildRouteSchema(route),
+      serializerCompiler: ({ schema }) => createSerializer(schema as z.ZodType),
       async onRequest(request) {
         request.setDecorator('caller', await authenticate(context, request));
       },
@@ -69,4 +71,10 @@ function buildRouteSchema(route: Route): FastifySchema {
     ...(route.responseMediaType && { produces: [route.responseMediaType] }),
     response: { 200: route.output, default: errorBodySchema },
   };
+}
+
+/** Parsing drops any field that the contract does not name. A compiled parser does it faster. */
+function createSerializer(schema: z.ZodType): (response: unknown) => string {
+  const getCompiledSchema = once(() => z.compile(schema));
+  return (response) => JSON.stringify(getCompiledSchema().parse(response));
 }

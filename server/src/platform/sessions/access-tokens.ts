@@ -1,10 +1,16 @@
 import { subtle } from 'node:crypto';
-import { MINUTE_MS } from '@tele/contract/common';
+import { MINUTE_MS, SECOND_MS } from '@tele/contract/common';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Clock } from '../clock';
 import { deriveKey } from '../crypto';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const MAX_VERIFIED_TOKENS = 20_000;
+
+interface SessionClaims {
+  sid: string;
+  exp: number;
+}
 
 export interface AccessTokens {
   signToken(claims: { userId: string; sessionId: string; groupIds: string[] }): Promise<string>;
@@ -23,6 +29,25 @@ export async function createAccessTokens(
     false,
     ['sign', 'verify'],
   );
+  // A device repeats its token on every call, and each verification waits for the thread pool,
+  // where password hashing and image decoding also queue.
+  const verifiedClaims = new Map<string, SessionClaims>();
+
+  async function verifyToken(token: string, currentDate: Date): Promise<SessionClaims | undefined> {
+    try {
+      const { payload } = await jwtVerify<SessionClaims>(token, key, {
+        algorithms: ['HS256'],
+        currentDate,
+      });
+      if (verifiedClaims.size >= MAX_VERIFIED_TOKENS) verifiedClaims.clear();
+      verifiedClaims.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
+
   return {
     signToken({ userId, sessionId, groupIds }) {
       const now = clock.now();
@@ -34,14 +59,9 @@ export async function createAccessTokens(
         .sign(key);
     },
     async readSessionId(token) {
-      try {
-        const options = { algorithms: ['HS256'], currentDate: clock.now() };
-        const { payload } = await jwtVerify<{ sid: string }>(token, key, options);
-        return payload.sid;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      const now = clock.now();
+      const claims = verifiedClaims.get(token) ?? (await verifyToken(token, now));
+      return claims && claims.exp * SECOND_MS > now.getTime() ? claims.sid : undefined;
     },
   };
 }
