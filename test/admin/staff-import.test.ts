@@ -85,6 +85,7 @@ test('a preview changes nothing', async () => {
 
 test.each([
   ['name', 'required', { Name: '' }],
+  ['name', 'invalidCharacter', { Name: 'Zo\uFFFD' }],
   ['email', 'required', { Email: '' }],
   ['email', 'invalidEmail', { Email: 'zoe.region.example' }],
   ['profession', 'unknownProfession', { Profession: 'Plumber' }],

@@ -41,47 +41,48 @@ test('an administrator invites a user, and is told when the identifier is taken'
   await expectNoAxeViolations(page);
 });
 
-test('an administrator creates an establishment, links its archive and tests it', async ({
-  openApp,
-  region,
-}) => {
+test('an administrator sets up the directory', async ({ openApp, region }) => {
   const { url, credentials } = region.standIns.archive.link;
   const page = await openApp('admin');
-  await findButton(page, /^Establishments/).click();
-  await findButton(page, 'New establishment').click();
-  await findField(page, 'Name').fill('Clinique du Parc');
-  await chooseOption(page, 'Type', 'Hospital');
-  await findButton(page, 'Save').click();
 
-  await findButton(page, 'Link an archive').click();
-  await findField(page, 'DICOMweb address').fill(url);
-  await findField(page, 'User name').fill(credentials.username);
-  await findField(page, 'Password').fill(credentials.password);
-  await expectNoAxeViolations(page);
-  await findButton(page, 'Save').click();
-  await findButton(page, 'Test connection').click();
+  await test.step('an establishment with a tested archive link', async () => {
+    await findButton(page, /^Establishments/).click();
+    await findButton(page, 'New establishment').click();
+    await findField(page, 'Name').fill('Clinique du Parc');
+    await chooseOption(page, 'Type', 'Hospital');
+    await findButton(page, 'Save').click();
 
-  await expect(findText(page, 'The archive answers.')).toBeVisible();
-  await expectNoAxeViolations(page);
-});
+    await findButton(page, 'Link an archive').click();
+    await findField(page, 'DICOMweb address').fill(url);
+    await findField(page, 'User name').fill(credentials.username);
+    await findField(page, 'Password').fill(credentials.password);
+    await expectNoAxeViolations(page);
+    await findButton(page, 'Save').click();
+    await findButton(page, 'Test connection').click();
 
-test('an administrator creates a group and adds a member', async ({ openApp }) => {
-  const page = await openApp('admin');
-  await findButton(page, /^Expert groups/).click();
-  await findButton(page, 'New group').click();
-  await findField(page, 'Name').fill('Cardiology');
-  await chooseOption(page, 'Specialty', 'General opinion');
-  await expectNoAxeViolations(page);
-  await findButton(page, 'Save').click();
+    await expect(findText(page, 'The archive answers.')).toBeVisible();
+    await expectNoAxeViolations(page);
+    await findButton(page, 'Back').click();
+    await findButton(page, 'Back').click();
+  });
 
-  await findButton(page, 'Add members').click();
-  await findField(page, 'Name, identifier or e-mail').fill('garnier');
-  await findButton(page, 'Add Dr Paul Garnier').click();
-  await expectNoAxeViolations(page);
-  await findButton(page, 'Done').click();
+  await test.step('a group with a member', async () => {
+    await findButton(page, /^Expert groups/).click();
+    await findButton(page, 'New group').click();
+    await findField(page, 'Name').fill('Cardiology');
+    await chooseOption(page, 'Specialty', 'General opinion');
+    await expectNoAxeViolations(page);
+    await findButton(page, 'Save').click();
 
-  await expect(findButton(page, 'Remove Dr Paul Garnier')).toBeVisible();
-  await expectNoAxeViolations(page);
+    await findButton(page, 'Add members').click();
+    await findField(page, 'Name, identifier or e-mail').fill('garnier');
+    await findButton(page, 'Add Dr Paul Garnier').click();
+    await expectNoAxeViolations(page);
+    await findButton(page, 'Done').click();
+
+    await expect(findButton(page, 'Remove Dr Paul Garnier')).toBeVisible();
+    await expectNoAxeViolations(page);
+  });
 });
 
 test('a staff list is imported once the row that the preview names is corrected', async ({

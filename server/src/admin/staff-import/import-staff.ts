@@ -5,7 +5,7 @@ import { insertUsers } from '../../directory/users';
 import { recordAuditEvents, type AuditEntry } from '../../platform/audit';
 import type { UserWork } from '../../platform/context';
 import { lockDirectory } from '../directory-lock';
-import { updateUser } from '../users/update-user';
+import { updateUsers } from '../users/update-users';
 import { scheduleInvitations } from './invitations';
 import type { ImportDefaults } from './parse-staff-row';
 import { planImport, type ImportPlan } from './plan-import';
@@ -34,9 +34,8 @@ export async function importStaff(
     newUsers.map(({ id }) => id),
   );
   await recordAuditEvents(work, listAuditEntries(plan));
-  for (const { account, fields } of changes) {
-    if (account) await updateUser(work, account, fields);
-  }
+  const updates = changes.flatMap(({ account, fields }) => (account ? { account, fields } : []));
+  await updateUsers(work, updates);
   const memberships = changes.flatMap(({ userId, addedGroups }) =>
     addedGroups.map((group) => ({ userId, groupId: group.id })),
   );

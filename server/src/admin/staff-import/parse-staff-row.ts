@@ -91,7 +91,8 @@ export function parseStaffRow(
 export function getDisplayName({ name, firstName = '', lastName }: Cells): string {
   const isFullName = name && ` ${foldText(name)} `.includes(` ${foldText(firstName)} `);
   if (name && (!firstName || isFullName)) return name;
-  return `${firstName} ${lastName ?? name ?? ''}`.trim();
+  const familyName = lastName ?? name;
+  return familyName ? `${firstName} ${familyName}`.trim() : '';
 }
 
 export function buildProblem(column: StaffColumn, code: string, value = ''): StaffProblem {

@@ -13,7 +13,7 @@ import { foldText } from '@tele/contract/common';
 import type { Database } from '../../platform/database/connection';
 import { assertRecordCount, type NamedRecord } from '../named-records';
 import type { Account } from '../users/queries';
-import { listChangedFields } from '../users/update-user';
+import { listChangedFields } from '../users/update-users';
 import { loadDirectoryIndex, type DirectoryIndex } from './directory-index';
 import {
   buildProblem,

@@ -47,6 +47,7 @@ test('lists the headers that it ignores', () => {
 
 test.each([
   ['has no header row', ''],
+  ['No row follows the header', HEADER],
   ['is not CSV', 'PK\u0003\u0004\u0000\u0000'],
   ['lacks these columns: profession, establishment', 'Name;Email\n'],
   ['all name the column "email": Email, Courriel', `${HEADER},Courriel\n`],

@@ -35,7 +35,9 @@ export function readStaffList(file: Buffer): StaffList {
   const text = iconv.decode(file, getEncoding(file)).replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const ignoredHeaders = header.titles.filter((title, index) => title && !header.columns[index]);
-  return { rows: readRows(text, header), ignoredHeaders };
+  const rows = readRows(text, header);
+  if (rows.length === 0) throw new ApiError(400, 'staffListEmpty', 'No row follows the header');
+  return { rows, ignoredHeaders };
 }
 
 /** The three encodings in which spreadsheets save text. */

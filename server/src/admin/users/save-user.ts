@@ -6,7 +6,7 @@ import type { UnitOfWork } from '../../platform/context';
 import { createValidationError } from '../../platform/errors';
 import { lockDirectory } from '../directory-lock';
 import { requireAccount } from './queries';
-import { updateUser } from './update-user';
+import { updateUsers } from './update-users';
 
 /** Updates the account `userId`, or creates and invites it. `fields.phone` is in E.164 format. */
 export async function saveUser(
@@ -21,7 +21,10 @@ export async function saveUser(
     .select('id')
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (existingUser) return updateUser(work, await requireAccount(work.db, userId), fields);
+  if (existingUser) {
+    const account = await requireAccount(work.db, userId);
+    return updateUsers(work, [{ account, fields }]);
+  }
   await createUser(work, userId, fields);
   await inviteUser(work, userId);
 }

@@ -34,8 +34,15 @@ export function FormScreen<Values extends object, Fields>(
     try {
       if (result.success) await onSubmit(result.data);
     } catch (error) {
-      const isInvalidInput = error instanceof ApiError && error.code === 'invalidInput';
-      if (isInvalidInput) helpers.setErrors(convertToFormikErrors(error.details));
+      if (error instanceof ApiError && error.code === 'invalidInput') {
+        const errors = convertToFormikErrors<Values>(error.details);
+        // A new submitCount scrolls the first invalid field into view.
+        helpers.setFormikState((state) => ({
+          ...state,
+          errors,
+          submitCount: state.submitCount + 1,
+        }));
+      }
       throw error;
     }
   });

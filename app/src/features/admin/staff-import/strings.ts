@@ -106,6 +106,7 @@ const MAX_FILE_MEGABYTES = MAX_STAFF_FILE_BYTES / 1024 / 1024;
 export const staffImportErrorLabels = defineStrings({
   en: {
     staffFileTooLarge: `The file is larger than ${MAX_FILE_MEGABYTES} MB. Split it, or remove unused columns.`,
+    staffListEmpty: 'The file has a header row and nobody under it.',
     staffListTooLong: `The file has more than ${MAX_STAFF_ROW_COUNT} rows. Split it.`,
     staffHeaderMissing:
       'No header row was found. Save the list as CSV, with a row that names the columns.',
@@ -132,6 +133,7 @@ export const staffImportErrorLabels = defineStrings({
   },
   fr: {
     staffFileTooLarge: `Le fichier dépasse ${MAX_FILE_MEGABYTES} Mo. Scindez-le, ou retirez les colonnes inutiles.`,
+    staffListEmpty: 'Le fichier ne contient personne sous sa ligne d’en-tête.',
     staffListTooLong: `Le fichier dépasse ${MAX_STAFF_ROW_COUNT} lignes. Scindez-le.`,
     staffHeaderMissing:
       'Aucune ligne d’en-tête trouvée. Enregistrez la liste en CSV, avec une ligne qui nomme les colonnes.',

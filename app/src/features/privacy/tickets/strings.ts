@@ -56,7 +56,7 @@ export const ticketStrings = defineStrings({
       help: 'Le compte est fermé définitivement, et ses coordonnées, identifiants, réglages et travaux non envoyés sont effacés. Les dossiers médicaux, les messages et le journal d’audit sont conservés. C’est irréversible.',
     },
     dismissal: {
-      label: 'Classer sans suite',
+      label: 'Classer',
       help: 'Rien n’est effacé, et la personne en est informée par e-mail. À utiliser pour une demande retirée ou faite par erreur.',
     },
   },
