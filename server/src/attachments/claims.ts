@@ -11,10 +11,15 @@ import type { AttachmentRow } from './tables';
 // The server cannot see a draft, and can hold the only copy of its photos. So an expired staged
 // attachment is only hidden, until the device that made it has said that it does not need it.
 
+interface UserDevice {
+  userId: string;
+  deviceId: string;
+}
+
 /** Replaces the device's claims with `attachmentIds`, and erases what that releases. */
 export async function claimAttachments(
   work: UnitOfWork,
-  { userId, deviceId }: { userId: string; deviceId: string },
+  { userId, deviceId }: UserDevice,
   attachmentIds: string[],
 ): Promise<void> {
   const claimedIds = new Set(attachmentIds);
@@ -42,6 +47,18 @@ export async function claimAttachments(
     deviceId,
     otherRows.filter(({ requestId }) => requestId === null),
   );
+}
+
+/** A revoked device will never report again, so nothing waits for it, expired or not. */
+export async function releaseDevice(work: UnitOfWork, device: UserDevice): Promise<void> {
+  await claimAttachments(work, device, []);
+  await work.db
+    .updateTable('attachments')
+    .set({ originDeviceId: null })
+    .where('authorId', '=', device.userId)
+    .where('originDeviceId', '=', device.deviceId)
+    .where('requestId', 'is', null)
+    .execute();
 }
 
 /** Expires those of `attachmentIds` that the user has staged, and releases them for the device. */

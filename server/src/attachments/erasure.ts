@@ -1,4 +1,4 @@
-import { DAY_MS } from '@tele/contract/common';
+import { DAY_MS, HOUR_MS } from '@tele/contract/common';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
@@ -11,11 +11,12 @@ import { scheduleObjectCleanup } from './unused-objects';
 /** A device that was lost and never revoked does not hold its attachments for longer. */
 const SILENT_DEVICE_TIMEOUT_MS = 365 * DAY_MS;
 
+const IS_RELEASED = sql`(origin_device_id is null and claim_device_ids = '{}')`;
+
 export function eraseReleasedAttachments(work: UnitOfWork, ids: string[]): Promise<void> {
   return eraseStagedAttachments(
     work,
-    sql`id = ${matchAnyId(ids)} and expires_at <= ${work.now}
-      and origin_device_id is null and claim_device_ids = '{}'`,
+    sql`id = ${matchAnyId(ids)} and expires_at <= ${work.now} and ${IS_RELEASED}`,
   );
 }
 
@@ -25,11 +26,15 @@ export function eraseUserAttachments(work: UnitOfWork, event: { userId: string }
 
 export const eraseAbandonedAttachmentsJob = handleRecurringJob(
   'attachments.eraseAbandoned',
-  DAY_MS,
+  HOUR_MS,
   ({ context }) =>
     runTransaction(context, (work) => {
       const cutoff = new Date(work.now.getTime() - SILENT_DEVICE_TIMEOUT_MS);
-      return eraseStagedAttachments(work, sql`greatest(expires_at, claimed_at) < ${cutoff}`);
+      return eraseStagedAttachments(
+        work,
+        sql`expires_at <= ${work.now}
+          and (${IS_RELEASED} or greatest(expires_at, claimed_at) < ${cutoff})`,
+      );
     }),
 );
 

@@ -11,7 +11,7 @@ import {
   loadAttachmentSnapshot,
   loadRequestAttachments,
 } from './attachment-records';
-import { claimAttachments, discardStagedAttachments } from './claims';
+import { claimAttachments, discardStagedAttachments, releaseDevice } from './claims';
 import { downloadAttachment, signAttachmentUrl } from './download-attachment';
 import { eraseAbandonedAttachmentsJob, eraseUserAttachments } from './erasure';
 import { scheduleTagUpdates, updatePhotoTagsJob } from './photos/photo-tags';
@@ -52,7 +52,7 @@ export const attachmentsFeature: ServerFeature = {
     attachmentsLinked: (work, { attachments }) => scheduleTagUpdates(work, attachments),
     requestAccessChanged: republishAttachments,
     patientCorrected: followPatientCorrection,
-    deviceRevoked: (work, device) => claimAttachments(work, device, []),
+    deviceRevoked: releaseDevice,
     userErased: eraseUserAttachments,
   },
 };
