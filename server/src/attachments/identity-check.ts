@@ -29,3 +29,5 @@ export async function assertAttachmentsMatchPatient(
     if (!predatesCorrection(attachment)) assertAttachmentMatches(attachment, patient);
   }
 }
+
+export { assertAttachmentMatches };
