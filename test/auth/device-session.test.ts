@@ -41,6 +41,9 @@ async function isSessionRevoked() {
 }
 
 describe('token refresh', () => {
+  // The connection would otherwise start a refresh of its own.
+  beforeEach(() => app.session.connection.stop());
+
   test('survives a lost response and a restart', async () => {
     region.clock.advanceBy(HOUR_MS);
     app.proxy.dropNextResponse(/auth\/refresh/);
