@@ -7,7 +7,7 @@ import { useLabels } from '../../runtime/labels';
 import { useAppNavigation } from '../../runtime/navigation';
 import { Slot } from '../../runtime/Slot';
 import { useSession } from '../../sync/hooks';
-import { isPendingEntry } from '../../sync/outbox/entry';
+import { isPendingEntry, type OutboxEntry } from '../../sync/outbox/entry';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,46 +21,50 @@ import { useUnsentWork } from './use-unsent-work';
 
 export function OutboxScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { outbox } = useSession();
   const strings = useStrings(outboxStrings);
-  const common = useStrings(commonStrings);
-  const findCommandLabel = useLabels('commands');
-  const { formatDateTime } = useDateFormats();
   const entries = useUnsentWork();
-  const [entryIdToDiscard, setEntryIdToDiscard] = useState<string>();
-
   return (
     <Screen title={strings.title} onBack={() => navigation.goBack()} pinned={<OfflineBanner />}>
       {entries.length === 0 && (
         <EmptyState icon={CircleCheck} title={strings.empty} description={strings.emptyHelp} />
       )}
       {entries.map((entry) => (
-        <Section key={entry.id} title={findCommandLabel(entry.routeName)}>
-          <Text variant="caption" color="muted">
-            {formatDateTime(entry.createdAt)}
-            {entry.attempts > 0 && ` · ${strings.attemptCount(entry.attempts)}`}
-          </Text>
-          <Slot name="outboxEntryContent" props={{ entry }} />
-          <DeliveryStatus entry={entry}>
-            {!isPendingEntry(entry) && (
-              <Button
-                label={common.discard}
-                variant="plain"
-                onPress={() => setEntryIdToDiscard(entry.id)}
-              />
-            )}
-          </DeliveryStatus>
-        </Section>
+        <EntrySection key={entry.id} entry={entry} />
       ))}
-      {entryIdToDiscard !== undefined && (
+    </Screen>
+  );
+}
+
+function EntrySection({ entry }: { entry: OutboxEntry }): ReactElement {
+  const { outbox, feed } = useSession();
+  const strings = useStrings(outboxStrings);
+  const common = useStrings(commonStrings);
+  const findCommandLabel = useLabels('commands');
+  const { formatRecentTime } = useDateFormats();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const caption = (
+    <Text variant="caption" color="muted">
+      {entry.attempts > 0 && `${strings.attemptCount(entry.attempts)} · `}
+      {formatRecentTime(entry.createdAt, feed.getServerTime())}
+    </Text>
+  );
+  return (
+    <Section title={findCommandLabel(entry.routeName)} action={caption}>
+      <Slot name="outboxEntryContent" props={{ entry }} />
+      <DeliveryStatus entry={entry}>
+        {!isPendingEntry(entry) && (
+          <Button label={common.discard} variant="plain" onPress={() => setIsDiscarding(true)} />
+        )}
+      </DeliveryStatus>
+      {isDiscarding && (
         <ConfirmDialog
           title={strings.discardTitle}
           confirmLabel={common.discard}
           isDestructive
-          onConfirm={() => outbox.removeEntry(entryIdToDiscard)}
-          onDismiss={() => setEntryIdToDiscard(undefined)}
+          onConfirm={() => outbox.removeEntry(entry.id)}
+          onDismiss={() => setIsDiscarding(false)}
         />
       )}
-    </Screen>
+    </Section>
   );
 }
