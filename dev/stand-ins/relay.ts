@@ -8,7 +8,10 @@ import type { StandIn } from './stand-in';
 
 const HOST = '127.0.0.1';
 
-/** A UDP-only TURN server. It verifies a credential's signature, but not its expiry. */
+/**
+ * A UDP-only TURN server. It verifies a credential's signature, but not its expiry. node-turn does
+ * not complete channel bindings, so a call that it relays reconnects about every 40 s.
+ */
 export async function startRelayStandIn(): Promise<StandIn<CallServices>> {
   const secret = generateToken();
   const port = await findFreeUdpPort();

@@ -67,19 +67,27 @@ export function readReceivedMedia(page: Page) {
 }
 
 /** Waits until `page` has decoded further frames of its peer's video. */
-export async function waitForRemoteVideo(page: Page) {
-  const initial = await readReceivedMedia(page);
-  await waitUntil(async () => {
+export function waitForRemoteVideo(page: Page) {
+  return waitForIncrease(5, async () => {
     const { frameCount, isVideoPlaying } = await readReceivedMedia(page);
-    return isVideoPlaying && frameCount >= initial.frameCount + 5;
-  }, MEDIA_TIMEOUT_MS);
+    return isVideoPlaying ? frameCount : 0;
+  });
 }
 
 /** Waits until `page` has played a further beep of its peer's fake microphone. */
-export async function waitForRemoteAudio(page: Page) {
-  const initial = await readReceivedMedia(page);
-  await waitUntil(async () => {
+export function waitForRemoteAudio(page: Page) {
+  return waitForIncrease(0.001, async () => {
     const { audioEnergy, isAudioPlaying } = await readReceivedMedia(page);
-    return isAudioPlaying && audioEnergy > initial.audioEnergy + 0.001;
+    return isAudioPlaying ? audioEnergy : 0;
+  });
+}
+
+/** Measures from the lowest value seen, because a reconnection resets the counters. */
+function waitForIncrease(increase: number, readCounter: () => Promise<number>) {
+  let lowestValue = Infinity;
+  return waitUntil(async () => {
+    const value = await readCounter();
+    lowestValue = Math.min(lowestValue, value);
+    return value >= lowestValue + increase;
   }, MEDIA_TIMEOUT_MS);
 }

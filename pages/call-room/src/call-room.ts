@@ -66,6 +66,7 @@ export class CallRoom {
   }
 
   private connect(path: string, credential: RoomCredential): void {
+    keepScreenOn();
     this.socket?.close();
     this.socket = new SignallingSocket({
       path,
@@ -161,4 +162,9 @@ export class CallRoom {
       });
     }
   }
+}
+
+/** A phone that sleeps suspends the page. The lock is released when the page is closed. */
+function keepScreenOn(): void {
+  if ('wakeLock' in navigator) navigator.wakeLock.request('screen').catch(console.warn);
 }

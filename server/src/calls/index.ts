@@ -1,10 +1,8 @@
-import type { ParsedRouteInput, Route, RouteOutput } from '@tele/contract/api';
 import { activeCallRecordType, callRoutes, roomCredentialSchema } from '@tele/contract/calls';
 import type { ServerFeature } from '../platform/feature';
-import { handleUserRoute, type CommandWork } from '../platform/http/handlers';
-import type { RouteHandler } from '../platform/http/register-route';
+import { handleUserRoute } from '../platform/http/handlers';
 import { handleSocketRoute } from '../platform/http/socket-handler';
-import { runTransaction } from '../platform/transaction';
+import { handleUserAction, runUserTransaction } from '../platform/http/user-transaction';
 import { lockAccessibleCall } from './access';
 import { findActiveCall } from './call-changes';
 import { activeCallSource } from './call-records';
@@ -19,24 +17,29 @@ export interface CallServices {
   relay: RelaySettings;
 }
 
+/** Its writes are not outbox commands: a call that was delivered late would ring for nothing. */
 export function createCallsFeature({ relay }: CallServices): ServerFeature {
   return {
     routes: [
-      handleInTransaction(callRoutes.startCall, startCall),
-      handleInTransaction(callRoutes.joinCall, async (work, { callId }) =>
-        joinCall(work, await lockAccessibleCall(work, callId)),
+      handleUserRoute(callRoutes.startCall, ({ input, ...caller }) =>
+        runUserTransaction(caller, (work) => startCall(work, input)),
       ),
-      handleInTransaction(callRoutes.declineCall, async (work, { callId }) => {
-        await declineCall(work, await lockAccessibleCall(work, callId));
-        return {};
-      }),
-      handleInTransaction(callRoutes.renewCallTicket, async (work, { callId, participantId }) =>
-        issueTicket(work, await lockAccessibleCall(work, callId), participantId),
+      handleUserRoute(callRoutes.joinCall, ({ input, ...caller }) =>
+        runUserTransaction(caller, async (work) =>
+          joinCall(work, await lockAccessibleCall(work, input.callId)),
+        ),
       ),
-      handleInTransaction(callRoutes.leaveCall, async (work, { callId, participantId }) => {
+      handleUserRoute(callRoutes.renewCallTicket, ({ input, ...caller }) =>
+        runUserTransaction(caller, async (work) =>
+          issueTicket(work, await lockAccessibleCall(work, input.callId), input.participantId),
+        ),
+      ),
+      handleUserAction(callRoutes.declineCall, async (work, { callId }) =>
+        declineCall(work, await lockAccessibleCall(work, callId)),
+      ),
+      handleUserAction(callRoutes.leaveCall, async (work, { callId, participantId }) => {
         const participant = { id: participantId, userId: work.user.id };
         await leaveCall(work, await lockAccessibleCall(work, callId), participant, 'hungUp');
-        return {};
       }),
       handleSocketRoute(
         callRoutes.openSignallingSocket,
@@ -57,14 +60,4 @@ export function createCallsFeature({ relay }: CallServices): ServerFeature {
       },
     },
   };
-}
-
-/** These writes are not outbox commands: a call that was delivered late would ring for nothing. */
-function handleInTransaction<R extends Route & { access: 'clinician' }>(
-  route: R,
-  execute: (work: CommandWork, input: ParsedRouteInput<R>) => Promise<RouteOutput<R>>,
-): RouteHandler {
-  return handleUserRoute(route, ({ context, user, input }) =>
-    runTransaction(context, (work) => execute({ ...work, user, deviceAt: null }, input)),
-  );
 }
