@@ -45,6 +45,7 @@ export const seriesRecordSchema = seriesLabelSchema.extend({
   requestId: idSchema.nullable(),
   patientId: idSchema,
   authorId: idSchema,
+  seriesUid: z.string(),
   /** `mismatched`: the patient was corrected to an identity that is not the archive's. */
   state: z.enum(['importing', 'ready', 'failed', 'mismatched']),
   /** From 0 to 1. */

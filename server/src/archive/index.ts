@@ -3,9 +3,9 @@ import type { ServerFeature } from '../platform/feature';
 import { handleCommand, handleUserRoute } from '../platform/http/handlers';
 import { handleJob } from '../platform/jobs/job';
 import { importSeries, retrySeriesImport } from './commands';
-import { archiveEventHandlers } from './event-handlers';
 import { importJobType, runImportJob } from './import/import-job';
 import { createTranscoderPool } from './import/transcoder-pool';
+import { adoptArchiveId, recheckSeries } from './patient-identity';
 import { listArchiveSeries, searchArchive } from './search';
 import { loadSeriesRecord, loadSeriesRecords, loadSeriesSnapshot } from './series-records';
 
@@ -38,7 +38,7 @@ export function createArchiveFeature(services: ArchiveServices): ServerFeature {
         runImportJob(dependencies, run, attachmentId),
       ),
     ],
-    eventHandlers: archiveEventHandlers,
+    eventHandlers: { attachmentsLinked: adoptArchiveId, patientCorrected: recheckSeries },
     stop,
   };
 }

@@ -1,4 +1,4 @@
-import { seriesRecordType, type SeriesRecord } from '@tele/contract/archive';
+import type { SeriesRecord } from '@tele/contract/archive';
 import { findIdentityMismatches, type Patient } from '@tele/contract/patients';
 import {
   sql,
@@ -7,11 +7,7 @@ import {
   type SqlBool,
   type Updateable,
 } from 'kysely';
-import {
-  canReadAttachment,
-  listAttachmentReaderIds,
-  publishAttachments,
-} from '../attachments/access';
+import { canReadAttachment, publishAttachments } from '../attachments/access';
 import { isInAttachmentSnapshot } from '../attachments/attachment-records';
 import type { AttachmentRow } from '../attachments/tables';
 import { selectPatient } from '../patients/queries';
@@ -71,16 +67,8 @@ async function loadRecords(
   condition: Expression<SqlBool>,
 ): Promise<SeriesRecord[]> {
   const rows = await selectSeries(reader.db)
-    .select([
-      'id',
-      'requestId',
-      'authorId',
-      'label',
-      'progress',
-      'frameCount',
-      'failure',
-      'refusals',
-    ])
+    .select(['id', 'requestId', 'authorId', 'seriesUid', 'label'])
+    .select(['progress', 'frameCount', 'failure', 'refusals'])
     .where(condition)
     .where(canReadAttachment(reader))
     .execute();
@@ -92,14 +80,7 @@ async function loadRecords(
   }));
 }
 
-export async function publishSeries(work: UnitOfWork, attachments: AttachmentRow[]): Promise<void> {
-  for (const attachment of attachments) {
-    const userIds = await listAttachmentReaderIds(work, attachment);
-    work.feed.publishRecord(seriesRecordType, attachment.id, userIds);
-  }
-}
-
-/** Changes the locked attachment of a series, and publishes both records. */
+/** Changes the locked attachment of a series, and publishes it. */
 export async function updateSeriesAttachment(
   work: UnitOfWork,
   attachment: AttachmentRow,
@@ -107,5 +88,4 @@ export async function updateSeriesAttachment(
 ): Promise<void> {
   await work.db.updateTable('attachments').set(changes).where('id', '=', attachment.id).execute();
   await publishAttachments(work, [attachment]);
-  await publishSeries(work, [attachment]);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ErrorBody } from '@tele/contract/api';
 import { omit } from 'es-toolkit/object';
 import { sql, type Updateable } from 'kysely';
-import { lockAttachments } from '../../attachments/access';
+import { lockAttachments, publishAttachments } from '../../attachments/access';
 import type { AttachmentRow } from '../../attachments/tables';
 import { scheduleObjectCleanup } from '../../attachments/unused-objects';
 import { recordAuditEvent } from '../../platform/audit';
@@ -11,7 +11,7 @@ import type { Tables } from '../../platform/database/tables';
 import { runTransaction } from '../../platform/transaction';
 import { addTimelineEvent } from '../../requests/request-changes';
 import type { SeriesUids } from '../dicomweb/queries';
-import { publishSeries, updateSeriesAttachment } from '../series-records';
+import { updateSeriesAttachment } from '../series-records';
 import type { CopiedSeries } from './copy-series';
 
 /**
@@ -54,7 +54,7 @@ export function beginAttempt(
 export function saveProgress(attempt: ImportAttempt, progress: number): Promise<void> {
   return runFenced(attempt, async (work, attachment) => {
     await updateSeries(work, attachment.id, { progress });
-    await publishSeries(work, [attachment]);
+    await publishAttachments(work, [attachment]);
   });
 }
 
