@@ -1,7 +1,6 @@
-import type { AttachmentDescriptor } from '@tele/contract/attachments';
+import { isAttachmentOfPatient, type AttachmentDescriptor } from '@tele/contract/attachments';
 import type { Patient } from '@tele/contract/patients';
-import { partition, uniqWith } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { partition } from 'es-toolkit/array';
 import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
@@ -11,7 +10,9 @@ import { useSession } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { Column } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { PatientBand } from '../patients/PatientBand';
 import { PatientFields } from '../patients/PatientFields';
 import { moveToNewRoundItem } from '../rounds/round-items';
 import { IdentityComparison } from './IdentityComparison';
@@ -25,12 +26,19 @@ interface Props {
   onDismiss: () => void;
 }
 
+interface IdentityGroup {
+  source: Patient;
+  attachments: AttachmentDescriptor[];
+}
+
 /** The two ways out of a mismatch in the enclosing form. There is no way to send the images. */
 export function MismatchDialog({ patient, mismatches, onDismiss }: Props): ReactElement {
   const session = useSession();
   const strings = { ...useStrings(commonStrings), ...useStrings(attachmentStrings) };
   const { submitForm } = useFormikContext();
   const [isCorrecting, setIsCorrecting] = useState(false);
+  // The images' identities stay in view while the correction is typed.
+  const [groups] = useState(() => groupByIdentity(mismatches));
 
   const sending = useAsyncAction(async () => {
     // A series is still in its archive. A photo exists nowhere else, so it is kept.
@@ -67,15 +75,17 @@ export function MismatchDialog({ patient, mismatches, onDismiss }: Props): React
         )
       }
     >
-      {patient &&
-        groupByIdentity(mismatches).map(({ source, attachments }, index) => (
-          <IdentityComparison
-            key={index}
-            patient={patient}
-            source={source}
-            sourceLabel={`${strings.onImages} (${attachments.length})`}
-          />
-        ))}
+      {groups.map(({ source, attachments }, index) => {
+        const sourceLabel = `${strings.onImages} (${attachments.length})`;
+        return patient && !isCorrecting ? (
+          <IdentityComparison key={index} {...{ patient, source, sourceLabel }} />
+        ) : (
+          <Column key={index} gap="xs">
+            <Text variant="label">{sourceLabel}</Text>
+            <PatientBand patient={source} />
+          </Column>
+        );
+      })}
       {patient && mismatches.length === 0 && (
         <Banner tone="success" message={strings.identitiesMatch} />
       )}
@@ -85,15 +95,12 @@ export function MismatchDialog({ patient, mismatches, onDismiss }: Props): React
   );
 }
 
-function groupByIdentity(
-  attachments: AttachmentDescriptor[],
-): { source: Patient; attachments: AttachmentDescriptor[] }[] {
-  const sources = uniqWith(
-    attachments.map(({ sourcePatient }) => sourcePatient),
-    isEqual,
-  );
-  return sources.map((source) => ({
-    source,
-    attachments: attachments.filter(({ sourcePatient }) => isEqual(sourcePatient, source)),
-  }));
+function groupByIdentity(attachments: AttachmentDescriptor[]): IdentityGroup[] {
+  const groups: IdentityGroup[] = [];
+  for (const attachment of attachments) {
+    const group = groups.find(({ source }) => isAttachmentOfPatient(attachment, source));
+    if (group) group.attachments.push(attachment);
+    else groups.push({ source: attachment.sourcePatient, attachments: [attachment] });
+  }
+  return groups;
 }

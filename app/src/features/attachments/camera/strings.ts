@@ -43,7 +43,7 @@ export const cameraStrings = defineStrings({
       closeUp: 'Gros plan : cadrez serré, avec une règle pour l’échelle.',
     },
     skip: 'Passer',
-    photoCount: (count, limit) => `Photos : ${count} sur ${limit}`,
+    photoCount: (count, limit) => `${count} sur ${limit}`,
     limitReached: (limit) => `La limite de ${limit} photos est atteinte.`,
     captureFailed: 'La photo n’a pas pu être prise. Réessayez.',
     review: 'Vérifier la photo',

@@ -1,7 +1,7 @@
 import { isAttachmentOfPatient } from '@tele/contract/attachments';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import Square from 'lucide-react-native/icons/square';
+import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -49,7 +49,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
           {photos.length > 1 && (
             <Button
               label={isComparing ? strings.single : strings.sideBySide}
-              icon={isComparing ? Square : Columns2}
+              icon={isComparing ? ImageIcon : Columns2}
               variant="plain"
               onPress={() => setIsComparing(!isComparing)}
             />
