@@ -6,6 +6,8 @@ export interface Alarm {
    * requested, `urgent` is the one heard.
    */
   startSound(sound: AlarmSound): () => void;
+  /** Present in a browser, which plays no sound between a reload and the user's next input. */
+  autoplayBlock?: { isActive: () => boolean; subscribe: (listener: () => void) => () => void };
 }
 
 /** Builds an `Alarm` on a platform player that loops one sound, or none, at a time. */

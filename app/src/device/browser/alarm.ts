@@ -1,13 +1,24 @@
+import { createStore } from 'zustand/vanilla';
 import { createAlarm, type Alarm, type AlarmSound } from '../alarm';
 import { synthesizeAlarmSound } from '../alarm-waveform';
 
-/** Autoplay rules allow the sound, because every page load needs the user to type a password. */
 export function createBrowserAlarm(): Alarm {
   let audioContext: AudioContext | undefined;
-  return createAlarm((sound) => {
+  const alarm = createAlarm((sound) => {
     void audioContext?.close();
     audioContext = sound && startLoop(sound);
   });
+
+  const autoplayBlock = createStore<boolean>(() => !navigator.userActivation.hasBeenActive);
+  function allowSound(): void {
+    autoplayBlock.setState(!navigator.userActivation.hasBeenActive);
+    void audioContext?.resume();
+  }
+  for (const type of ['click', 'keyup']) addEventListener(type, allowSound, { capture: true });
+  return {
+    ...alarm,
+    autoplayBlock: { isActive: autoplayBlock.getState, subscribe: autoplayBlock.subscribe },
+  };
 }
 
 /** A looping buffer needs no timer, which a hidden tab would throttle. */

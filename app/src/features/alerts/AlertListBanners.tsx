@@ -1,9 +1,9 @@
 import { formatPatientInitials } from '@tele/contract/patients';
 import type { ReactElement } from 'react';
+import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { Banner } from '../../ui/Banner';
 import { PermissionWarning } from '../notifications/PermissionWarning';
-import { useDevice } from '../../device/context';
 import { useDutyEnd } from './duty/use-duty-end';
 import { undeliveredStrings } from './undelivered/strings';
 import { useUndeliveredAlerts } from './undelivered/undelivered-alerts';

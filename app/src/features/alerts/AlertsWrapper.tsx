@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { useRow } from '../../sync/hooks';
 import { Cover } from '../../ui/Cover';
 import { requestTable } from '../requests/tables';
+import { BlockedSoundWarning } from './incoming/BlockedSoundWarning';
 import { IncomingAlertScreen } from './incoming/IncomingAlertScreen';
 import { useRingingAlerts } from './incoming/ringing-alerts';
 import { useAlarmSound, useDesktopNotification } from './incoming/use-alarm';
@@ -37,5 +38,10 @@ export function AlertsWrapper({ children }: PropsWithChildren): ReactElement {
       )
     );
   }
-  return <Cover overlay={renderOverlay()}>{children}</Cover>;
+  return (
+    <Cover overlay={renderOverlay()}>
+      <BlockedSoundWarning />
+      {children}
+    </Cover>
+  );
 }

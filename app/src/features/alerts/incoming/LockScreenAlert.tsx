@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { useSession } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
+import { BlockedSoundWarning } from './BlockedSoundWarning';
 import { acknowledgeAlert, useRingingAlerts } from './ringing-alerts';
 import { incomingStrings } from './strings';
 
@@ -10,7 +11,7 @@ export function LockScreenAlert(): ReactNode {
   const session = useSession();
   const strings = useStrings(incomingStrings);
   const alerts = useRingingAlerts();
-  if (alerts.length === 0) return null;
+  if (alerts.length === 0) return <BlockedSoundWarning />;
 
   function silenceAlerts(): void {
     for (const alert of alerts) acknowledgeAlert(session, alert.id);

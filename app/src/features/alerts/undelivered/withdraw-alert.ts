@@ -1,8 +1,7 @@
-import { SECOND_MS } from '@tele/contract/common';
 import { requestRoutes } from '@tele/contract/requests';
 import { filterEntriesByRoute, outboxTable } from '../../../sync/outbox/entry';
 import type { UserSession } from '../../../sync/user-session';
-import { buildDraftRestoration } from '../../requests/draft/send-draft';
+import { buildDraftRestoration, URGENT_RETRY_POLICY } from '../../requests/draft/send-draft';
 import { getRequestStream } from '../../requests/tables';
 
 /**
@@ -20,7 +19,7 @@ export async function withdrawAlert(session: UserSession, requestId: string): Pr
     {
       stream: getRequestStream(requestId),
       isBackground: true,
-      retryPolicy: { backoffMs: [5 * SECOND_MS] },
+      retryPolicy: URGENT_RETRY_POLICY,
       relatedChanges: entry && buildDraftRestoration(session, { ...entry, lastError: undefined }),
     },
   );
