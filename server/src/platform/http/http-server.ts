@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@tele/contract/common';
 import { routeTable } from '@tele/contract/routes';
 import {
   fastify,
+  LogController,
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
@@ -32,6 +33,7 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
   const { tls, trustedProxies, rateLimits } = context.httpSettings;
   const http: FastifyInstance = fastify({
     loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
     https: tls ?? null,
     trustProxy: trustedProxies,
     bodyLimit: DEFAULT_MAX_BODY_BYTES,
@@ -53,9 +55,13 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
     if (request.routeOptions.config.contractRoute) reply.header('cache-control', 'no-store');
     done();
   });
+  http.addHook('onResponse', (req, { statusCode, elapsedTime }, done) => {
+    req.log.info({ req, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
+    done();
+  });
 
   await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
-  await registerTransportSecurity(http, context);
+  registerTransportSecurity(http, context);
   await registerRateLimit(http, rateLimits);
   await http.register(swagger, {
     openapi: {

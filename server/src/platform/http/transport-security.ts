@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import { ApiError } from '@tele/contract/api';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { ServerContext } from '../context';
 
 /** Probes reach each process directly, bypassing the proxy that terminates TLS. */
@@ -9,11 +9,11 @@ const PROBE_PATHS = ['/api/health', '/api/ready', '/api/metrics'];
 /** react-native-web adds an empty style element and fills it through the CSS object model. */
 const EMPTY_STYLE_HASH = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 
-export async function registerTransportSecurity(
+export function registerTransportSecurity(
   http: FastifyInstance,
   { httpSettings, publicUrl, crashReports }: ServerContext,
-): Promise<void> {
-  await http.register(helmet, {
+): void {
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: httpSettings.requiresHttps,
     contentSecurityPolicy: {
       useDefaults: false,
@@ -31,6 +31,9 @@ export async function registerTransportSecurity(
         formAction: ["'none'"],
       },
     },
+  });
+  http.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   if (!httpSettings.requiresHttps) return;
 
