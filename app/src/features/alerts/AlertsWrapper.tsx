@@ -8,6 +8,7 @@ import { useRingingAlerts } from './incoming/ringing-alerts';
 import { useAlarmSound, useDesktopNotification } from './incoming/use-alarm';
 import { useUndeliveredAlerts } from './undelivered/undelivered-alerts';
 import { UndeliveredAlertScreen } from './undelivered/UndeliveredAlertScreen';
+import { useUnconfirmedReminder } from './undelivered/use-unconfirmed-reminder';
 
 /** Takes over the screen for an incoming urgent request, or for a stroke alert that did not go. */
 export function AlertsWrapper({ children }: PropsWithChildren): ReactElement {
@@ -15,6 +16,7 @@ export function AlertsWrapper({ children }: PropsWithChildren): ReactElement {
   const ringingRecord = useRow(requestTable, ringingAlert?.id ?? '');
   useAlarmSound(ringingAlert !== undefined);
   useDesktopNotification(ringingAlert);
+  useUnconfirmedReminder();
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
   const undeliveredAlert = useUndeliveredAlerts().find(({ key }) => !dismissedKeys.includes(key));
 

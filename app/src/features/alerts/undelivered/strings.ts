@@ -12,6 +12,8 @@ export const undeliveredStrings = defineStrings({
     withdrawTitle: 'Withdraw this alert?',
     withdrawHelp: 'The app stops sending it, and keeps it as a draft.',
     withdraw: 'Withdraw',
+    reminderTitle: 'Stroke alert NOT CONFIRMED',
+    reminderBody: 'Open the app now, or telephone the group.',
     listNotice: (initials: string) => `Stroke alert NOT DELIVERED: ${initials}`,
   },
   fr: {
@@ -27,6 +29,8 @@ export const undeliveredStrings = defineStrings({
     withdrawTitle: 'Retirer cette alerte ?',
     withdrawHelp: 'L’application cesse de l’envoyer et la garde en brouillon.',
     withdraw: 'Retirer',
+    reminderTitle: 'Alerte AVC NON CONFIRMÉE',
+    reminderBody: 'Ouvrez l’application maintenant, ou téléphonez à l’équipe.',
     listNotice: (initials) => `Alerte AVC NON TRANSMISE : ${initials}`,
   },
 });

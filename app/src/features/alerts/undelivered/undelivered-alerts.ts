@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@tele/contract/api';
+import type { CommandInput, ErrorBody } from '@tele/contract/api';
 import { HOUR_MS, SECOND_MS } from '@tele/contract/common';
 import type { Patient } from '@tele/contract/patients';
 import { requestRoutes } from '@tele/contract/requests';
@@ -9,10 +9,11 @@ import {
   useServerTime,
   useSession,
 } from '../../../sync/hooks';
+import type { OutboxEntry } from '../../../sync/outbox/entry';
 import { parsePatientForm } from '../../patients/patient-form';
 import { draftTable, requestTable } from '../../requests/tables';
 
-const CONFIRMATION_TIMEOUT_MS = 10 * SECOND_MS;
+export const CONFIRMATION_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface UndeliveredAlert {
   /** Differs for each failure, so that dismissing one does not hide the next. */
@@ -29,13 +30,20 @@ export function useUndeliveredAlerts(): UndeliveredAlert[] {
   return [...useUnconfirmedAlerts(), ...useRefusedAlerts()];
 }
 
-function useUnconfirmedAlerts(): UndeliveredAlert[] {
-  const { store } = useSession();
-  const isOffline = useConnectionStatus() === 'offline';
-  const entries = useOutboxEntries(requestRoutes.createRequest).filter(
+/** The stroke alerts in the outbox that the server has confirmed neither directly nor by the feed. */
+export function useQueuedAlertEntries(): OutboxEntry<
+  CommandInput<typeof requestRoutes.createRequest>
+>[] {
+  const records = useRows(requestTable);
+  return useOutboxEntries(requestRoutes.createRequest).filter(
     ({ state, input: { request } }) =>
-      request.type === 'stroke' && state !== 'sent' && !store.getRow(requestTable, request.id),
+      request.type === 'stroke' && state !== 'sent' && !records.some(({ id }) => id === request.id),
   );
+}
+
+function useUnconfirmedAlerts(): UndeliveredAlert[] {
+  const isOffline = useConnectionStatus() === 'offline';
+  const entries = useQueuedAlertEntries();
   const nowMs = useServerTime(entries.length > 0 ? SECOND_MS / 2 : HOUR_MS).getTime();
   return entries
     .filter(

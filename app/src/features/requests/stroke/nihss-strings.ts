@@ -25,7 +25,7 @@ export const nihssStrings = defineStrings({
     untestable: 'Untestable',
     total: (total: number) => `NIHSS total: ${total}`,
     missingItems: (count: number) => `NIHSS: ${count} of 15 items still to score`,
-    abnormalItems: 'NIHSS items not scored 0',
+    abnormalItems: 'Abnormal or untestable NIHSS items',
     items: {
       consciousness: {
         name: 'Consciousness',
@@ -65,7 +65,7 @@ export const nihssStrings = defineStrings({
     untestable: 'Non évaluable',
     total: (total) => `Total NIHSS : ${total}`,
     missingItems: (count) => `NIHSS : encore ${count} sur 15 items à coter`,
-    abnormalItems: 'Items NIHSS non cotés 0',
+    abnormalItems: 'Items NIHSS anormaux ou non évaluables',
     items: {
       consciousness: { name: 'Vigilance', scores: ['Normale', 'Somnolence', 'Stupeur', 'Coma'] },
       questions: {

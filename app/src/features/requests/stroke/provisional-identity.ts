@@ -8,7 +8,7 @@ export function buildProvisionalPatient(
   return {
     ...patient,
     lastName,
-    firstName: `X${patient.id.slice(0, 8).toUpperCase()}`,
+    firstName: `X${patient.id.slice(0, 4)}-${patient.id.slice(4, 8)}`.toUpperCase(),
     birthDate: `01/01/${now.getFullYear() - estimatedAge}`,
     sex: patient.sex ?? 'U',
     isProvisional: true,
