@@ -45,7 +45,7 @@ test('acceptance 10: a text reaches the other user, and is marked read when they
   await findField(gp, 'Message').fill('<b>Room 12</b> at 14:00?');
   await findButton(gp, 'Send').click();
 
-  await expect(findMessagesTab(nurse)).toHaveAccessibleName(/1 unread/, { timeout: 3000 });
+  await expect(findMessagesTab(nurse)).toHaveAccessibleName(/1 unread/);
   await expect(findBubble(gp, '<b>Room 12</b> at 14:00?')).toContainText('Sent');
   await openConversation(nurse, /Dr Paul Garnier/);
   await expect(findBubble(nurse, '<b>Room 12</b> at 14:00?')).toBeVisible();

@@ -4,8 +4,8 @@ import { buildHistory, loadNextPage } from '../../app/src/features/messages/cach
 import {
   MAX_CACHED_MESSAGES,
   MAX_CACHED_PER_CONVERSATION,
-  pruneMessages,
-} from '../../app/src/features/messages/cache/prune-messages';
+} from '../../app/src/features/messages/cache/limits';
+import { maintainMessageCache } from '../../app/src/features/messages/cache/maintain-cache';
 import { buildThread } from '../../app/src/features/messages/conversation/thread';
 import {
   deleteDeliveredEntries,
@@ -53,7 +53,7 @@ async function createConversation(messageCount = 0) {
 }
 
 function startNurseDevice() {
-  const sessionServices = [pruneMessages, deleteDeliveredEntries];
+  const sessionServices = [maintainMessageCache, deleteDeliveredEntries];
   return stopAfterTest(startHeadlessApp(region, 'nurse', { sessionServices }));
 }
 
@@ -158,6 +158,18 @@ describe('receiving', () => {
     await phone.waitUntilSynced();
 
     expect(readThread()).toEqual([{ body: 'While away' }, { body: 'On reconnecting' }]);
+  });
+
+  test('a device that followed each message agrees with one that signs in afterwards', async () => {
+    await sendText(gp, conversationId, 'First');
+    await sendText(gp, conversationId, 'Second');
+    await sendTextMessage(phone.session, conversationId, 'Third');
+    await phone.waitUntilSynced();
+
+    const desk = await startNurseDevice();
+
+    const expected = { unreadCount: 2, lastMessage: { content: { body: 'Third' } } };
+    expect([readConversation(phone), readConversation(desk)]).toMatchObject([expected, expected]);
   });
 
   test('reading on one device clears the unread count on the other', async () => {

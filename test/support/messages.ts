@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getVoiceDurationMs, messageRoutes, VOICE_SAMPLE_RATE } from '@tele/contract/messages';
 import { sql } from 'kysely';
 import type { Database } from '../../server/src/platform/database/connection';
-import { computeSha256 } from '../../server/src/platform/crypto';
-import { mediaRoutes } from '@tele/contract/media';
+import { uploadBytes } from './uploads';
 import type { UserClient } from './user-client';
 
 export function openPair(user: UserClient, colleague: { userId: string }) {
@@ -58,20 +57,4 @@ export async function insertHistory(db: Database, conversationId: string, count:
       last_message_at - (last_position - position) * interval '20 minutes'
     from conversation, generate_series(1, last_position) as position
   `.execute(db);
-}
-
-async function uploadBytes(user: UserClient, bytes: Buffer) {
-  const uploadId = randomUUID();
-  const { url } = await user.callRoute(mediaRoutes.startUpload, {
-    uploadId,
-    sizeBytes: bytes.length,
-  });
-  const headers = { 'Content-Type': 'application/octet-stream' };
-  await user.callRoute(
-    mediaRoutes.putUploadChunk,
-    { chunkIndex: 0 },
-    { url, headers, data: bytes },
-  );
-  await user.callRoute(mediaRoutes.verifyUpload, { uploadId, sha256: computeSha256(bytes) });
-  return uploadId;
 }

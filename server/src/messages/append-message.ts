@@ -1,10 +1,5 @@
 import { ApiError } from '@tele/contract/api';
-import {
-  conversationRecordType,
-  countsAsUnread,
-  messageRecordType,
-  type Message,
-} from '@tele/contract/messages';
+import { countsAsUnread, messageRecordType, type Message } from '@tele/contract/messages';
 import { sql } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
 import { prepareQuery } from '../platform/database/prepared-query';
@@ -64,7 +59,7 @@ export async function appendMessage(
   }
 
   if (!result.isPushScheduled) await scheduleUnreadPush(work, message.conversationId);
+  // The conversation's record is far larger, so each device advances its own copy instead.
   work.feed.publishRecord(messageRecordType, message.id, result.memberIds);
-  work.feed.publishRecord(conversationRecordType, message.conversationId, result.memberIds);
   return true;
 }

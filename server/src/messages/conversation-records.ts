@@ -11,8 +11,6 @@ import type { Reader } from '../platform/feed/sources';
 import { IS_READABLE_MESSAGE, selectReadableConversations } from './access';
 import { MESSAGE_JSON } from './message-records';
 
-const MAX_CONVERSATIONS_IN_SNAPSHOT = 1000;
-
 /** Joins a row of `conversation_reads` to the `messages` that its user has yet to read. */
 export const IS_UNREAD_MESSAGE: Expression<SqlBool> = sql`(
   messages.conversation_id = conversation_reads.conversation_id
@@ -82,8 +80,5 @@ export async function loadConversation(
 }
 
 export function loadConversationSnapshot({ db, userId }: Reader): Promise<Conversation[]> {
-  return selectConversationRecords(db, userId)
-    .orderBy('conversations.lastMessageAt', 'desc')
-    .limit(MAX_CONVERSATIONS_IN_SNAPSHOT)
-    .execute();
+  return selectConversationRecords(db, userId).execute();
 }

@@ -1,6 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { AppFeature } from '../../runtime/feature';
-import { pruneMessages } from './cache/prune-messages';
+import { maintainMessageCache } from './cache/maintain-cache';
 import { ConversationScreen } from './conversation/ConversationScreen';
 import { AddMembersScreen } from './group/AddMembersScreen';
 import { MembersScreen } from './group/MembersScreen';
@@ -31,7 +31,7 @@ export const messagesFeature: AppFeature = {
     AddConversationMembers: AddMembersScreen,
   },
   slots: { outboxEntryContent: MessageOutboxContent },
-  sessionServices: [pruneMessages, deleteDeliveredEntries],
+  sessionServices: [maintainMessageCache, deleteDeliveredEntries],
   notificationTapHandlers: {
     message: (navigation, conversationId) =>
       navigation.navigate('Conversation', { conversationId }),

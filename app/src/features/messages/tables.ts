@@ -3,7 +3,7 @@ import { defineLocalTable, defineMemoryTable, getFeedTable } from '../../sync/ta
 
 export const conversationTable = getFeedTable(conversationRecordType);
 
-/** Holds what the feed delivers and the pages of history, within the limits of `pruneMessages`. */
+/** Holds what the feed delivers and the pages of history, within the cache's limits. */
 export const messageTable = getFeedTable(messageRecordType);
 
 /** The unsent text, by conversation id. */

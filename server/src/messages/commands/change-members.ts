@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tele/contract/api';
-import { MAX_GROUP_MEMBERS } from '@tele/contract/messages';
-import { difference, uniq } from 'es-toolkit/array';
+import { conversationRecordType, MAX_GROUP_MEMBERS } from '@tele/contract/messages';
+import { difference, union, uniq } from 'es-toolkit/array';
 import { recordAuditEvent } from '../../platform/audit';
 import type { UserWork } from '../../platform/context';
 import { lockConversation } from '../access';
@@ -21,7 +21,7 @@ export async function addConversationMembers(
   }
   await assertAreContacts(work.db, addedIds);
   await insertReadPositions(work.db, group, addedIds);
-  await setMemberIds(work, conversationId, [...group.memberIds, ...addedIds]);
+  await setMemberIds(work, group, [...group.memberIds, ...addedIds]);
   await recordChange(work, conversationId, { kind: 'membersAdded', memberIds: addedIds });
 }
 
@@ -32,9 +32,9 @@ export async function removeConversationMember(
 ): Promise<void> {
   const group = await lockGroup(work, conversationId);
   if (!group.memberIds.includes(memberId)) return;
-  // Recorded first: the feed rows then include the removed member, who receives them as removals.
+  // Recorded first, because a member who has left can no longer write to the group.
   await recordChange(work, conversationId, { kind: 'membersRemoved', memberIds: [memberId] });
-  await setMemberIds(work, conversationId, difference(group.memberIds, [memberId]));
+  await setMemberIds(work, group, difference(group.memberIds, [memberId]));
 }
 
 async function lockGroup(work: UserWork, conversationId: string): Promise<ConversationRow> {
@@ -47,14 +47,15 @@ async function lockGroup(work: UserWork, conversationId: string): Promise<Conver
 
 async function setMemberIds(
   work: UserWork,
-  conversationId: string,
+  group: ConversationRow,
   memberIds: string[],
 ): Promise<void> {
   await work.db
     .updateTable('conversations')
     .set({ memberIds })
-    .where('id', '=', conversationId)
+    .where('id', '=', group.id)
     .execute();
+  work.feed.publishRecord(conversationRecordType, group.id, union(group.memberIds, memberIds));
 }
 
 /** Audits the change and shows it in the conversation, so that members know who can read them. */

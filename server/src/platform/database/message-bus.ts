@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -26,6 +26,8 @@ interface BusMessage {
 
 const CHANNEL = 'message_bus';
 const RECONNECT_DELAY_MS = 1000;
+/** Other processes hear this much later. The listeners of this one are called at once. */
+const BATCH_WINDOW_MS = 3;
 const MAX_NOTIFICATION_BYTES = 7999;
 
 const sendNotifications = prepareQuery(
@@ -53,7 +55,7 @@ export async function connectMessageBus(
 
   /** One statement at a time carries all that is pending, so load does not multiply commits. */
   async function flushNotifications(): Promise<void> {
-    await setImmediate();
+    await sleep(BATCH_WINDOW_MS);
     while (pendingNotifications.length > 0) {
       const notifications = pendingNotifications.splice(0);
       await sendNotifications(db, { notifications }).catch(logFailure);

@@ -40,7 +40,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
     [conversation, storedMessages, entries, userId, unreadAfterPosition],
   );
   const { listRef, isAtLatest, trackScroll, scrollToLatest } = useThreadScroll(thread);
-  useReportReading(conversation, isAtLatest ? storedMessages.at(-1)?.position : undefined);
+  useReportReading(conversation, isAtLatest ? storedMessages : []);
 
   if (thread.length === 0) {
     return <EmptyState icon={Lock} title={strings.empty} description={strings.emptyHelp} />;

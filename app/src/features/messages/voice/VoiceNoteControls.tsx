@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../../i18n/common-strings';
 import { formatDuration } from '../../../i18n/duration';
@@ -10,9 +10,10 @@ import { useStrings } from '../../../i18n/language';
 import { useErrorFormatter } from '../../../runtime/labels';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
+import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
-import { createStylesHook, useColors } from '../../../ui/theme';
-import { radii, sizes, spacing } from '../../../ui/tokens';
+import { useColors } from '../../../ui/theme';
+import { sizes } from '../../../ui/tokens';
 import { voiceStrings } from './strings';
 import { IDLE_PLAYER_STATE, type PlayableNote } from './voice-player';
 import { useVoicePlayer } from './VoicePlayerScope';
@@ -66,17 +67,10 @@ function SeekBar({
   fraction: number;
   onSeek: (fraction: number) => void;
 }): ReactElement {
-  const styles = useStyles();
   const strings = useStrings(voiceStrings);
   const [width, setWidth] = useState(1);
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={strings.progress}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(100 * fraction)}
       style={styles.seekArea}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
@@ -85,14 +79,14 @@ function SeekBar({
       }
     >
       <View style={styles.track}>
-        <View style={[styles.played, { width: `${100 * fraction}%` }]} />
+        <ProgressBar label={strings.progress} fraction={fraction} />
       </View>
     </View>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   seekArea: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
-  track: { borderRadius: radii.full, backgroundColor: colors.divider, pointerEvents: 'none' },
-  played: { height: spacing.xs, borderRadius: radii.full, backgroundColor: colors.accent },
-}));
+  // `locationX` is relative to the touched view, which must therefore be the whole area.
+  track: { pointerEvents: 'none' },
+});
