@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TeleExpertise</string>
+    <string name="app_name">Tele-expertise</string>
 </resources>

@@ -1,9 +1,7 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Also the launch screen, on which Android 12 and later draw the icon. -->
+        <item name="android:windowBackground">@color/window_background</item>
     </style>
-
 </resources>
