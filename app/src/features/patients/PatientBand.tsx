@@ -13,6 +13,8 @@ import { createStylesHook } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { patientStrings } from './strings';
 
+type DisplayedPatient = PatientIdentity & { isProvisional?: boolean };
+
 const INFANT_AGE_LIMIT_MONTHS = 24;
 
 /** Returns a function that formats a birth date with the age, such as "14 Mar 1950 (76 years)". */
@@ -31,15 +33,20 @@ export function useBirthDateFormatter(): (birthDate: string) => string {
 }
 
 /** Returns a function that formats the birth date, sex and local ID on one line. */
-export function usePatientTraitsFormatter(): (patient: PatientIdentity) => string {
+export function usePatientTraitsFormatter(): (patient: DisplayedPatient) => string {
   const strings = useStrings(patientStrings);
   const formatBirthDate = useBirthDateFormatter();
-  return ({ birthDate, sex, localId }) =>
-    [formatBirthDate(birthDate), strings.sexes[sex], localId].filter(Boolean).join(' · ');
+  const currentYear = useServerTime(HOUR_MS).getFullYear();
+  return ({ birthDate, sex, localId, isProvisional }) => {
+    const age = isProvisional
+      ? strings.estimatedAge(currentYear - parseISO(birthDate).getFullYear())
+      : formatBirthDate(birthDate);
+    return [age, strings.sexes[sex], localId].filter(Boolean).join(' · ');
+  };
 }
 
 interface Props {
-  patient: PatientIdentity & { isProvisional?: boolean };
+  patient: DisplayedPatient;
   action?: ReactNode;
 }
 

@@ -33,6 +33,7 @@ export function ProfileScreen(): ReactElement {
           value={groups.map((group) => group.name).join('\n') || strings.noGroups}
         />
       </Section>
+      <Slot name="profileTopSection" props={{ profile }} />
       <Slot name="profileSection" props={{ profile }} />
       <Section title={strings.language}>
         <ChoiceField

@@ -9,6 +9,8 @@ export interface RetryPolicy {
   maxAttempts?: number;
   /** Fail when still unsent this long after queueing, offline time included. */
   timeoutMs?: number;
+  /** Abandon an unanswered attempt sooner than the API client would. */
+  attemptTimeoutMs?: number;
 }
 
 export const DEFAULT_RETRY_POLICY: RetryPolicy = {

@@ -23,7 +23,10 @@ export async function sendCommand(
   try {
     await uploader.transferUpload(entry, signal);
     const input = { ...entry.input, commandId: entry.id, deviceAt: entry.deviceAt };
-    const { cursor } = await api.callRoute(route, input, { signal });
+    const { cursor } = await api.callRoute(route, input, {
+      signal,
+      timeout: entry.retryPolicy.attemptTimeoutMs,
+    });
     return { outcome: 'accepted', cursor };
   } catch (error) {
     return signal.aborted ? { outcome: 'unreachable' } : classifySendError(error, connection);

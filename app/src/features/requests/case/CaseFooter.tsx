@@ -14,6 +14,7 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { isAwaitingOpinion } from '../list/request-summary';
+import { getRetryPolicy } from '../retry-policy';
 import { getRequestStream } from '../tables';
 import { CloseDialog } from './CaseDialogs';
 import { NextCaseButton } from './NextCaseButton';
@@ -36,6 +37,7 @@ export function CaseFooter(caseData: CaseData): ReactElement {
     const input = { requestId: request.id, previousExpertId: record?.assignedExpert?.id ?? null };
     return session.outbox.enqueueCommand(requestRoutes.takeRequest, input, {
       stream: getRequestStream(request.id),
+      retryPolicy: getRetryPolicy(request),
     });
   });
   const hasQueuedOpinion = useIdsWithQueuedOpinion().includes(request.id);

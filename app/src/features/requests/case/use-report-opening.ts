@@ -2,7 +2,7 @@ import { requestRoutes, type RequestRecord } from '@tele/contract/requests';
 import { useEffect } from 'react';
 import { useIsOnScreen } from '../../../runtime/visibility';
 import { useSession } from '../../../sync/hooks';
-import { DEFAULT_RETRY_POLICY } from '../../../sync/outbox/entry';
+import { getRetryPolicy } from '../retry-policy';
 import { getRequestStream } from '../tables';
 
 /** Reports each version that the user has had on screen. Nothing else makes a request received. */
@@ -11,6 +11,7 @@ export function useReportOpening(record: RequestRecord | undefined): void {
   const isOnScreen = useIsOnScreen();
   const requestId = record?.id;
   const version = record?.version;
+  const urgency = record?.urgency ?? 'routine';
 
   useEffect(() => {
     if (!isOnScreen || requestId === undefined || version === undefined) return;
@@ -18,11 +19,11 @@ export function useReportOpening(record: RequestRecord | undefined): void {
       stream: getRequestStream(requestId),
       isBackground: true,
       // The user cannot see a background entry to retry it, so it never fails.
-      retryPolicy: { backoffMs: DEFAULT_RETRY_POLICY.backoffMs },
+      retryPolicy: { ...getRetryPolicy({ urgency }), maxAttempts: undefined },
     };
     // A full disk must not prevent reading the case. The next opening reports again.
     outbox
       .enqueueCommand(requestRoutes.openRequest, { requestId, version }, options)
       .catch(() => undefined);
-  }, [outbox, isOnScreen, requestId, version]);
+  }, [outbox, isOnScreen, requestId, version, urgency]);
 }
