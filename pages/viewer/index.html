@@ -4,12 +4,9 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Image viewer</title>
-    <link rel="stylesheet" href="./src/styles/layout.css" />
-    <link rel="stylesheet" href="./src/styles/stage.css" />
-    <link rel="stylesheet" href="./src/styles/controls.css" />
     <script type="module" src="./src/main.ts"></script>
   </head>
-  <body>
+  <body hidden>
     <div id="stage" role="group" tabindex="-1">
       <canvas id="image" aria-hidden="true" hidden></canvas>
       <div id="tags">

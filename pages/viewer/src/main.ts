@@ -10,6 +10,7 @@ import { createFrameDecoder } from './pixels/frame-decoder';
 import { SliceNavigator } from './state/navigator';
 import { createViewerStore, watchState } from './state/store';
 import { watchViewings } from './state/viewings';
+import { applyStyles } from './styles';
 import { mountAnnotations } from './view/annotations';
 import { getElement } from './view/dom';
 import { mountImage } from './view/image';
@@ -49,6 +50,7 @@ function receiveMessage(message: ViewerHostMessage): void {
   }
 }
 
+applyStyles();
 mountLabels(store);
 mountImage(store);
 mountOverlay(store);
@@ -61,7 +63,7 @@ listenToWheel(store, navigator);
 listenToKeyboard(store, navigator, host);
 watchViewings(store, (attachmentId) => host.postMessage({ type: 'viewed', attachmentId }));
 watchState(store, ['isVisible'], ({ isVisible }) => {
-  document.body.classList.toggle('visible', isVisible);
+  document.body.hidden = !isVisible;
   if (isVisible) getElement('#stage').focus();
 });
 

@@ -1,22 +1,17 @@
 import { isFinalStatus } from '@tele/contract/requests';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { commonStrings } from '../../i18n/common-strings';
-import { useLanguage, useStrings } from '../../i18n/language';
+import { useLanguage } from '../../i18n/language';
 import { useAppNavigation } from '../../runtime/navigation';
 import { useRow } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { createStylesHook } from '../../ui/theme';
 import { radii, sizes } from '../../ui/tokens';
 import { attachmentTable } from '../attachments/tables';
 import { useCase } from '../requests/case/use-case';
 import { usePinning } from './key-images/use-pinning';
 import type { Presentation } from './presentation';
-import { viewerStrings } from './strings';
 import { useViewableSeries } from './use-viewable-series';
 import { ViewerHeader } from './ViewerHeader';
 import { ViewerPage } from './ViewerPage';
@@ -30,8 +25,6 @@ export function ViewerOverlay({ presentation }: { presentation: Presentation }):
   const attachment = useRow(attachmentTable, attachmentId);
   const patient = requestId ? record?.patient : attachment?.sourcePatient;
   const { pinKeyImage, notice } = usePinning(requestId ?? '');
-  // A failure is tied to its presentation, so that the next tap tries again by itself.
-  const [failedPresentation, setFailedPresentation] = useState<Presentation>();
   const seriesList = useViewableSeries().filter((series) =>
     requestId ? series.requestId === requestId : series.attachmentId === attachmentId,
   );
@@ -46,29 +39,15 @@ export function ViewerOverlay({ presentation }: { presentation: Presentation }):
     <SafeAreaView aria-hidden={!isShown} style={[styles.overlay, !isShown && styles.hidden]}>
       {isShown && <ViewerHeader patient={patient} onBack={closeViewer} />}
       <View style={styles.content}>
-        {failedPresentation === presentation ? (
-          isShown && <LoadFailure onRetry={() => setFailedPresentation(undefined)} />
-        ) : (
-          <ViewerPage
-            presentation={presentation}
-            settings={{ language, seriesList, canPin }}
-            onPin={pinKeyImage}
-            onClose={closeViewer}
-            onFailure={() => setFailedPresentation(presentation)}
-          />
-        )}
+        <ViewerPage
+          presentation={presentation}
+          settings={{ language, seriesList, canPin }}
+          onPin={pinKeyImage}
+          onClose={closeViewer}
+        />
         <View style={styles.notice}>{isShown && notice && <Banner {...notice} />}</View>
       </View>
     </SafeAreaView>
-  );
-}
-
-function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
-  const strings = { ...useStrings(commonStrings), ...useStrings(viewerStrings) };
-  return (
-    <EmptyState icon={ImageOff} title={strings.failed}>
-      <Button label={strings.retry} onPress={onRetry} />
-    </EmptyState>
   );
 }
 

@@ -1,101 +1,40 @@
-import {
-  viewerProtocol,
-  type KeyImage,
-  type ViewerHostMessage,
-  type ViewerPageMessage,
-  type ViewerSettings,
-} from '@tele/contract/viewer';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
-import { EmbeddedPage, type PageConnection } from '../../runtime/EmbeddedPage';
-import { useConnectionStatus, useRow, useSession } from '../../sync/hooks';
-import { EmptyState, LoadingState } from '../../ui/EmptyState';
-import { IncompleteSeriesBanner } from '../archive/IncompleteSeriesBanner';
-import { seriesTable } from '../archive/tables';
-import { OpeningRelay } from './opening-relay';
+import { useConnectionStatus } from '../../sync/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { EmbeddedViewer, type EmbeddedViewerProps } from './EmbeddedViewer';
 import type { Presentation } from './presentation';
-import { reportViewing } from './report-viewing';
 import { viewerStrings } from './strings';
 
-interface Props {
-  presentation: Presentation;
-  settings: ViewerSettings;
-  onPin: (keyImage: Omit<KeyImage, 'id'>) => void;
-  onClose: () => void;
-  onFailure: () => void;
-}
-
-/** Embeds pages/viewer, and keeps it in step with `presentation` and `settings`. */
-export function ViewerPage(props: Props): ReactElement {
-  const { presentation, settings, onPin, onClose, onFailure } = props;
-  const session = useSession();
-  const strings = useStrings(viewerStrings);
-  const [relay] = useState(() => new OpeningRelay(session.api));
-  const [page, setPage] = useState<PageConnection<ViewerHostMessage>>();
-  const [viewedId, setViewedId] = useState(presentation.attachmentId);
-  const viewedSeries = useRow(seriesTable, viewedId);
-  const isShown = presentation.phase === 'shown';
+/** The viewer's page, or the reason why it cannot load. A loaded page stays when offline. */
+export function ViewerPage(props: Omit<EmbeddedViewerProps, 'onConnect' | 'onFailure'>): ReactNode {
+  const { presentation } = props;
+  const strings = { ...useStrings(commonStrings), ...useStrings(viewerStrings) };
   const isOffline = useConnectionStatus() === 'offline';
-  const isWaitingForNetwork = isOffline && !page;
+  const [isLoaded, setIsLoaded] = useState(false);
+  // A failure is tied to its presentation, so that the next tap tries again by itself.
+  const [failedPresentation, setFailedPresentation] = useState<Presentation>();
 
-  const prefetchOpening = useEffectEvent(() =>
-    relay.prefetchOpening({
-      attachmentId: presentation.attachmentId,
-      position: presentation.keyImage,
-    }),
-  );
-  useLayoutEffect(() => {
-    if (!isWaitingForNetwork) prefetchOpening();
-  }, [isWaitingForNetwork]);
-
-  const sendSettings = useEffectEvent(() => page?.postMessage({ type: 'configure', settings }));
-  const settingsJson = JSON.stringify(settings);
-  useLayoutEffect(() => sendSettings(), [page, settingsJson]);
-  useLayoutEffect(() => page?.postMessage(buildPhaseMessage(presentation)), [page, presentation]);
-
-  function receiveMessage(message: ViewerPageMessage): void {
-    switch (message.type) {
-      case 'requestOpening':
-        if (page) void relay.answerRequest(message, page);
-        return;
-      case 'viewed':
-        setViewedId(message.attachmentId);
-        return reportViewing(session, message.attachmentId);
-      case 'pin':
-        return onPin(message.keyImage);
-      case 'close':
-        return onClose();
-      case 'failure':
-        return onFailure();
-    }
+  function handleFailure(): void {
+    setIsLoaded(false);
+    setFailedPresentation(presentation);
   }
 
-  if (isWaitingForNetwork) {
-    return <EmptyState icon={WifiOff} title={strings.offline} description={strings.offlineHint} />;
+  if (failedPresentation !== presentation && (isLoaded || !isOffline)) {
+    return (
+      <EmbeddedViewer {...props} onConnect={() => setIsLoaded(true)} onFailure={handleFailure} />
+    );
   }
-  return (
-    <>
-      {isShown && viewedSeries && <IncompleteSeriesBanner series={viewedSeries} />}
-      <EmbeddedPage
-        protocol={viewerProtocol}
-        title={strings.title}
-        isHidden={!isShown}
-        onConnect={setPage}
-        onMessage={receiveMessage}
-        onFailure={onFailure}
-      />
-      {isShown && !page && (
-        <View style={StyleSheet.absoluteFill}>
-          <LoadingState />
-        </View>
-      )}
-    </>
+  if (presentation.phase !== 'shown') return null;
+  return isOffline ? (
+    <EmptyState icon={WifiOff} title={strings.offline} description={strings.offlineHint} />
+  ) : (
+    <EmptyState icon={ImageOff} title={strings.failed}>
+      <Button label={strings.retry} onPress={() => setFailedPresentation(undefined)} />
+    </EmptyState>
   );
-}
-
-function buildPhaseMessage({ phase, attachmentId, keyImage }: Presentation): ViewerHostMessage {
-  if (phase === 'shown') return { type: 'show', attachmentId, keyImage };
-  return phase === 'prepared' ? { type: 'prepare', attachmentId } : { type: 'hide' };
 }

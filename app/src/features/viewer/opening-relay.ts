@@ -22,10 +22,11 @@ interface Prefetch {
 export class OpeningRelay {
   private readonly prefetchesById = new Map<string, Prefetch>();
 
-  constructor(private readonly api: ApiClient) {}
-
-  /** Starts downloading the first slice while the page is still loading. */
-  prefetchOpening(request: OpeningRequest): void {
+  /** Starts downloading the slice of `request` at once, while the page is still loading. */
+  constructor(
+    private readonly api: ApiClient,
+    request: OpeningRequest,
+  ) {
     const opening = this.api.callRoute(viewerRoutes.openSeries, request);
     // `answerRequest` reports the failure, if the page ever asks.
     opening.catch(() => undefined);

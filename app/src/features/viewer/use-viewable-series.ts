@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { useRows } from '../../sync/hooks';
-import { seriesTable } from '../archive/tables';
+import { useSeriesRecords } from '../archive/use-series-records';
 
 export interface ViewableSeries {
   attachmentId: string;
@@ -11,7 +10,7 @@ export interface ViewableSeries {
 
 /** The series that are imported and still match their patient, in order of acquisition. */
 export function useViewableSeries(): ViewableSeries[] {
-  const records = useRows(seriesTable);
+  const records = useSeriesRecords();
   return useMemo(() => {
     const readyRecords = records.filter(({ state }) => state === 'ready');
     return sortBy(readyRecords, ['studyDate', 'studyTime', 'description', 'id']).map((record) => ({

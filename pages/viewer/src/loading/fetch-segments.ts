@@ -57,4 +57,6 @@ export async function fetchSegments(signedUrl: string, request: SegmentRequest):
     }
     onSegment(segment, bytes);
   }
+  // The browser keeps the network buffers of a response until its end has been read.
+  await limitIdleTime(reader.read());
 }

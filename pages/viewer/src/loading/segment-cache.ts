@@ -20,6 +20,7 @@ export class SegmentCache {
     return this.bytesBySegment.has(segment);
   }
 
+  /** The cache takes ownership of the buffer of `bytes`. */
   addSegment(segment: Segment, bytes: Uint8Array): void {
     // The decoder accepts a truncated codestream, which would pass as lossless.
     if (bytes.length !== segment.byteLength) {
@@ -46,13 +47,19 @@ export class SegmentCache {
   evictExcess(retainedSegments: Segment[]): void {
     if (this.totalBytes <= this.budgetBytes) return;
     const retained = new Set(retainedSegments);
-    const candidates = [...this.bytesBySegment.keys()]
-      .filter((segment) => !retained.has(segment))
-      .sort((left, right) => right.level - left.level);
-    for (const segment of candidates) {
+    const candidates = [...this.bytesBySegment]
+      .filter(([segment]) => !retained.has(segment))
+      .sort(([left], [right]) => right.level - left.level);
+    for (const [segment, bytes] of candidates) {
+      releaseBuffer(bytes.buffer);
       this.bytesBySegment.delete(segment);
       this.totalBytes -= segment.byteLength;
       if (this.totalBytes <= this.budgetBytes) return;
     }
   }
+}
+
+/** Frees the memory now, where supported. The garbage collector would let hundreds of MB wait. */
+function releaseBuffer(buffer: ArrayBufferLike & { transfer?(byteLength: number): unknown }): void {
+  buffer.transfer?.(0);
 }

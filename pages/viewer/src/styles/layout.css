@@ -54,10 +54,6 @@ body {
   -webkit-touch-callout: none;
 }
 
-body:not(.visible) {
-  visibility: hidden;
-}
-
 #stage,
 #notices,
 #stage-actions {
