@@ -13,7 +13,6 @@ import { outboxTable } from '../../app/src/sync/outbox/entry';
 import {
   buildDescriptor,
   downloadAttachment,
-  getLocalDatabase,
   listAttachments,
   readDicomTags,
   savePhoto,

@@ -29,5 +29,3 @@ export async function assertAttachmentsMatchPatient(
     if (!predatesCorrection(attachment)) assertAttachmentMatches(attachment, patient);
   }
 }
-
-export { assertAttachmentMatches };
