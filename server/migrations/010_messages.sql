@@ -4,10 +4,12 @@ create table conversations (
   -- On this row, so that the statement that locks it also reads the current members.
   member_ids uuid[] not null,
   last_position integer not null default 0,
-  notified_position integer not null default 0, -- The last message that a push job has covered.
+  notified_position integer not null default 0, -- The last message that a push has covered.
+  push_due_at timestamptz,
   last_message_at timestamptz not null
 );
 create unique index on conversations (member_ids) where title is null;
+create index on conversations (push_due_at) where push_due_at is not null;
 
 -- One row for each present or former member.
 create table conversation_reads (

@@ -5,25 +5,27 @@ import type { UnitOfWork } from '../platform/context';
 import { prepareQuery } from '../platform/database/prepared-query';
 import type { Tables } from '../platform/database/tables';
 import { canReadConversation } from './access';
-import { scheduleUnreadPush } from './unread-push';
+import { PUSH_DELAY_MS } from './unread-push';
 
 type NewMessage = Pick<Message, 'id' | 'conversationId' | 'senderId' | 'content'>;
+
+type InsertInput = Omit<Tables['messages'], 'position'> & { pushDueAt: Date };
 
 interface InsertResult {
   memberIds: string[];
   isInserted: boolean;
-  isPushScheduled: boolean;
 }
 
 /** A sender who had unread messages keeps them: this one may have been written offline. */
 const insertMessage = prepareQuery(
-  (_db, message: Omit<Tables['messages'], 'position'>) => sql<InsertResult>`
+  (_db, message: InsertInput) => sql<InsertResult>`
     with conversation as (
       update conversations
       set last_position = last_position + 1,
-        last_message_at = greatest(last_message_at, ${message.sentAt})
+        last_message_at = greatest(last_message_at, ${message.sentAt}),
+        push_due_at = coalesce(push_due_at, ${message.pushDueAt})
       where id = ${message.conversationId} and ${canReadConversation(message.senderId)}
-      returning id, member_ids, last_position, notified_position, last_message_at
+      returning id, member_ids, last_position, last_message_at
     ), message as (
       insert into messages
         (conversation_id, position, sent_at, id, sender_id, content, counts_as_unread, device_at)
@@ -37,9 +39,7 @@ const insertMessage = prepareQuery(
       where conversation_id = conversation.id and user_id = ${message.senderId}
         and read_position = last_position - 1
     )
-    select member_ids, exists (select from message) as is_inserted,
-      notified_position < last_position - 1 as is_push_scheduled
-    from conversation`,
+    select member_ids, exists (select from message) as is_inserted from conversation`,
 );
 
 /** Returns false, and changes nothing, when the sender is not a member of the conversation. */
@@ -52,13 +52,13 @@ export async function appendMessage(
     countsAsUnread: countsAsUnread(message.content),
     sentAt: work.now,
     deviceAt: work.deviceAt ?? null,
+    pushDueAt: new Date(work.now.getTime() + PUSH_DELAY_MS),
   });
   if (!result) return false;
   if (!result.isInserted) {
     throw new ApiError(409, 'duplicateMessage', `Message ${message.id} already exists`);
   }
 
-  if (!result.isPushScheduled) await scheduleUnreadPush(work, message.conversationId);
   // The conversation's record is far larger, so each device advances its own copy instead.
   work.feed.publishRecord(messageRecordType, message.id, result.memberIds);
   return true;

@@ -62,6 +62,10 @@ const queryConversations = prepareQuery(
     selectConversationRecords(db, userId).where('id', '=', matchAnyId(conversationIds)),
 );
 
+const querySnapshot = prepareQuery((db, { userId }: { userId: string }) =>
+  selectConversationRecords(db, userId),
+);
+
 export function loadConversations(
   { db, userId }: Reader,
   conversationIds: string[],
@@ -80,5 +84,5 @@ export async function loadConversation(
 }
 
 export function loadConversationSnapshot({ db, userId }: Reader): Promise<Conversation[]> {
-  return selectConversationRecords(db, userId).execute();
+  return querySnapshot(db, { userId });
 }

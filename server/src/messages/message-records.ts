@@ -44,6 +44,13 @@ const queryMessages = prepareQuery((db, input: { userId: string; messageIds: str
     .where('messages.id', '=', matchAnyId(input.messageIds)),
 );
 
+const querySnapshotPages = prepareQuery((db, { userId }: { userId: string }) =>
+  selectReadableConversations(db, userId)
+    .select(selectMessagePage(null).as('messages'))
+    .orderBy('lastMessageAt', 'desc')
+    .limit(SNAPSHOT_CONVERSATION_COUNT),
+);
+
 export async function listMessages(
   { db, userId }: Reader,
   { conversationId, beforePosition }: { conversationId: string; beforePosition?: number },
@@ -63,10 +70,6 @@ export async function loadMessages(
 }
 
 export async function loadMessageSnapshot({ db, userId }: Reader): Promise<Message[]> {
-  const pages = await selectReadableConversations(db, userId)
-    .select(selectMessagePage(null).as('messages'))
-    .orderBy('lastMessageAt', 'desc')
-    .limit(SNAPSHOT_CONVERSATION_COUNT)
-    .execute();
+  const pages = await querySnapshotPages(db, { userId });
   return pages.flatMap((page) => page.messages);
 }

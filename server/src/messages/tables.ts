@@ -7,6 +7,7 @@ interface ConversationsTable {
   memberIds: string[];
   lastPosition: Generated<number>;
   notifiedPosition: Generated<number>;
+  pushDueAt: Date | null;
   lastMessageAt: Date;
 }
 
