@@ -6,7 +6,8 @@ import type { TranscodedInstance } from '../transcode/transcode-instance';
 
 export type Transcoder = (file: Uint8Array) => Promise<TranscodedInstance>;
 
-const MAX_THREAD_COUNT = 3;
+/** Two threads keep up with the event loop, which retrieves, encrypts and stores. */
+const MAX_THREAD_COUNT = 2;
 /** WebAssembly memory never shrinks, so an idle thread exits. */
 const IDLE_TIMEOUT_MS = MINUTE_MS / 2;
 /** Terminates a thread whose decoder loops on a damaged file. */

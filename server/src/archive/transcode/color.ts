@@ -1,7 +1,7 @@
-import type { PixelLayout } from './pixel-layout';
+import type { PixelLayout, StoredValues } from './pixel-layout';
 
 /** YBR_ICT and YBR_RCT need no conversion: the JPEG 2000 decoder has reversed them. */
-export function convertToRgb(values: Int32Array, layout: PixelLayout): Uint8Array {
+export function convertToRgb(values: StoredValues, layout: PixelLayout): Uint8Array {
   const pixelCount = layout.rows * layout.columns;
   const [pixelStride, channelStride] = layout.isPlanar ? [1, pixelCount] : [3, 1];
   const scale = 255 / (2 ** layout.bitsStored - 1);
@@ -9,7 +9,7 @@ export function convertToRgb(values: Int32Array, layout: PixelLayout): Uint8Arra
   for (let pixel = 0; pixel < pixelCount; pixel++) {
     for (let channel = 0; channel < 3; channel++) {
       const value = values[pixel * pixelStride + channel * channelStride] ?? 0;
-      pixels[pixel * 3 + channel] = (value >>> 0) * scale;
+      pixels[pixel * 3 + channel] = value * scale;
     }
   }
   if (layout.photometric.startsWith('YBR_FULL')) convertYbrInPlace(pixels);

@@ -1,11 +1,9 @@
-import codecs from 'dcmjs-codecs';
+import type * as Codecs from 'dcmjs-codecs';
 import { readBuffers, readFrameCount, type Dataset } from '../dicom/dataset';
 import type { PixelLayout, RawFrame } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
-const { Context, NativeCodecs } = codecs;
-
-type DecoderName = Extract<keyof typeof NativeCodecs, `decode${string}`>;
+type DecoderName = Extract<keyof typeof Codecs.NativeCodecs, `decode${string}`>;
 
 const DECODER_BY_TRANSFER_SYNTAX: Record<string, DecoderName | undefined> = {
   '1.2.840.10008.1.2.4.50': 'decodeJpeg',
@@ -27,8 +25,6 @@ const DECODER_BY_TRANSFER_SYNTAX: Record<string, DecoderName | undefined> = {
 /** EOI in JPEG and JPEG-LS, and EOC in JPEG 2000. Padding can follow it. */
 const END_MARKER = Buffer.from([0xff, 0xd9]);
 
-codecs.log.disableAll();
-
 export async function* decodeCompressedFrames(
   dataset: Dataset,
   layout: PixelLayout,
@@ -38,14 +34,22 @@ export async function* decodeCompressedFrames(
     const message = `Transfer syntax ${layout.transferSyntax} is not supported`;
     throw new InstanceRefusal('unsupported', message);
   }
-  if (!NativeCodecs.isInitialized()) await NativeCodecs.initializeAsync();
+  const codecs = await loadCodecs();
   for (const encodedFrame of joinFragments(dataset)) {
     // The JPEG decoder would fill the missing rows with grey and report success.
     if (decoderName === 'decodeJpeg' && encodedFrame.lastIndexOf(END_MARKER) < 0) {
       throw new InstanceRefusal('damaged', 'The JPEG data is truncated');
     }
-    yield decodeFrame(decoderName, encodedFrame, layout);
+    yield describeDecodedFrame(runDecoder(codecs, decoderName, encodedFrame, layout), layout);
   }
+}
+
+/** On demand, since a thread that meets only uncompressed files needs no decoder. */
+async function loadCodecs(): Promise<typeof Codecs> {
+  const codecs = (await import('dcmjs-codecs')).default;
+  codecs.log.disableAll();
+  if (!codecs.NativeCodecs.isInitialized()) await codecs.NativeCodecs.initializeAsync();
+  return codecs;
 }
 
 /** Returns one buffer for each frame. The parser joins fragments only by an offset table. */
@@ -65,12 +69,7 @@ function joinFragments(dataset: Dataset): Buffer[] {
   return endIndexes.map((end, index) => Buffer.concat(fragments.slice(endIndexes[index - 1], end)));
 }
 
-function decodeFrame(
-  decoderName: DecoderName,
-  encodedFrame: Buffer,
-  layout: PixelLayout,
-): RawFrame {
-  const bytes = runDecoder(decoderName, encodedFrame, layout);
+function describeDecodedFrame(bytes: Uint8Array, layout: PixelLayout): RawFrame {
   const sampleCount = layout.rows * layout.columns * layout.samplesPerPixel;
   // The codestream's precision overrides BitsAllocated. The output is padded to an even length.
   const bitsAllocated = [layout.bitsAllocated, 8, 16].find((bitCount) =>
@@ -86,7 +85,12 @@ function decodeFrame(
   };
 }
 
-function runDecoder(name: DecoderName, encodedBuffer: Buffer, layout: PixelLayout): Uint8Array {
+function runDecoder(
+  { Context, NativeCodecs }: typeof Codecs,
+  name: DecoderName,
+  encodedBuffer: Buffer,
+  layout: PixelLayout,
+): Uint8Array {
   try {
     const input = new Context({
       encodedBuffer,

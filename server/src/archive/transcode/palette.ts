@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { readBuffers, readNumbers, type Dataset } from '../dicom/dataset';
+import type { StoredValues } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
 const CHANNELS = ['Red', 'Green', 'Blue'] as const;
@@ -7,7 +8,7 @@ const MAX_ENTRY_COUNT = 2 ** 16;
 const SegmentType = { discrete: 0, linear: 1 };
 
 /** Maps PALETTE COLOR `indexes` to interleaved 8-bit RGB. */
-export function applyPalette(dataset: Dataset, indexes: Int32Array): Uint8Array {
+export function applyPalette(dataset: Dataset, indexes: StoredValues): Uint8Array {
   const [entryCount, firstIndex = 0] = readNumbers(dataset, 'RedPaletteColorLookupTableDescriptor');
   const tables = CHANNELS.map((name) => readTable(dataset, name, entryCount || MAX_ENTRY_COUNT));
   // The descriptor's bit count is unreliable: 8-bit entries are often declared as 16-bit.

@@ -34,6 +34,9 @@ export interface RawFrame {
   layout: PixelLayout;
 }
 
+export type StoredValues =
+  Int8Array | Uint8Array | Int16Array | Uint16Array | Int32Array | Uint32Array;
+
 export function readPixelLayout(dataset: Dataset): PixelLayout {
   assertImage(dataset);
   const bitsAllocated = readNumber(dataset, 'BitsAllocated') ?? 0;

@@ -2,21 +2,25 @@ import type { FrameFormat } from '@tele/contract/archive';
 import type { Dataset } from '../dicom/dataset';
 import { convertToRgb } from './color';
 import { applyPalette } from './palette';
-import type { RawFrame } from './pixel-layout';
+import type { RawFrame, StoredValues } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
 export type Samples = Uint8Array | Uint16Array | Int16Array;
 
-export interface FramePixels extends Pick<FrameFormat, 'rows' | 'columns' | 'sampleType'> {
-  samples: Samples;
+interface ValueRange {
   minValue: number;
   maxValue: number;
+}
+
+export interface FramePixels
+  extends ValueRange, Pick<FrameFormat, 'rows' | 'columns' | 'sampleType'> {
+  samples: Samples;
 }
 
 /** Converts a frame to stored grey values with their sign, or to interleaved 8-bit RGB. */
 export function normalizeFrame(dataset: Dataset, frame: RawFrame): FramePixels {
   const { rows, columns, photometric, bitsStored, isSigned } = frame.layout;
-  const values = readStoredValues(frame);
+  const { values, ...range } = readStoredValues(frame);
   if (!photometric.startsWith('MONOCHROME')) {
     const samples =
       photometric === 'PALETTE COLOR'
@@ -25,11 +29,11 @@ export function normalizeFrame(dataset: Dataset, frame: RawFrame): FramePixels {
     return { rows, columns, samples, sampleType: 'rgb8', minValue: 0, maxValue: 255 };
   }
 
-  const grey = { rows, columns, ...findRange(values) };
+  const grey = { rows, columns, ...range };
   if (!isSigned && bitsStored <= 8) {
     return { ...grey, sampleType: 'uint8', samples: new Uint8Array(values) };
   }
-  if (!isSigned && grey.minValue >= 0 && grey.maxValue < 2 ** 16) {
+  if (!isSigned && grey.maxValue < 2 ** 16) {
     return { ...grey, sampleType: 'uint16', samples: new Uint16Array(values) };
   }
   if (isSigned && grey.minValue >= -(2 ** 15) && grey.maxValue < 2 ** 15) {
@@ -39,22 +43,31 @@ export function normalizeFrame(dataset: Dataset, frame: RawFrame): FramePixels {
 }
 
 /** Drops the bits outside BitsStored, which can hold overlays, and extends the sign. */
-function readStoredValues({ bytes, layout }: RawFrame): Int32Array {
-  const { bitsAllocated, bitsStored, isSigned } = layout;
-  const { buffer } = new Uint8Array(bytes);
-  const WordArray = { 8: Uint8Array, 16: Uint16Array }[bitsAllocated] ?? Uint32Array;
-  const values = new Int32Array(new WordArray(buffer));
-  const isHighBitValid = layout.highBit >= bitsStored - 1 && layout.highBit < bitsAllocated;
-  const leftShift = 31 - (isHighBitValid ? layout.highBit : bitsStored - 1);
+function readStoredValues(frame: RawFrame): ValueRange & { values: StoredValues } {
+  const { bitsAllocated, bitsStored, highBit, isSigned } = frame.layout;
+  const isHighBitValid = highBit >= bitsStored - 1 && highBit < bitsAllocated;
+  const leftShift = 31 - (isHighBitValid ? highBit : bitsStored - 1);
   const rightShift = 32 - bitsStored;
-  for (let index = 0; index < values.length; index++) {
-    const aligned = (values[index] ?? 0) << leftShift;
-    values[index] = isSigned ? aligned >> rightShift : aligned >>> rightShift;
-  }
-  return values;
+  const extractValue = (word: number): number =>
+    isSigned ? (word << leftShift) >> rightShift : (word << leftShift) >>> rightShift;
+
+  const words = copyWords(frame);
+  const range = findRange(words);
+  // In most files each word already is its value, which saves a pass over the frame.
+  const isUnchanged = [range.minValue, range.maxValue].every((word) => extractValue(word) === word);
+  if (isUnchanged && leftShift === rightShift) return { ...range, values: words };
+  const values = words.map(extractValue);
+  return { ...findRange(values), values };
 }
 
-export function findRange(values: ArrayLike<number>): { minValue: number; maxValue: number } {
+function copyWords({ bytes, layout: { bitsAllocated, isSigned } }: RawFrame): StoredValues {
+  const { buffer } = new Uint8Array(bytes);
+  if (bitsAllocated === 8) return isSigned ? new Int8Array(buffer) : new Uint8Array(buffer);
+  if (bitsAllocated === 16) return isSigned ? new Int16Array(buffer) : new Uint16Array(buffer);
+  return isSigned ? new Int32Array(buffer) : new Uint32Array(buffer);
+}
+
+export function findRange(values: ArrayLike<number>): ValueRange {
   let minValue = values[0] ?? 0;
   let maxValue = minValue;
   for (let index = 1; index < values.length; index++) {
