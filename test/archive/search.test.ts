@@ -55,7 +55,7 @@ test('a search is audited even when it finds nothing', async () => {
   expect(event).toMatchObject({
     action: 'archive.searched',
     userId: region.requester.userId,
-    details: { text: 'UNKNOWN-1' },
+    details: { searchedIdentity: 'PatientID UNKNOWN-1' },
   });
 });
 

@@ -28,9 +28,10 @@ export async function listArchiveSeries(
 /** The audit row comes first, so that a search that fails is recorded too. */
 async function openAuditedSearch(
   { context, user, reader }: Pick<UserRouteCall<SearchRoute>, 'context' | 'user' | 'reader'>,
-  details: { field: string; text: string },
+  { field, text }: { field: string; text: string },
 ): Promise<ArchiveConnection> {
   const link = await requireArchiveLink(context, user.establishmentId);
+  const details = { searchedIdentity: `${field} ${text}` };
   await recordAuditEvent({ ...reader, user }, { action: 'archive.searched', details });
   return { ...link, idleTimeoutMs: INTERACTIVE_TIMEOUT_MS };
 }
