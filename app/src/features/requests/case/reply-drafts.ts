@@ -3,7 +3,8 @@ import { defineLocalTable, deleteRow, putRow } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
 import { discardSelection } from '../../attachments/remove-attachments';
 import { readSelection } from '../../attachments/selections';
-import { getRequestStream } from '../tables';
+import { getRetryPolicy } from '../retry-policy';
+import { getRequestStream, requestTable } from '../tables';
 
 export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'>;
 
@@ -35,6 +36,7 @@ export function sendReply(
   requestId: string,
   reply: NewReply,
 ): Promise<void> {
+  const record = store.getRow(requestTable, requestId);
   const keyImages = store.getRow(pinnedKeyImageTable, requestId) ?? [];
   const { attachments, deletions } = readSelection(store, requestId);
   return outbox.enqueueCommand(
@@ -42,6 +44,7 @@ export function sendReply(
     { requestId, reply: { ...reply, keyImages }, attachments },
     {
       stream: getRequestStream(requestId),
+      retryPolicy: record && getRetryPolicy(record),
       relatedChanges: [
         deleteRow(replyDraftTable, requestId),
         deleteRow(pinnedKeyImageTable, requestId),
