@@ -1,22 +1,16 @@
 import type { CommandInput } from '@tele/contract/api';
 import { assertAttachmentMatches } from '@tele/contract/attachments';
-import { SECOND_MS } from '@tele/contract/common';
 import { requestRoutes, type RequestContent } from '@tele/contract/requests';
-import {
-  filterEntriesByRoute,
-  outboxTable,
-  type OutboxEntry,
-  type RetryPolicy,
-} from '../../../sync/outbox/entry';
+import { filterEntriesByRoute, outboxTable, type OutboxEntry } from '../../../sync/outbox/entry';
 import { deleteRow, putRow, type RowChange } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
 import { discardSelection } from '../../attachments/remove-attachments';
 import { buildSelection, readSelection } from '../../attachments/selections';
+import { getRetryPolicy } from '../retry-policy';
 import { draftTable, getRequestStream } from '../tables';
 import { convertRequestToDraft, type RequestDraft } from './request-draft';
 
-/** An urgent request never stops retrying. */
-export const URGENT_RETRY_POLICY: RetryPolicy = { backoffMs: [SECOND_MS, 2 * SECOND_MS] };
+export const URGENT_RETRY_POLICY = getRetryPolicy({ urgency: 'urgent' });
 
 export function saveDraft({ store, feed }: UserSession, draft: RequestDraft): Promise<void> {
   const updatedAt = feed.getServerTime().toISOString();
@@ -39,7 +33,7 @@ export async function sendDraft(
     { request, attachments },
     {
       stream: getRequestStream(request.id),
-      retryPolicy: request.urgency === 'urgent' ? URGENT_RETRY_POLICY : undefined,
+      retryPolicy: getRetryPolicy(request),
       relatedChanges: [deleteRow(draftTable, request.id), ...deletions],
     },
   );
