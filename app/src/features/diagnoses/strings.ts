@@ -1,7 +1,5 @@
+import { WHO_CITATION } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../i18n/strings';
-
-const WHO_CITATION =
-  'International Classification of Diseases, Eleventh Revision (ICD-11), World Health Organization (WHO) 2019, https://icd.who.int/browse11, CC BY-ND 3.0 IGO.';
 
 export const diagnosisStrings = defineStrings({
   en: {

@@ -1,3 +1,4 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../i18n/strings';
 
 export const patientStrings = defineStrings({
@@ -9,12 +10,10 @@ export const patientStrings = defineStrings({
     datePlaceholder: 'DD/MM/YYYY',
     dateHint: 'Day first: 14/03/1950, 14031950 or 14 March 1950',
     sex: 'Sex',
-    sexes: { F: 'Female', M: 'Male', U: 'Unknown' },
-    localId: 'Local patient ID',
+    ...vocabulary.en.patient,
     ageInYears: (years: number) => `${years} years`,
     ageInMonths: (months: number) => `${months} ${months === 1 ? 'month' : 'months'}`,
     estimatedAge: (years: number) => `About ${years} years old`,
-    provisional: 'Provisional identity',
     recentPatients: 'Recent patients',
     correctIdentity: 'Correct identity',
     correctionHelp: 'The experts are told of the correction, and it is recorded in the file.',
@@ -28,12 +27,10 @@ export const patientStrings = defineStrings({
     datePlaceholder: 'JJ/MM/AAAA',
     dateHint: 'Par exemple 14/03/1950, 14031950 ou 14 mars 1950',
     sex: 'Sexe',
-    sexes: { F: 'Femme', M: 'Homme', U: 'Inconnu' },
-    localId: 'Identifiant local du patient',
+    ...vocabulary.fr.patient,
     ageInYears: (years) => `${years} ans`,
     ageInMonths: (months) => `${months} mois`,
     estimatedAge: (years) => `Environ ${years} ans`,
-    provisional: 'Identité provisoire',
     recentPatients: 'Patients récents',
     correctIdentity: 'Corriger l’identité',
     correctionHelp: 'Les experts sont avertis de la correction, qui est tracée dans le dossier.',

@@ -1,16 +1,11 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../i18n/strings';
 
 /** The vocabulary that the list, the form and the case share. */
 export const requestStrings = defineStrings({
   en: {
     newRequest: 'New request',
-    type: 'Type',
-    types: {
-      generic: 'General opinion',
-      stroke: 'Stroke alert',
-      derm: 'Dermatology',
-      oncoderm: 'Oncodermatology',
-    },
+    ...vocabulary.en.request,
     statuses: {
       draft: 'Draft',
       queued: 'Queued',
@@ -21,36 +16,12 @@ export const requestStrings = defineStrings({
       closed: 'Closed',
       cancelled: 'Cancelled',
     },
-    expertGroup: 'Expert group',
     urgency: 'Urgency',
-    urgencies: { routine: 'Routine', urgent: 'Urgent' },
-    consent: 'Consent',
-    consents: {
-      patient: 'The patient agreed',
-      representative: 'A representative agreed',
-      emergency: 'An emergency prevented asking',
-    },
-    question: 'Clinical question',
-    history: 'History',
-    diagnosis: 'Diagnosis (ICD-11)',
-    conclusion: 'Conclusion',
-    conclusions: {
-      advice: 'Advice',
-      transfer: 'Transfer',
-      followUp: 'Follow-up',
-      none: 'No action',
-    },
     send: 'Send',
   },
   fr: {
     newRequest: 'Nouvelle demande',
-    type: 'Type',
-    types: {
-      generic: 'Avis général',
-      stroke: 'Alerte AVC',
-      derm: 'Dermatologie',
-      oncoderm: 'Oncodermatologie',
-    },
+    ...vocabulary.fr.request,
     statuses: {
       draft: 'Brouillon',
       queued: 'En attente d’envoi',
@@ -61,25 +32,7 @@ export const requestStrings = defineStrings({
       closed: 'Clôturée',
       cancelled: 'Annulée',
     },
-    expertGroup: 'Équipe d’experts',
     urgency: 'Urgence',
-    urgencies: { routine: 'Non urgent', urgent: 'Urgent' },
-    consent: 'Consentement',
-    consents: {
-      patient: 'Le patient a donné son accord',
-      representative: 'Un représentant a donné son accord',
-      emergency: 'L’urgence a empêché de le recueillir',
-    },
-    question: 'Question clinique',
-    history: 'Antécédents',
-    diagnosis: 'Diagnostic (CIM-11)',
-    conclusion: 'Conclusion',
-    conclusions: {
-      advice: 'Conseil',
-      transfer: 'Transfert',
-      followUp: 'Suivi',
-      none: 'Sans suite',
-    },
     send: 'Envoyer',
   },
 });

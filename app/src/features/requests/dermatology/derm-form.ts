@@ -1,8 +1,11 @@
-import { dermDetailsSchema, type DermDetails } from '@tele/contract/requests';
+import {
+  DAYS_PER_UNIT,
+  dermDetailsSchema,
+  splitDuration,
+  type DermDetails,
+  type DurationUnit,
+} from '@tele/contract/requests';
 import { buildParsedForm, parseTypedNumber, type ParsedForm } from '../../../runtime/parsed-form';
-
-const DAYS_PER_UNIT = { years: 365, months: 30, weeks: 7, days: 1 };
-type DurationUnit = keyof typeof DAYS_PER_UNIT;
 
 export interface DermFormValues {
   site: string;
@@ -17,14 +20,6 @@ export const EMPTY_DERM_FORM: DermFormValues = {
   durationUnit: 'days',
   evolving: null,
 };
-
-/** Expresses `days` in the largest unit that divides it. */
-export function splitDuration(days: number): { count: number; unit: DurationUnit } {
-  const units = Object.keys(DAYS_PER_UNIT) as DurationUnit[];
-  const unit =
-    units.find((candidate) => days > 0 && days % DAYS_PER_UNIT[candidate] === 0) ?? 'days';
-  return { count: days / DAYS_PER_UNIT[unit], unit };
-}
 
 export function convertDermToForm({ durationDays, ...details }: DermDetails): DermFormValues {
   const { count, unit } = splitDuration(durationDays);

@@ -1,22 +1,15 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../../i18n/strings';
 
 export const dermStrings = defineStrings({
   en: {
     title: 'Lesion',
-    site: 'Lesion site',
-    duration: 'Present for',
+    ...vocabulary.en.lesion,
     unit: 'Unit',
-    singularUnits: { days: 'day', weeks: 'week', months: 'month', years: 'year' },
-    pluralUnits: { days: 'days', weeks: 'weeks', months: 'months', years: 'years' },
-    evolving: 'Changing or spreading',
   },
   fr: {
     title: 'Lésion',
-    site: 'Siège de la lésion',
-    duration: 'Présente depuis',
+    ...vocabulary.fr.lesion,
     unit: 'Unité',
-    singularUnits: { days: 'jour', weeks: 'semaine', months: 'mois', years: 'an' },
-    pluralUnits: { days: 'jours', weeks: 'semaines', months: 'mois', years: 'ans' },
-    evolving: 'Lésion évolutive',
   },
 });
