@@ -1,1 +1,2 @@
+export * from './phrase';
 export * from './routes';

@@ -1,0 +1,77 @@
+import { matchesSearch } from '@tele/contract/common';
+import { MAX_PHRASE_COUNT, type Phrase } from '@tele/contract/phrases';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { commonStrings } from '../../i18n/common-strings';
+import { useStrings } from '../../i18n/language';
+import { useRows } from '../../sync/hooks';
+import { outboxTable } from '../../sync/outbox/entry';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { IconButton } from '../../ui/IconButton';
+import { Column, Row } from '../../ui/Layout';
+import { PressableRow } from '../../ui/ListRow';
+import { SearchField } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
+import { listPhrases, phraseTable } from './phrases';
+import { phraseErrorLabels, phraseStrings } from './strings';
+
+const MIN_SEARCHABLE_COUNT = 6;
+
+interface Props extends PropsWithChildren {
+  onSelect: (phrase: Phrase) => void;
+  onEdit: (phrase: Phrase) => void;
+  onCreate: () => void;
+  onDismiss: () => void;
+}
+
+export function PhrasePicker(props: Props): ReactElement {
+  const { onSelect, onEdit, onCreate, onDismiss, children } = props;
+  const strings = useStrings(phraseStrings);
+  const { done } = useStrings(commonStrings);
+  const { tooManyPhrases } = useStrings(phraseErrorLabels);
+  const [search, setSearch] = useState('');
+  const storedPhrases = useRows(phraseTable);
+  const entries = useRows(outboxTable);
+  const phrases = useMemo(() => listPhrases(storedPhrases, entries), [storedPhrases, entries]);
+  const matches = phrases.filter(({ text }) => matchesSearch(text, search));
+  const isFull = phrases.length >= MAX_PHRASE_COUNT;
+
+  return (
+    <Dialog
+      title={strings.title}
+      dismissLabel={done}
+      onDismiss={onDismiss}
+      actions={
+        <Button label={strings.newPhrase} isFlexible isDisabled={isFull} onPress={onCreate} />
+      }
+    >
+      {isFull && <Banner tone="warning" message={tooManyPhrases} />}
+      {(phrases.length >= MIN_SEARCHABLE_COUNT || search !== '') && (
+        <SearchField label={strings.search} value={search} onChangeText={setSearch} />
+      )}
+      {matches.length === 0 && (
+        <Text color="muted">{phrases.length === 0 ? strings.empty : strings.noMatch}</Text>
+      )}
+      <View>
+        {matches.map((phrase) => (
+          <Row key={phrase.id}>
+            <Column isFlexible>
+              <PressableRow onPress={() => onSelect(phrase)}>
+                <Text numberOfLines={3}>{phrase.text}</Text>
+              </PressableRow>
+            </Column>
+            <IconButton
+              label={strings.editNamed(phrase.text)}
+              icon={Pencil}
+              onPress={() => onEdit(phrase)}
+            />
+          </Row>
+        ))}
+        {children}
+      </View>
+    </Dialog>
+  );
+}
