@@ -25,6 +25,7 @@ async function prepareDatabase(): Promise<string> {
 
 function printWelcome(publicUrl: string): void {
   console.log(`\nTwo phones side by side, with the sign-in codes:  ${publicUrl}/dev/`);
+  console.log(`The stand-in city–hospital portal:                ${publicUrl}/dev/portal/`);
   console.log(`The app itself:                                   ${publicUrl}/\n`);
   console.log(`Accounts, all with the password "${SAMPLE_PASSWORD}":`);
   for (const [identifier, { displayName, description }] of Object.entries(sampleAccounts)) {

@@ -4,7 +4,7 @@ import { build, mergeConfig, type InlineConfig, type Rolldown } from 'vite';
 import { listWebBuilds } from '../scripts/build-web';
 import { writeCodeList } from '../scripts/icd11/code-list';
 
-/** Builds the app, its pages and the dev page into `outputDirectory`, and rebuilds on each edit. */
+/** Builds the app, its pages and the dev pages into `outputDirectory`, and rebuilds on each edit. */
 export async function watchWeb(outputDirectory: string): Promise<void> {
   await writeCodeList();
   await rm(outputDirectory, { recursive: true, force: true });
@@ -21,7 +21,12 @@ export async function watchWeb(outputDirectory: string): Promise<void> {
       },
     },
   });
-  await Promise.all([app, devPage, ...pages].map(startWatcher));
+  const portalPage = mergeConfig(app, {
+    root: path.join(import.meta.dirname, 'portal'),
+    base: '/dev/portal/',
+    build: { outDir: path.join(outputDirectory, 'dev/portal') },
+  });
+  await Promise.all([app, devPage, portalPage, ...pages].map(startWatcher));
 }
 
 /** Resolves after the first build. */

@@ -63,6 +63,13 @@ createRoot(document.body).render(
         <li>On the left, press New request, fill it in and press Send.</li>
         <li>On the right, open it, press Reply and send an opinion.</li>
         <li>For a stroke alert, switch the expert to the neurologist.</li>
+        <li>
+          To file a request from outside, open the{' '}
+          <a href="portal/" target="_blank">
+            stand-in portal
+          </a>
+          .
+        </li>
       </ol>
       <p>
         The app itself is at <a href="/">/</a>. Each account’s password is{' '}

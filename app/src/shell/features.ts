@@ -12,6 +12,7 @@ import { operationsFeature } from '../features/operations';
 import { outboxFeature } from '../features/outbox';
 import { patientsFeature } from '../features/patients';
 import { phrasesFeature } from '../features/phrases';
+import { portalFeature } from '../features/portal';
 import { privacyFeature } from '../features/privacy';
 import { profileFeature } from '../features/profile';
 import { reportsFeature } from '../features/reports';
@@ -39,6 +40,7 @@ export const features: AppFeature[] = [
   phrasesFeature,
   messagesFeature,
   adminFeature,
+  portalFeature,
   accountsFeature,
   privacyFeature,
   profileFeature,

@@ -1,1 +1,3 @@
+export * from './administration';
 export * from './routes';
+export * from './schemas';

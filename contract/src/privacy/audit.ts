@@ -24,6 +24,7 @@ export const AUDIT_DETAIL_NAMES = [
   'previousBirthDate',
   'searchedIdentity',
   'ticketNumber',
+  'portalName',
 ] as const;
 
 const auditEventIdSchema = z.string().regex(/^\d{1,15}$/, 'required');
