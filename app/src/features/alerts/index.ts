@@ -23,7 +23,7 @@ export const alertsFeature: AppFeature = {
     requestListBanner: AlertListBanners,
     caseBanner: CaseAlertBanner,
     caseTopSection: CaseAlertSection,
-    profileSection: AlertProfileSections,
+    profileTopSection: AlertProfileSections,
     signOutNotice: SignOutDutyNotice,
     lockScreenNotice: LockScreenAlert,
   },

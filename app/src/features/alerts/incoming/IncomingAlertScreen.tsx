@@ -10,7 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Detail, Section } from '../../../ui/Section';
 import { PatientBand } from '../../patients/PatientBand';
-import { URGENT_RETRY_POLICY } from '../../requests/draft/send-draft';
+import { getRetryPolicy } from '../../requests/retry-policy';
 import { requestStrings } from '../../requests/strings';
 import { StrokeSummary } from '../../requests/stroke/StrokeSummary';
 import { getRequestStream } from '../../requests/tables';
@@ -41,7 +41,7 @@ export function IncomingAlertScreen({
     const input = { requestId, previousExpertId: null };
     await session.outbox.enqueueCommand(requestRoutes.takeRequest, input, {
       stream: getRequestStream(requestId),
-      retryPolicy: URGENT_RETRY_POLICY,
+      retryPolicy: getRetryPolicy(record),
     });
     openCase();
   });

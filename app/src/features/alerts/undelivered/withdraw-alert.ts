@@ -1,7 +1,8 @@
 import { requestRoutes } from '@tele/contract/requests';
 import { filterEntriesByRoute, outboxTable } from '../../../sync/outbox/entry';
 import type { UserSession } from '../../../sync/user-session';
-import { buildDraftRestoration, URGENT_RETRY_POLICY } from '../../requests/draft/send-draft';
+import { buildDraftRestoration } from '../../requests/draft/send-draft';
+import { getRetryPolicy } from '../../requests/retry-policy';
 import { getRequestStream } from '../../requests/tables';
 
 /**
@@ -19,7 +20,7 @@ export async function withdrawAlert(session: UserSession, requestId: string): Pr
     {
       stream: getRequestStream(requestId),
       isBackground: true,
-      retryPolicy: URGENT_RETRY_POLICY,
+      retryPolicy: getRetryPolicy({ urgency: 'urgent' }),
       relatedChanges: entry && buildDraftRestoration(session, { ...entry, lastError: undefined }),
     },
   );

@@ -10,8 +10,6 @@ import { getRetryPolicy } from '../retry-policy';
 import { draftTable, getRequestStream } from '../tables';
 import { convertRequestToDraft, type RequestDraft } from './request-draft';
 
-export const URGENT_RETRY_POLICY = getRetryPolicy({ urgency: 'urgent' });
-
 export function saveDraft({ store, feed }: UserSession, draft: RequestDraft): Promise<void> {
   const updatedAt = feed.getServerTime().toISOString();
   return store.write([putRow(draftTable, draft.id, { ...draft, updatedAt })]);
