@@ -43,7 +43,8 @@ export function Navigator(): ReactElement {
   const theme = useNavigationTheme();
   const stack = (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere goes back, which would take over the panning of a photo.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children, navigation }) => (
         <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
           {children}

@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ContentCoveredContext } from '../runtime/visibility';
 
 interface Props extends PropsWithChildren {
@@ -34,6 +34,7 @@ export function Cover({ overlay, isCovered = Boolean(overlay), children }: Props
         </ContentCoveredContext>
       </View>
       {isCovered && !isCoveredByParent && <KeyboardDismissal />}
+      {Boolean(overlay) && Platform.OS === 'android' && <BackButtonBlock />}
       {Boolean(overlay) && <View style={StyleSheet.absoluteFill}>{overlay}</View>}
     </View>
   );
@@ -42,6 +43,15 @@ export function Cover({ overlay, isCovered = Boolean(overlay), children }: Props
 /** Rendered before the overlay, so that it runs before a field of the overlay takes the focus. */
 function KeyboardDismissal(): null {
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
+/** Android's back button would otherwise close the screens under the overlay. */
+function BackButtonBlock(): null {
+  useLayoutEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
   return null;
 }
 

@@ -1,5 +1,12 @@
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/language';
@@ -11,6 +18,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { createStylesHook, useIsDeskWidth } from './theme';
 import { radii, sizes, spacing } from './tokens';
+
+const MODAL_DISMISSAL_MS = 50;
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -33,8 +42,14 @@ export function Dialog({
   const isDeskWidth = useIsDeskWidth();
   // A modal is its own native window, which would stay above the lock screen.
   const isCovered = useContext(ContentCoveredContext);
+  const canPresent = useCanPresentModal();
   return (
-    <Modal transparent visible={!isCovered} aria-label={title} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      visible={canPresent && !isCovered}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isDeskWidth && styles.centered]}
@@ -64,6 +79,16 @@ export function Dialog({
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** iOS ignores a modal presented while another is closing, as when a dialog replaces a menu. */
+function useCanPresentModal(): boolean {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setCanPresent(true), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return canPresent;
 }
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {

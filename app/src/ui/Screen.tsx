@@ -48,7 +48,9 @@ export function Screen(props: Props): ReactElement {
             </Text>
             {headerActions}
           </View>
-          <View style={styles.column}>{pinned}</View>
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <View style={styles.column}>{pinned}</View>
+          </ScrollView>
         </View>
         <View style={styles.body}>
           {hasOwnScrolling ? (
@@ -74,7 +76,8 @@ export function Screen(props: Props): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   column: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
-  header: { borderBottomWidth: 1, borderColor: colors.divider },
+  // With large text or an open keyboard, `pinned` scrolls instead of pushing the footer out.
+  header: { maxHeight: '60%', borderBottomWidth: 1, borderColor: colors.divider },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from './tokens';
+import { useFocusedFieldScrolling } from './use-focused-field-scrolling';
 
 type ViewRef = ComponentRef<typeof View>;
 
@@ -24,6 +25,7 @@ export function ScrollArea({
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const content = useRef<ViewRef>(null);
   const isRevealing = useRef(false);
+  const fieldScrollingProps = useFocusedFieldScrolling(scrollView, content);
 
   // Effects run in tree order, so of the anchors triggered together the topmost calls first.
   const revealView = useCallback((view: ViewRef) => {
@@ -40,6 +42,7 @@ export function ScrollArea({
   return (
     <ScrollView
       ref={scrollView}
+      {...fieldScrollingProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.growing}

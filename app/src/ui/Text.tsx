@@ -3,6 +3,9 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useColors } from './theme';
 import { typography, type ColorName } from './tokens';
 
+/** Android's largest size, and what WCAG asks for. iOS's 3.6 would leave no room for content. */
+export const MAX_FONT_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -19,6 +22,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         styles.base,

@@ -8,7 +8,7 @@ import { useDictation, useIsDictationAvailable } from './dictation/use-dictation
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { createStylesHook, useColors } from './theme';
 import { radii, sizes, spacing, typography } from './tokens';
 
@@ -59,6 +59,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         )}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           // Autofill and spell checking store what is typed, or send it to the platform's vendor.
           autoComplete="off"

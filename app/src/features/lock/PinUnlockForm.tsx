@@ -1,6 +1,5 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { useAsyncAction } from '../../runtime/use-async-action';
@@ -33,12 +32,6 @@ export function PinUnlockForm({ settings, onUnlocked }: Props): ReactElement {
     if (result === 'verified') onUnlocked();
     if (result === 'exhausted') await auth.expireSession();
   });
-
-  // Android's back button would otherwise close the screens under the lock.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
 
   function changePin(text: string): void {
     setPin(text);
