@@ -6,6 +6,22 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
+/** TypeScript's `lib` and React Native's types declare these, but a phone lacks all or part of them. */
+const PHONE_RESTRICTED_GLOBALS = [
+  ...['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly'].map((name) => ({
+    name,
+    message: 'Not every Hermes build has it.',
+  })),
+  { name: 'URL', message: "React Native's version parses and resolves URLs incorrectly." },
+];
+const PHONE_RESTRICTED_PROPERTIES = [
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+    message: 'Hermes implements only these.',
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '.cache', '.dev', 'test-results', 'app/android', 'app/ios']),
   js.configs.recommended,
@@ -50,10 +66,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['{app,contract}/src/**'],
+    ignores: ['app/src/device/browser/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-globals': ['error', ...PHONE_RESTRICTED_GLOBALS],
+      'no-restricted-properties': ['error', ...PHONE_RESTRICTED_PROPERTIES],
+    },
+  },
+  {
     files: ['app/src/device/phone/**'],
     rules: {
       'no-restricted-properties': [
         'error',
+        ...PHONE_RESTRICTED_PROPERTIES,
         ...[
           'saveToFileAsync',
           'saveToTemporaryFileAsync',

@@ -44,6 +44,16 @@ function findHermesCompiler(): string {
   return path.join(packageDirectory, 'hermesc', hostDirectory, 'hermesc');
 }
 
+/** Metro bundles a second copy without complaint, and the first hook then crashes the app. */
+function assertSingleReact(modulePaths: string[]): void {
+  const reactPaths = modulePaths.filter((modulePath) =>
+    modulePath.endsWith('/node_modules/react/index.js'),
+  );
+  if (reactPaths.length !== 1) {
+    throw new Error(`Expected one copy of React in the bundle, got [${reactPaths.join(', ')}]`);
+  }
+}
+
 function buildBundle(platform: Platform): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
@@ -58,10 +68,9 @@ function buildBundle(platform: Platform): void {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexedSourceMap;
-  assertOnlyShippedModules(
-    platform,
-    sections.flatMap(({ map }) => map.sources),
-  );
+  const modulePaths = sections.flatMap(({ map }) => map.sources);
+  assertOnlyShippedModules(platform, modulePaths);
+  assertSingleReact(modulePaths);
   execFileSync(findHermesCompiler(), [
     '-O',
     '-w',
