@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -18,6 +18,8 @@ function Viewfinder({ facing, isTorchOn, onReady, onFailure }: ViewfinderProps):
   const hasTorch = useCameraDevice(facing)?.hasTorch ?? false;
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg', quality: 1 });
   const outputs = useMemo(() => [photoOutput], [photoOutput]);
+  // CameraX refuses a torch mode until its session runs.
+  const [hasStarted, setHasStarted] = useState(false);
   const reportFailure = useEffectEvent(onFailure);
 
   useEffect(() => {
@@ -39,12 +41,15 @@ function Viewfinder({ facing, isTorchOn, onReady, onFailure }: ViewfinderProps):
       outputs={outputs}
       // A mirrored photo would swap the patient's left and right.
       mirrorMode="off"
-      torchMode={hasTorch ? torchMode : undefined}
+      torchMode={hasTorch && hasStarted ? torchMode : undefined}
       resizeMode="contain"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       style={StyleSheet.absoluteFill}
-      onStarted={() => onReady({ hasTorch, captureImage: () => captureImage(photoOutput) })}
+      onStarted={() => {
+        setHasStarted(true);
+        onReady({ hasTorch, captureImage: () => captureImage(photoOutput) });
+      }}
       onError={() => onFailure('unavailable')}
     />
   );

@@ -11,8 +11,8 @@ import { deleteRow, putRow, type RowChange } from '../tables';
 import { computeSha256 } from './sha256';
 import { getUploadId, sentBytesTable, uploadTable } from './upload';
 
-/** A second transfer keeps the link busy during the round trips of the first. */
-const CONCURRENT_TRANSFERS = 2;
+/** Overlapping transfers keep the link busy during each other's round trips. */
+const CONCURRENT_TRANSFERS = 3;
 const MIN_BYTES_PER_SECOND = 8000;
 const BASE_TIMEOUT_MS = 30 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import type { PhotoView } from '@tele/contract/attachments';
 import type { Patient } from '@tele/contract/patients';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useDevice } from '../../../device/context';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
@@ -46,6 +46,7 @@ export function PhotoCapture({
 
   return (
     <DarkThemeProvider>
+      <StatusBar barStyle="light-content" />
       <Screen
         title={photo ? strings.review : strings.camera}
         hasOwnScrolling

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/language';
@@ -40,6 +40,7 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
   const index = photos.indexOf(photo);
   return (
     <DarkThemeProvider>
+      <StatusBar barStyle="light-content" />
       <SafeAreaView style={styles.screen}>
         <Row style={styles.header}>
           <IconButton label={strings.back} icon={ArrowLeft} onPress={() => navigation.goBack()} />
