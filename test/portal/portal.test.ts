@@ -254,6 +254,16 @@ describe('access', () => {
     ).resolves.toMatchObject({ id: requestId });
   });
 
+  test('an administrator sees the end of each key, and that it was used', async () => {
+    await portal.callRoute(portalRoutes.listPortalGroups, {});
+
+    const { portals } = await admin.callRoute(portalRoutes.listPortals, {});
+
+    expect(portals.find(({ id }) => id === portal.portalId).keys).toMatchObject([
+      { suffix: portal.key.slice(-4), lastUsedAt: expect.any(String) },
+    ]);
+  });
+
   test('a third key is refused', async () => {
     const createKey = () =>
       admin.callRoute(portalRoutes.createPortalKey, { portalId: portal.portalId });

@@ -1,6 +1,11 @@
 import { ApiError } from '@tele/contract/api';
-import { MAX_KEYS_PER_PORTAL, MAX_PORTAL_COUNT, type ManagedPortal } from '@tele/contract/portal';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import {
+  MAX_KEYS_PER_PORTAL,
+  MAX_PORTAL_COUNT,
+  type ManagedPortal,
+  type PortalKey,
+} from '@tele/contract/portal';
+import { sql } from 'kysely';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
 import { computeSha256, generateToken } from '../platform/crypto';
@@ -13,24 +18,18 @@ const KEY_PREFIX = 'tele_portal_';
 const SUFFIX_LENGTH = 4;
 
 export function listPortals(db: Database): Promise<ManagedPortal[]> {
+  const keys = sql<PortalKey[]>`(
+    select coalesce(json_agg(json_build_object(
+      'id', id,
+      'suffix', suffix,
+      'createdAt', ${formatInstant('createdAt')},
+      'lastUsedAt', ${formatInstant('lastUsedAt')}
+    ) order by created_at), '[]')
+    from portal_keys where portal_id = portals.id
+  )`;
   return db
     .selectFrom('portals')
-    .select((eb) => [
-      'id',
-      'name',
-      jsonArrayFrom(
-        eb
-          .selectFrom('portalKeys')
-          .select([
-            'portalKeys.id',
-            'suffix',
-            formatInstant('createdAt').as('createdAt'),
-            formatInstant('lastUsedAt').$castTo<string | null>().as('lastUsedAt'),
-          ])
-          .whereRef('portalId', '=', 'portals.id')
-          .orderBy('portalKeys.createdAt'),
-      ).as('keys'),
-    ])
+    .select(['id', 'name', keys.as('keys')])
     .orderBy('name')
     .orderBy('id')
     .execute();
