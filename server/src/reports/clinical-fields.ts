@@ -5,7 +5,7 @@ import {
   type NihssScores,
   type StrokeDetails,
 } from '@tele/contract/requests';
-import { formatLesionDuration } from '@tele/contract/vocabulary';
+import { formatLesionDuration, WHO_CITATION } from '@tele/contract/vocabulary';
 import type { CaseReport } from './case-report';
 import type { OptionalField } from './fields';
 import { joinParts, type ReportLocale } from './locale';
@@ -22,7 +22,7 @@ export function listClinicalFields({ request, locale }: CaseReport): OptionalFie
     {
       label: labels.diagnosis,
       value: diagnosis && `${diagnosis.code} ${diagnosis.title}`,
-      note: diagnosis?.uri,
+      note: diagnosis ? `${diagnosis.uri}\n${WHO_CITATION}` : undefined,
     },
   ];
 }

@@ -1,6 +1,6 @@
 import type { Field } from '../fields';
 import type { Picture } from '../pictures';
-import { COLORS, CONTENT_WIDTH, PAGE_MARGIN, TEXT_STYLES, type TextStyle } from './styles';
+import { COLORS, CONTENT_WIDTH, PAGE_MARGIN, TEXT_STYLES } from './styles';
 import { drawText, measureTextHeight } from './text';
 
 export const PICTURES_PER_ROW = 2;
@@ -26,24 +26,13 @@ export interface Block {
   draw(): void;
 }
 
-export function createTextBlock(
-  document: PDFKit.PDFDocument,
-  text: string,
-  style: TextStyle,
-): Block {
-  return {
-    minHeight: SECTION_GAP + measureTextHeight(document, text, style, CONTENT_WIDTH),
-    draw: () => drawText(document, text, style, { y: document.y + SECTION_GAP }),
-  };
-}
-
 /** Puts a ruled heading above `block`, so that the heading never ends a page. */
 export function prependHeading(document: PDFKit.PDFDocument, title: string, block: Block): Block {
-  const heading = createTextBlock(document, title, TEXT_STYLES.heading);
+  const titleHeight = measureTextHeight(document, title, TEXT_STYLES.heading, CONTENT_WIDTH);
   return {
-    minHeight: heading.minHeight + ROW_GAP + block.minHeight,
+    minHeight: SECTION_GAP + titleHeight + ROW_GAP + block.minHeight,
     draw() {
-      heading.draw();
+      drawText(document, title, TEXT_STYLES.heading, { y: document.y + SECTION_GAP });
       document
         .moveTo(PAGE_MARGIN, document.y)
         .lineTo(PAGE_MARGIN + CONTENT_WIDTH, document.y)

@@ -82,7 +82,7 @@ function describePatient({ request, locale }: CaseReport): { name: string; trait
     name: formatPatientName(patient),
     traits: joinParts([
       locale.texts.born(locale.formatDate(patient.birthDate)),
-      labels.sexes[patient.sex],
+      locale.texts.sex(labels.sexes[patient.sex]),
       patient.localId && `${labels.localId} ${patient.localId}`,
       patient.isProvisional && labels.provisional,
     ]),

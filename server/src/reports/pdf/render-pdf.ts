@@ -1,14 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { WHO_CITATION } from '@tele/contract/vocabulary';
-import { chunk, compact } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array';
 import PDFDocument from 'pdfkit';
 import type { CaseReport } from '../case-report';
-import { listSections } from '../sections';
+import { listSections, type Section } from '../sections';
 import {
   createFieldBlock,
   createPictureRowBlock,
-  createTextBlock,
   PICTURES_PER_ROW,
   prependHeading,
   type Block,
@@ -37,9 +35,10 @@ export async function renderPdf(report: CaseReport): Promise<Buffer> {
 
   document.addPage(pageOptions);
   drawText(document, texts.title, TEXT_STYLES.title);
-  for (const { title, blocks } of generateParts(document, report)) {
+  for (const section of listSections(report)) {
+    const title = texts[section.name];
     continuedTitle = undefined;
-    for (const block of blocks) {
+    for (const block of createSectionBlocks(document, title, section)) {
       if (document.y + block.minHeight > document.page.maxY()) document.addPage(pageOptions);
       continuedTitle = title;
       block.draw();
@@ -52,23 +51,13 @@ export async function renderPdf(report: CaseReport): Promise<Buffer> {
   return buffer(document);
 }
 
-/** Each section, then the closing notices. */
-function* generateParts(
+function createSectionBlocks(
   document: PDFKit.PDFDocument,
-  report: CaseReport,
-): Generator<{ title?: string; blocks: Block[] }> {
-  const { request, keyImages, photos, locale } = report;
-  for (const { name, fields, pictures } of listSections(report)) {
-    const title = locale.texts[name];
-    const blocks = [
-      ...fields.map((field) => createFieldBlock(document, field)),
-      ...chunk(pictures, PICTURES_PER_ROW).map((row) => createPictureRowBlock(document, row)),
-    ].map((block, index) => (index === 0 ? prependHeading(document, title, block) : block));
-    yield { title, blocks };
-  }
-  const notices = compact([
-    keyImages.length + photos.length > 0 && locale.texts.picturesNotice,
-    request.diagnosis && WHO_CITATION,
-  ]);
-  yield { blocks: notices.map((notice) => createTextBlock(document, notice, TEXT_STYLES.note)) };
+  title: string,
+  { fields, pictures }: Section,
+): Block[] {
+  return [
+    ...fields.map((field) => createFieldBlock(document, field)),
+    ...chunk(pictures, PICTURES_PER_ROW).map((row) => createPictureRowBlock(document, row)),
+  ].map((block, index) => (index === 0 ? prependHeading(document, title, block) : block));
 }
