@@ -41,6 +41,18 @@ export function PhraseEditor({ phrase, isNew, onDismiss }: Props): ReactElement 
     onDismiss();
   }
 
+  if (confirmation) {
+    return (
+      <ConfirmDialog
+        title={confirmation === 'delete' ? strings.deleteTitle : strings.discardTitle}
+        confirmLabel={confirmation === 'delete' ? strings.deletePhrase : strings.discard}
+        isDestructive
+        onConfirm={confirmClosing}
+        onDismiss={() => setConfirmation(undefined)}
+      />
+    );
+  }
+
   const saveButton = (
     <Button
       label={strings.save}
@@ -69,15 +81,6 @@ export function PhraseEditor({ phrase, isNew, onDismiss }: Props): ReactElement 
         </Row>
       )}
       <Banner tone="danger" message={saving.errorMessage} />
-      {confirmation && (
-        <ConfirmDialog
-          title={confirmation === 'delete' ? strings.deleteTitle : strings.discardTitle}
-          confirmLabel={confirmation === 'delete' ? strings.deletePhrase : strings.discard}
-          isDestructive
-          onConfirm={confirmClosing}
-          onDismiss={() => setConfirmation(undefined)}
-        />
-      )}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { matchesSearch } from '@tele/contract/common';
 import { MAX_PHRASE_COUNT, type Phrase } from '@tele/contract/phrases';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
@@ -20,7 +20,7 @@ import { phraseErrorLabels, phraseStrings } from './strings';
 
 const MIN_SEARCHABLE_COUNT = 6;
 
-interface Props extends PropsWithChildren {
+interface Props {
   onSelect: (phrase: Phrase) => void;
   onEdit: (phrase: Phrase) => void;
   onCreate: () => void;
@@ -28,7 +28,7 @@ interface Props extends PropsWithChildren {
 }
 
 export function PhrasePicker(props: Props): ReactElement {
-  const { onSelect, onEdit, onCreate, onDismiss, children } = props;
+  const { onSelect, onEdit, onCreate, onDismiss } = props;
   const strings = useStrings(phraseStrings);
   const { done } = useStrings(commonStrings);
   const { tooManyPhrases } = useStrings(phraseErrorLabels);
@@ -70,7 +70,6 @@ export function PhrasePicker(props: Props): ReactElement {
             />
           </Row>
         ))}
-        {children}
       </View>
     </Dialog>
   );

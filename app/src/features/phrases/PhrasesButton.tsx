@@ -34,7 +34,7 @@ export function PhrasesButton({
         variant="plain"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && !editing && (
         <PhrasePicker
           onSelect={insertPhrase}
           onEdit={(phrase) => setEditing({ phrase, isNew: false })}
@@ -42,11 +42,9 @@ export function PhrasesButton({
             setEditing({ phrase: { id: generateUuid(), text: draft.text }, isNew: true })
           }
           onDismiss={() => setIsOpen(false)}
-        >
-          {/* iOS presents a second modal only from inside the first. */}
-          {editing && <PhraseEditor {...editing} onDismiss={() => setEditing(undefined)} />}
-        </PhrasePicker>
+        />
       )}
+      {editing && <PhraseEditor {...editing} onDismiss={() => setEditing(undefined)} />}
     </Row>
   );
 }
