@@ -1,4 +1,5 @@
 import { PASSWORD_LINK_PATH } from '@tele/contract/accounts';
+import * as z from 'zod';
 import { createBrowserDevice } from '../src/device/browser';
 import { mountApp, mountPasswordLinkPage } from './mount-app';
 
@@ -8,6 +9,9 @@ const NAMESPACE = 'tele';
 function registerServiceWorker(): void {
   navigator.serviceWorker?.register('/service-worker.js').catch(console.warn);
 }
+
+// zod's test of whether it may use `eval` would violate the content policy.
+z.config({ jitless: true });
 
 const device = createBrowserDevice(NAMESPACE);
 if (location.pathname === PASSWORD_LINK_PATH) mountPasswordLinkPage(device);

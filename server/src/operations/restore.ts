@@ -22,12 +22,13 @@ export function finishRestore(db: Database, now: Date): Promise<{ backupAt: Date
       .updateTable('feedCounters')
       .set({ epoch: sql`gen_random_uuid()` })
       .execute();
-    // The backup may hold the session of a device that was cut off since.
+    // The backup may hold a session or a portal key that was revoked since.
     await transaction
       .updateTable('sessions')
       .set({ revokedAt: now })
       .where('revokedAt', 'is', null)
       .execute();
+    await transaction.deleteFrom('portalKeys').execute();
     await recordAuditEvent({ db: transaction, now }, { action: 'backup.restored' });
     return restore;
   });

@@ -3,6 +3,7 @@ import { recordActivityOnCacheClear } from './known-activity';
 import { RestoreNotice } from './RestoreNotice';
 
 export const operationsFeature: AppFeature = {
-  slots: { requestListBanner: RestoreNotice },
+  // After sign-in, a browser returns to the case that was open.
+  slots: { requestListBanner: RestoreNotice, caseBanner: RestoreNotice },
   sessionServices: [recordActivityOnCacheClear],
 };
