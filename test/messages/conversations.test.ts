@@ -172,6 +172,16 @@ describe('group members', () => {
     await expect(listMessages(nurse)).rejects.toMatchObject({ status: 404 });
   });
 
+  test('the feed withholds a message from a member who was removed before receiving it', async () => {
+    const { cursor } = await markRead(nurse, 1);
+    await sendText(gp, conversationId, 'Confidential');
+    await removeMember(nurse.userId);
+
+    const { page } = await nurse.callRoute(feedRoutes.readFeed, cursor);
+
+    expect(page.changes.map(({ record }) => record)).toEqual([null, null, null]);
+  });
+
   test('a member who returns reads nothing from their absence', async () => {
     await removeMember(nurse.userId);
     await sendText(gp, conversationId, 'Meanwhile');

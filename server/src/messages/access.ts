@@ -28,6 +28,17 @@ export const IS_READABLE_MESSAGE: Expression<SqlBool> = sql`(
   and messages.position >= conversation_reads.first_position
 )`;
 
+/**
+ * The access predicate of the `messages` table. As a join or an `exists`, it lets the planner find
+ * one message by scanning all of the user's conversations.
+ */
+export function canReadMessage(db: Database, userId: string): Expression<SqlBool> {
+  return selectReadableConversations(db, userId)
+    .select(sql.lit(true).as('isReadable'))
+    .where(IS_READABLE_MESSAGE)
+    .$asScalar();
+}
+
 /** Loads a conversation of which the user is a member, and serialises the commands on it. */
 export function lockConversation(work: UserWork, conversationId: string): Promise<ConversationRow> {
   return work.db

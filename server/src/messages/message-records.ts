@@ -4,7 +4,7 @@ import { formatInstant, matchAnyId } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
-import { IS_READABLE_MESSAGE, selectReadableConversations } from './access';
+import { canReadMessage, IS_READABLE_MESSAGE, selectReadableConversations } from './access';
 
 /** A new device can read the latest page of this many conversations without a connection. */
 const SNAPSHOT_CONVERSATION_COUNT = 10;
@@ -38,10 +38,11 @@ const queryMessagePage = prepareQuery(
 );
 
 const queryMessages = prepareQuery((db, input: { userId: string; messageIds: string[] }) =>
-  selectReadableConversations(db, input.userId)
-    .innerJoin('messages', (join) => join.on(IS_READABLE_MESSAGE))
+  db
+    .selectFrom('messages')
     .select(MESSAGE_JSON.as('message'))
-    .where('messages.id', '=', matchAnyId(input.messageIds)),
+    .where('id', '=', matchAnyId(input.messageIds))
+    .where(canReadMessage(db, input.userId)),
 );
 
 const querySnapshotPages = prepareQuery((db, { userId }: { userId: string }) =>

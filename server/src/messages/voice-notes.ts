@@ -6,7 +6,7 @@ import { createNotFoundError, createValidationError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import type { UserRouteCall } from '../platform/http/handlers';
 import { signUrl } from '../platform/storage/signed-urls';
-import { IS_READABLE_MESSAGE, selectReadableConversations } from './access';
+import { canReadMessage } from './access';
 import { sendMessage } from './commands/send-message';
 
 /** Returns the key of the stored sound. */
@@ -48,11 +48,12 @@ export async function downloadVoiceNote({
 }
 
 async function loadReadableMediaKey({ db, userId }: Reader, messageId: string): Promise<string> {
-  const { mediaKey } = await selectReadableConversations(db, userId)
-    .innerJoin('messages', (join) => join.on(IS_READABLE_MESSAGE))
+  const { mediaKey } = await db
+    .selectFrom('messages')
     .innerJoin('voiceNotes', 'voiceNotes.messageId', 'messages.id')
     .select('mediaKey')
     .where('messages.id', '=', messageId)
+    .where(canReadMessage(db, userId))
     .executeTakeFirstOrThrow(() => createNotFoundError('Voice note'));
   return mediaKey;
 }

@@ -39,14 +39,11 @@ const insertEntries = prepareQuery(
       with pending as (
         select * from unnest(${userIds}::uuid[], ${recordTypes}::text[], ${recordIds}::text[])
           as entry (user_id, record_type, record_id)
-      ), locked as materialized (
-        ${lockCounters(userIds)}
       ), counters as (
         update feed_counters set sequence = sequence + added.entry_count
-        from locked
-        join (select user_id, count(*) as entry_count from pending group by user_id) as added
-          using (user_id)
-        where feed_counters.user_id = locked.user_id
+        from (select user_id, count(*) as entry_count from pending group by user_id) as added
+        where feed_counters.user_id = any(array(${lockCounters(userIds)}))
+          and feed_counters.user_id = added.user_id
         returning feed_counters.user_id, epoch, sequence, added.entry_count
       ), entries as (
         insert into feed_entries (user_id, sequence, record_type, record_id, created_at)
