@@ -66,6 +66,7 @@ export async function attachSeries(
 /** Makes the archive withhold the last instance of `series` until `release` is called. */
 export function blockLastInstance(series: StoredSeries) {
   const instance = series.instances.at(-1);
+  if (!instance) throw new Error('series has no instance');
   const { loadFile } = instance;
   const block = { requestCount: 0, release: () => {} };
   const released = new Promise<void>((resolve) => (block.release = resolve));

@@ -18,7 +18,7 @@ export async function fetchMatchPage(
   parameters: Record<string, string>,
 ): Promise<Dataset[]> {
   const query = Object.entries(parameters).map(
-    ([name, value]) => `${name}=${encodeURIComponent(value)}`,
+    ([name, value]) => `${name}=${encodeQueryValue(value)}`,
   );
   const { body } = await fetchFromArchive(connection, {
     path: `${path}?${query.join('&')}`,
@@ -31,6 +31,11 @@ export async function fetchMatchPage(
   } catch {
     throw new ArchiveError('archiveInvalidResponse', 'The response is not DICOM JSON');
   }
+}
+
+/** Orthanc 1.10 does not decode a query, so the characters that need no escape stay as they are. */
+function encodeQueryValue(value: string): string {
+  return encodeURIComponent(value).replace(/%(2C|2F|3A)/g, (escape) => decodeURIComponent(escape));
 }
 
 /**
