@@ -19,8 +19,10 @@ import {
   type PushChannel,
 } from '../notifications';
 
-const PERMISSION_OPTIONS: NotificationOption[] =
-  Config.IOS_CRITICAL_ALERTS === 'true' ? ['alert', 'sound', 'criticalAlert'] : ['alert', 'sound'];
+const HAS_CRITICAL_ALERTS = Config.IOS_CRITICAL_ALERTS === 'true';
+const PERMISSION_OPTIONS: NotificationOption[] = HAS_CRITICAL_ALERTS
+  ? ['alert', 'sound', 'criticalAlert']
+  : ['alert', 'sound'];
 
 export function createPhoneNotifications(): Notifications {
   presentForegroundPushes();
@@ -44,7 +46,8 @@ function createPushChannel(): PushChannel {
         ({ deviceToken }) => onToken({ service, token: deviceToken }),
       );
       NativeAlerts.setPushEnabled(true);
-      NativeNotifications.registerRemoteNotifications();
+      // On iOS this also shows the permission prompt.
+      NativeNotifications.registerRemoteNotifications({ criticalAlert: HAS_CRITICAL_ALERTS });
       return () => subscription.remove();
     },
     unregister() {
