@@ -14,4 +14,6 @@ Promise.withResolvers ??= () => {
 module.exports = mergeConfig(appConfig, {
   projectRoot: __dirname,
   watchFolders: [appConfig.projectRoot, ...appConfig.watchFolders],
+  // Metro cannot serve a lazy bundle from outside the project root, such as the ICD-11 list.
+  server: { rewriteRequestUrl: (url) => url.replace('lazy=true', 'lazy=false') },
 });
