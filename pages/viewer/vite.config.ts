@@ -1,6 +1,6 @@
 import { defineConfig, type Plugin } from 'vite';
 
-/** The decoder is the largest file, so it is requested first, on the connection already open. */
+/** The decoder then downloads beside the script, and not one round trip after it. */
 const wasmPreload: Plugin = {
   name: 'wasm-preload',
   transformIndexHtml: (_html, { bundle = {} }) =>
@@ -9,7 +9,7 @@ const wasmPreload: Plugin = {
       .map((href) => ({
         tag: 'link',
         attrs: { rel: 'preload', as: 'fetch', crossorigin: true, href },
-        injectTo: 'head-prepend',
+        injectTo: 'head',
       })),
 };
 

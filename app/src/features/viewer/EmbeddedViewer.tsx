@@ -7,6 +7,7 @@ import {
 } from '@tele/contract/viewer';
 import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { EmbeddedPage, type PageConnection } from '../../runtime/EmbeddedPage';
 import { useSession } from '../../sync/hooks';
@@ -17,6 +18,8 @@ import { OpeningRelay } from './opening-relay';
 import type { Presentation } from './presentation';
 import { reportViewing } from './report-viewing';
 import { viewerStrings } from './strings';
+
+const CODE_CACHED_KEY = 'isViewerCodeCached';
 
 export interface EmbeddedViewerProps {
   presentation: Presentation;
@@ -32,20 +35,29 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
   const { presentation, settings, onPin, onClose, onConnect, onFailure } = props;
   const session = useSession();
   const strings = useStrings(viewerStrings);
+  const { preferences } = useDevice();
+  const isShown = presentation.phase === 'shown';
   // An effect would start the download only after the frame has been created, 10 to 30 ms later.
   const [relay] = useState(() => {
     const { attachmentId, keyImage: position } = presentation;
-    return new OpeningRelay(session.api, { attachmentId, position });
+    // While the user waits for code that is not cached yet, the lossless bytes would delay it.
+    const isPreviewOnly = isShown && !preferences.getValue(CODE_CACHED_KEY);
+    return new OpeningRelay(session.api, { attachmentId, position, isPreviewOnly });
   });
   const [page, setPage] = useState<PageConnection<ViewerHostMessage>>();
   const [viewedId, setViewedId] = useState(presentation.attachmentId);
   const viewedSeries = useSeriesRecords().find(({ id }) => id === viewedId);
-  const isShown = presentation.phase === 'shown';
 
   const sendSettings = useEffectEvent(() => page?.postMessage({ type: 'configure', settings }));
   const settingsJson = JSON.stringify(settings);
   useLayoutEffect(() => sendSettings(), [page, settingsJson]);
   useLayoutEffect(() => page?.postMessage(buildPhaseMessage(presentation)), [page, presentation]);
+
+  function connectPage(connection: PageConnection<ViewerHostMessage>): void {
+    preferences.setValue(CODE_CACHED_KEY, 'true');
+    setPage(connection);
+    onConnect();
+  }
 
   function receiveMessage(message: ViewerPageMessage): void {
     switch (message.type) {
@@ -71,10 +83,7 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
         protocol={viewerProtocol}
         title={strings.title}
         isHidden={!isShown}
-        onConnect={(connection) => {
-          setPage(connection);
-          onConnect();
-        }}
+        onConnect={connectPage}
         onMessage={receiveMessage}
         onFailure={onFailure}
       />

@@ -14,44 +14,55 @@ interface OpeningRequest {
 }
 
 interface Prefetch {
+  attachmentId: string;
   opening: Promise<SeriesOpening>;
-  detail: Promise<{ segments: string[] }>;
+  detail?: Promise<{ segments: string[] }>;
 }
 
 /** Opens series for the page, which has no session. */
 export class OpeningRelay {
-  private readonly prefetchesById = new Map<string, Prefetch>();
+  private prefetch?: Prefetch;
 
-  /** Starts downloading the slice of `request` at once, while the page is still loading. */
+  /** Starts downloading one slice at once, while the page is still loading. */
   constructor(
     private readonly api: ApiClient,
-    request: OpeningRequest,
+    { isPreviewOnly, ...request }: OpeningRequest & { isPreviewOnly?: boolean },
   ) {
-    const opening = this.api.callRoute(viewerRoutes.openSeries, request);
+    const opening = api.callRoute(viewerRoutes.openSeries, request);
     // `answerRequest` reports the failure, if the page ever asks.
     opening.catch(() => undefined);
-    const detail = this.api
-      .callRoute(viewerRoutes.readOpeningDetail, request)
-      .catch(() => ({ segments: [] }));
-    this.prefetchesById.set(request.attachmentId, { opening, detail });
+    const detail = isPreviewOnly
+      ? undefined
+      : api.callRoute(viewerRoutes.readOpeningDetail, request).catch(() => ({ segments: [] }));
+    this.prefetch = { attachmentId: request.attachmentId, opening, detail };
   }
 
   async answerRequest(
     { attachmentId, position }: OpeningRequest,
     page: PageConnection<ViewerHostMessage>,
   ): Promise<void> {
-    const prefetch = this.prefetchesById.get(attachmentId);
-    this.prefetchesById.delete(attachmentId);
+    const prefetch = this.takePrefetch(attachmentId);
+    const detail = prefetch?.detail;
     try {
       const opening = await (prefetch?.opening ??
         this.api.callRoute(viewerRoutes.openSeries, { attachmentId, position }));
-      const isDetailPending = prefetch !== undefined;
-      page.postMessage({ type: 'opening', attachmentId, opening, isDetailPending });
-      if (!isDetailPending) return;
-      page.postMessage({ type: 'openingDetail', attachmentId, ...(await prefetch.detail) });
+      page.postMessage({
+        type: 'opening',
+        attachmentId,
+        opening,
+        isDetailPending: detail !== undefined,
+      });
+      if (detail) page.postMessage({ type: 'openingDetail', attachmentId, ...(await detail) });
     } catch (error) {
       const isDenied = error instanceof ApiError && error.code === 'notFound';
       page.postMessage({ type: 'openingFailure', attachmentId, isDenied });
     }
+  }
+
+  private takePrefetch(attachmentId: string): Prefetch | undefined {
+    const { prefetch } = this;
+    if (prefetch?.attachmentId !== attachmentId) return undefined;
+    this.prefetch = undefined;
+    return prefetch;
   }
 }

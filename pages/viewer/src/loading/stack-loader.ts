@@ -27,6 +27,8 @@ interface Options {
 interface PendingRequest {
   segments: Segment[];
   remainingBytes: number;
+  /** No batch starts beside it, so the slice in view gets the whole link. */
+  hasPriority: boolean;
 }
 
 /** Requests the missing segments of one stack, starting with the slice in view. */
@@ -61,7 +63,9 @@ export class StackLoader {
     const { cache } = this.options;
 
     const focusSegments = this.filterMissing(getItem(stack.frames, frameIndex).segments);
-    if (hasPriority && focusSegments.length > 0) void this.requestBatch(stack, focusSegments);
+    if (hasPriority && focusSegments.length > 0) {
+      void this.requestBatch(stack, focusSegments, { hasPriority });
+    }
 
     const plan = planSegments(stack.frames, frameIndex, cache.budgetBytes);
     cache.evictExcess(plan);
@@ -73,8 +77,12 @@ export class StackLoader {
     }
   }
 
-  private async requestBatch(stack: Stack, segments: Segment[]): Promise<void> {
-    const request = { segments, remainingBytes: sumByteLengths(segments) };
+  private async requestBatch(
+    stack: Stack,
+    segments: Segment[],
+    { hasPriority = false } = {},
+  ): Promise<void> {
+    const request = { segments, hasPriority, remainingBytes: sumByteLengths(segments) };
     this.pendingRequests.add(request);
     try {
       await this.options.source.loadSegments(stack, segments, (byteCount) => {
@@ -114,6 +122,7 @@ export class StackLoader {
 
   private isPipelineFull(): boolean {
     const requests = [...this.pendingRequests];
+    if (requests.some((request) => request.hasPriority)) return true;
     return requests.reduce((sum, request) => sum + request.remainingBytes, 0) >= PIPELINE_BYTES;
   }
 }
