@@ -28,12 +28,13 @@ export class OpeningRelay {
     private readonly api: ApiClient,
     { isPreviewOnly, ...request }: OpeningRequest & { isPreviewOnly?: boolean },
   ) {
-    const opening = api.callRoute(viewerRoutes.openSeries, request);
-    // `answerRequest` reports the failure, if the page ever asks.
-    opening.catch(() => undefined);
+    // The larger response is requested first, so that it gets a connection that is already open.
     const detail = isPreviewOnly
       ? undefined
       : api.callRoute(viewerRoutes.readOpeningDetail, request).catch(() => ({ segments: [] }));
+    const opening = api.callRoute(viewerRoutes.openSeries, request);
+    // `answerRequest` reports the failure, if the page ever asks.
+    opening.catch(() => undefined);
     this.prefetch = { attachmentId: request.attachmentId, opening, detail };
   }
 
