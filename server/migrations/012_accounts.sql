@@ -14,3 +14,5 @@ create table authenticator_enrolments (
   encrypted_totp_secret text not null,
   expires_at timestamptz not null
 );
+
+alter table users add column reset_suspended_until timestamptz;

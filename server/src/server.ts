@@ -10,6 +10,7 @@ import { createFeedRoutes } from './platform/feed/routes';
 import { createHttpServer } from './platform/http/http-server';
 import { systemRouteHandlers } from './platform/http/system-routes';
 import { JobRunner } from './platform/jobs/job-runner';
+import { mailJob } from './platform/mail/mail-queue';
 import { platformRetentionJob } from './platform/retention';
 import { createAccessTokens } from './platform/sessions/access-tokens';
 
@@ -51,6 +52,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   const broadcaster = new FeedBroadcaster(context, feedSources.documents);
   const jobs = new JobRunner(context, [
     platformRetentionJob,
+    mailJob,
     ...features.flatMap((feature) => feature.jobs ?? []),
   ]);
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { authRoutes } from '@tele/contract/auth';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tele/contract/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tele/contract/common';
 import { feedRoutes, SocketCloseCode } from '@tele/contract/feed';
 import { decodeJwt } from 'jose';
+import { createSession } from '../../server/src/auth/sessions';
+import { runTransaction } from '../../server/src/platform/transaction';
 import { insertAccount, listAuditActions } from '../support/accounts';
 import { startRegion, type TestRegion } from '../support/region';
 import { signIn } from '../support/user-client';
@@ -122,4 +124,24 @@ test('the retention job deletes old challenges, attempts and sessions', async ()
   for (const table of ['signInChallenges', 'signInAttempts', 'sessions'] as const) {
     expect(await region.db.selectFrom(table).selectAll().execute()).toEqual([]);
   }
+});
+
+test('a 21st browser ends the least recently used browser, and no phone', async () => {
+  const { userId } = await insertAccount(region);
+  const statuses = [];
+  const grants = [];
+  for (const kind of ['phone', ...Array(21).fill('browser')]) {
+    region.clock.advanceBy(SECOND_MS);
+    const device = { id: randomUUID(), kind, name: kind };
+    grants.push(
+      await runTransaction(region.server.context, (work) =>
+        createSession(work, userId, device, DAY_MS),
+      ),
+    );
+  }
+
+  for (const { accessToken } of grants.slice(0, 3))
+    statuses.push(await fetchFeedStatus(accessToken));
+
+  expect(statuses).toEqual([200, 401, 200]);
 });

@@ -37,6 +37,7 @@ function preferFirst(common, rare) {
 }
 
 function buildStringArbitrary(schema, fieldName, known: KnownValues) {
+  if (schema.format === 'uri' || /url$/i.test(fieldName)) return fc.constant(known.url);
   const now = new Date().toISOString();
   const edgeDates = fc.constantFrom(...EDGE_DATES);
   switch (schema.format) {
@@ -54,8 +55,6 @@ function buildStringArbitrary(schema, fieldName, known: KnownValues) {
       );
     case 'email':
       return fc.nat().map((number) => `user${number}@region.example`);
-    case 'uri':
-      return fc.constant(known.url);
     default: {
       const text = schema.pattern
         ? fc.stringMatching(new RegExp(schema.pattern, 'u'))

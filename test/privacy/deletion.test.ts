@@ -83,7 +83,10 @@ test('erasure leaves no identifier, address, phone or push token in any table', 
 
   await openAndResolveTicket(canaryUser, 'erased');
 
-  const mailJobs = region.db.selectFrom('jobs').select('id').where('type', '=', 'admin.sendMail');
+  const mailJobs = region.db
+    .selectFrom('jobs')
+    .select('id')
+    .where('type', '=', 'platform.sendMail');
   await waitUntil(async () => (await mailJobs.execute()).length === 0);
   expect(await dumpDatabase()).not.toMatch(/zzcanary|33639989999/);
 });

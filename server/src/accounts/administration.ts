@@ -1,18 +1,15 @@
 import { ApiError } from '@tele/contract/api';
 import { profileRecordType } from '@tele/contract/profile';
-import type { Selectable, Updateable } from 'kysely';
 import { clearSignInFailures } from '../auth/lockout';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
-import type { Tables } from '../platform/database/tables';
-import { createNotFoundError } from '../platform/errors';
 import { revokeSessions } from '../platform/sessions/active-sessions';
+import { loadAccount, updateAccount, type AccountRow } from './account-rows';
 import { sendPasswordLink } from './password-links';
+import { queueSecurityNotice } from './security-notices';
 
 // Actions on another user's account. Each throws 404 for an unknown `userId`, and is audited with
 // `work.user`, if any, as the actor.
-
-type Account = Pick<Selectable<Tables['users']>, 'id' | 'identifier' | 'email' | 'disabledAt'>;
 
 /** Mails a link to choose a first password. Its URL is returned for the command line only. */
 export async function inviteUser(work: UnitOfWork, userId: string): Promise<string> {
@@ -27,14 +24,14 @@ export async function sendPasswordResetLink(work: UnitOfWork, userId: string): P
 }
 
 export async function unlockUser(work: UnitOfWork, userId: string): Promise<void> {
-  const { identifier } = await loadAccount(work, userId);
+  const { identifier } = await loadAccount(work.db, userId);
   await clearSignInFailures(work.db, identifier);
   await auditAccountAction(work, 'user.unlocked', userId);
 }
 
 /** Ends the user's duty, sessions and sockets. Enabling the user restores none of them. */
 export async function disableUser(work: UnitOfWork, userId: string): Promise<void> {
-  await updateAccount(work, userId, { disabledAt: work.now, onDutyUntil: null });
+  await updateAccount(work.db, userId, { disabledAt: work.now, onDutyUntil: null });
   await work.db.deleteFrom('passwordLinks').where('userId', '=', userId).execute();
   await revokeSessions(work, { userId });
   work.feed.publishDocuments();
@@ -42,42 +39,22 @@ export async function disableUser(work: UnitOfWork, userId: string): Promise<voi
 }
 
 export async function enableUser(work: UnitOfWork, userId: string): Promise<void> {
-  await updateAccount(work, userId, { disabledAt: null });
+  await updateAccount(work.db, userId, { disabledAt: null });
   await auditAccountAction(work, 'user.enabled', userId);
 }
 
 /** Returns the user to delivered codes. */
 export async function resetAuthenticator(work: UnitOfWork, userId: string): Promise<void> {
-  await updateAccount(work, userId, { encryptedTotpSecret: null });
+  const account = await updateAccount(work.db, userId, { encryptedTotpSecret: null });
+  await queueSecurityNotice(work, account, 'authenticatorRemoved');
   work.feed.publishRecord(profileRecordType, userId, [userId]);
   await auditAccountAction(work, 'authenticator.reset', userId);
 }
 
-function loadAccount(work: UnitOfWork, userId: string): Promise<Account> {
-  return work.db
-    .selectFrom('users')
-    .select(['id', 'identifier', 'email', 'disabledAt'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User'));
-}
-
-async function loadEnabledAccount(work: UnitOfWork, userId: string): Promise<Account> {
-  const account = await loadAccount(work, userId);
+async function loadEnabledAccount(work: UnitOfWork, userId: string): Promise<AccountRow> {
+  const account = await loadAccount(work.db, userId);
   if (account.disabledAt) throw new ApiError(409, 'userDisabled', `User ${userId} is disabled`);
   return account;
-}
-
-async function updateAccount(
-  work: UnitOfWork,
-  userId: string,
-  changes: Updateable<Tables['users']>,
-): Promise<void> {
-  await work.db
-    .updateTable('users')
-    .set(changes)
-    .where('id', '=', userId)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => createNotFoundError('User'));
 }
 
 function auditAccountAction(work: UnitOfWork, action: string, userId: string): Promise<void> {

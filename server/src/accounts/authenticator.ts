@@ -6,11 +6,13 @@ import { TOTP } from 'otpauth';
 import { recordAuditEvent } from '../platform/audit';
 import type { ServerContext } from '../platform/context';
 import { encryptCredential } from '../platform/crypto';
+import { runUserTransaction } from '../platform/http/user-transaction';
 import type { SessionUser } from '../platform/sessions/active-sessions';
-import { runTransaction } from '../platform/transaction';
 import { loadProfile } from '../profile/queries';
+import { loadAccount, updateAccount } from './account-rows';
 import { resetAuthenticator } from './administration';
 import { verifyAuthenticatorCode, verifyCurrentPassword } from './reauthentication';
+import { queueSecurityNotice } from './security-notices';
 
 const ENROLMENT_LIFETIME_MS = 15 * MINUTE_MS;
 
@@ -52,12 +54,13 @@ export async function confirmAuthenticatorEnrolment(
       () => new ApiError(409, 'enrolmentExpired', 'No authenticator enrolment is in progress'),
     );
   await verifyAuthenticatorCode(context, { id: user.id, encryptedTotpSecret }, code);
-  await runTransaction(context, async (work) => {
+  await runUserTransaction({ context, user }, async (work) => {
     const { db } = work;
-    await db.updateTable('users').set({ encryptedTotpSecret }).where('id', '=', user.id).execute();
+    const account = await updateAccount(db, user.id, { encryptedTotpSecret });
+    await queueSecurityNotice(work, account, 'authenticatorEnrolled');
     await db.deleteFrom('authenticatorEnrolments').where('userId', '=', user.id).execute();
     work.feed.publishRecord(profileRecordType, user.id, [user.id]);
-    await recordAuditEvent({ ...work, user }, { action: 'authenticator.enrolled' });
+    await recordAuditEvent(work, { action: 'authenticator.enrolled' });
   });
 }
 
@@ -68,15 +71,8 @@ export async function removeAuthenticator(
   { password, code }: ParsedRouteInput<typeof accountRoutes.removeAuthenticator>,
 ): Promise<void> {
   await verifyCurrentPassword(context, user, password);
-  const { encryptedTotpSecret } = await context.db
-    .selectFrom('users')
-    .select('encryptedTotpSecret')
-    .where('id', '=', user.id)
-    .executeTakeFirstOrThrow();
+  const { encryptedTotpSecret } = await loadAccount(context.db, user.id);
   if (!encryptedTotpSecret) return;
   await verifyAuthenticatorCode(context, { id: user.id, encryptedTotpSecret }, code);
-  await runTransaction(context, (work) => {
-    const userWork = { ...work, user };
-    return resetAuthenticator(userWork, user.id);
-  });
+  await runUserTransaction({ context, user }, (work) => resetAuthenticator(work, user.id));
 }

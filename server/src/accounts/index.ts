@@ -1,6 +1,7 @@
 import { accountRoutes } from '@tele/contract/accounts';
 import type { ServerFeature } from '../platform/feature';
 import { handlePublicRoute, handleUserRoute } from '../platform/http/handlers';
+import { handleUserAction } from '../platform/http/user-transaction';
 import {
   confirmAuthenticatorEnrolment,
   removeAuthenticator,
@@ -46,10 +47,7 @@ export const accountsFeature: ServerFeature = {
     handleUserRoute(accountRoutes.listSignedInDevices, async ({ context, user }) => ({
       devices: await listSignedInDevices(context, user),
     })),
-    handleUserRoute(accountRoutes.revokeDeviceSession, async ({ context, user, input }) => {
-      await revokeDeviceSession(context, user, input.sessionId);
-      return {};
-    }),
+    handleUserAction(accountRoutes.revokeDeviceSession, revokeDeviceSession),
   ],
   jobs: [...passwordLinkMailJobs, resetRequestJob, accountsRetentionJob],
 };

@@ -1,8 +1,7 @@
 import type { PasswordLinkPurpose } from '@tele/contract/accounts';
 import type { Language } from '@tele/contract/common';
-import type { Mail } from '../platform/mail/mailer';
+import type { MailContent } from '../platform/mail/mailer';
 
-type MailContent = Omit<Mail, 'to'>;
 type LinkMailFormatter = (link: { identifier: string; url: string }) => MailContent;
 
 export const PASSWORD_LINK_MAILS: Record<

@@ -4,15 +4,18 @@ import { clearSignInFailures } from '../auth/lockout';
 import { hashPassword } from '../auth/passwords';
 import { recordAuditEvent } from '../platform/audit';
 import type { ServerContext, UnitOfWork } from '../platform/context';
+import { runUserTransaction } from '../platform/http/user-transaction';
 import {
   revokeSessions,
   selectActiveSessions,
   type SessionUser,
 } from '../platform/sessions/active-sessions';
 import { runTransaction } from '../platform/transaction';
+import { loadAccount, updateAccount, type AccountRow } from './account-rows';
 import { isCommonPassword } from './common-passwords';
 import { loadPasswordLink } from './password-links';
 import { verifyCurrentPassword } from './reauthentication';
+import { queueSecurityNotice } from './security-notices';
 
 const LINK_AUDIT_ACTIONS: Record<PasswordLinkPurpose, string> = {
   invitation: 'invitation.accepted',
@@ -35,7 +38,12 @@ export async function setPassword(
       .forNoKeyUpdate()
       .execute();
     const { identifier, purpose } = await loadPasswordLink(work.db, token, work.now);
-    await savePasswordHash(work, userId, passwordHash);
+    const account = await savePasswordHash(work, userId, passwordHash);
+    if (purpose === 'reset') {
+      // The mailbox has given the first factor, so it must not give the second as well.
+      await updateAccount(work.db, userId, { codeChannel: 'sms' });
+      await queueSecurityNotice(work, account, 'passwordChanged');
+    }
     await clearSignInFailures(work.db, identifier);
     await revokeSessions(work, { userId });
     const action = LINK_AUDIT_ACTIONS[purpose];
@@ -50,8 +58,9 @@ export async function changePassword(
 ): Promise<void> {
   await verifyCurrentPassword(context, user, input.password);
   const passwordHash = await hashNewPassword(context, user.id, input.newPassword);
-  await runTransaction(context, async (work) => {
-    await savePasswordHash(work, user.id, passwordHash);
+  await runUserTransaction({ context, user }, async (work) => {
+    const account = await savePasswordHash(work, user.id, passwordHash);
+    await queueSecurityNotice(work, account, 'passwordChanged');
     // Other browsers are always signed out, because the old password would still unlock them.
     const otherSessions = await selectActiveSessions(work.db, work.now)
       .select(['sessions.id', 'userId'])
@@ -60,7 +69,7 @@ export async function changePassword(
       .$if(input.keepPhoneSessions, (query) => query.where('deviceKind', '=', 'browser'))
       .execute();
     for (const session of otherSessions) await revokeSessions(work, session);
-    await recordAuditEvent({ ...work, user }, { action: 'password.changed' });
+    await recordAuditEvent(work, { action: 'password.changed' });
   });
 }
 
@@ -69,11 +78,7 @@ async function hashNewPassword(
   userId: string,
   newPassword: string,
 ): Promise<string> {
-  const { identifier, displayName } = await db
-    .selectFrom('users')
-    .select(['identifier', 'displayName'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { identifier, displayName } = await loadAccount(db, userId);
   if (isCommonPassword(newPassword, [identifier, displayName])) {
     throw new ApiError(400, 'commonPassword', 'newPassword is too easy to guess');
   }
@@ -85,8 +90,9 @@ async function savePasswordHash(
   { db }: UnitOfWork,
   userId: string,
   passwordHash: string,
-): Promise<void> {
-  await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+): Promise<AccountRow> {
+  const account = await updateAccount(db, userId, { passwordHash });
   await db.deleteFrom('passwordLinks').where('userId', '=', userId).execute();
   await db.deleteFrom('signInChallenges').where('userId', '=', userId).execute();
+  return account;
 }

@@ -3,17 +3,14 @@ import { verifyWithLockout } from '../auth/lockout';
 import { consumeTotpCode, createInvalidCodeError } from '../auth/one-time-codes';
 import { verifyPassword } from '../auth/passwords';
 import type { ServerContext } from '../platform/context';
+import { loadAccount } from './account-rows';
 
 export async function verifyCurrentPassword(
   context: ServerContext,
   user: { id: string },
   password: string,
 ): Promise<void> {
-  const { passwordHash } = await context.db
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', user.id)
-    .executeTakeFirstOrThrow();
+  const { passwordHash } = await loadAccount(context.db, user.id);
   await verifyWithLockout(context, {
     identifier: buildLockoutKey(user.id),
     user,

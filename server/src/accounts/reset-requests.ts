@@ -1,11 +1,14 @@
+import { DAY_MS } from '@tele/contract/common';
 import * as z from 'zod';
-import type { ServerContext } from '../platform/context';
+import type { ServerContext, UnitOfWork } from '../platform/context';
 import { handleJob, scheduleJob } from '../platform/jobs/job';
 import { runTransaction } from '../platform/transaction';
+import { updateAccount } from './account-rows';
 import { sendPasswordResetLink } from './administration';
 import { selectValidLinks } from './password-links';
 
 const MAX_VALID_RESET_LINKS = 3;
+const RESET_SUSPENSION_MS = DAY_MS;
 
 const resetRequestJobType = {
   name: 'accounts.processResetRequest',
@@ -26,12 +29,12 @@ export const resetRequestJob = handleJob(
     runTransaction(context, async (work) => {
       const user = await work.db
         .selectFrom('users')
-        .select('id')
+        .select(['id', 'resetSuspendedUntil'])
         .where('identifier', '=', identifier)
         .where('disabledAt', 'is', null)
         .forNoKeyUpdate()
         .executeTakeFirst();
-      if (!user) return;
+      if (!user || (user.resetSuspendedUntil && user.resetSuspendedUntil > work.now)) return;
       const validLinks = await selectValidLinks(work.db, work.now)
         .select('passwordLinks.id')
         .where('userId', '=', user.id)
@@ -40,3 +43,12 @@ export const resetRequestJob = handleJob(
       if (validLinks.length < MAX_VALID_RESET_LINKS) await sendPasswordResetLink(work, user.id);
     }),
 );
+
+/**
+ * Otherwise an administrator could give an account their own address and reset its password before
+ * its owner has read the notice.
+ */
+export async function suspendPasswordResets(work: UnitOfWork, userId: string): Promise<void> {
+  const resetSuspendedUntil = new Date(work.now.getTime() + RESET_SUSPENSION_MS);
+  await updateAccount(work.db, userId, { resetSuspendedUntil });
+}

@@ -9,7 +9,6 @@ import { activityEventHandlers } from './activity/track-requests';
 import { linkArchive, testArchiveLink, unlinkArchive } from './archive-links';
 import { deleteEstablishment, listEstablishments, saveEstablishment } from './establishments';
 import { addGroupMember, deleteGroup, removeGroupMember, saveGroup } from './groups';
-import { mailJob } from './mail-queue';
 import { invitationJob } from './staff-import/invitations';
 import { createStaffImportRoutes } from './staff-import/routes';
 import { createUserRoutes } from './users/routes';
@@ -47,7 +46,7 @@ export function createAdminFeature({ phoneCountry }: AdminServices): ServerFeatu
         csv: formatActivityCsv(await loadActivity(reader.db, input), input.language),
       })),
     ],
-    jobs: [mailJob, invitationJob],
+    jobs: [invitationJob],
     eventHandlers: activityEventHandlers,
   };
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../platform/context';
 export interface CodeRecipient {
   email: string;
   phone: string | null;
+  /** `sms` from a password reset until the next sign-in. */
   codeChannel: 'mail' | 'sms';
 }
 
@@ -24,28 +25,34 @@ const MESSAGES: Record<Language, { subject: string; formatText: (code: string) =
   },
 };
 
-/** Sends `code` by the recipient's channel, or by mail when SMS fails. Returns the channel used. */
+/**
+ * Sends `code` by mail, or by SMS when mail fails, and returns the channel used. With `codeChannel`
+ * "sms", mail is used only for a recipient to whom no SMS can be addressed.
+ */
 export async function deliverCode(
   { mailer, smsSender, logger }: ServerContext,
-  recipient: CodeRecipient,
+  { email, phone, codeChannel }: CodeRecipient,
   code: string,
   language: Language,
 ): Promise<'mail' | 'sms'> {
   const { subject, formatText } = MESSAGES[language];
   const text = formatText(code);
-  if (recipient.codeChannel === 'sms' && recipient.phone && smsSender) {
+  const canSendSms = smsSender !== undefined && phone !== null;
+  if (codeChannel === 'mail' || !canSendSms) {
     try {
-      await smsSender.sendSms({ to: recipient.phone, text });
+      await mailer.sendMail({ to: email, subject, text });
+      return 'mail';
+    } catch (err) {
+      logger.error({ err }, 'mail delivery of a sign-in code failed');
+    }
+  }
+  if (canSendSms) {
+    try {
+      await smsSender.sendSms({ to: phone, text });
       return 'sms';
     } catch (err) {
       logger.error({ err }, 'SMS delivery of a sign-in code failed');
     }
   }
-  try {
-    await mailer.sendMail({ to: recipient.email, subject, text });
-    return 'mail';
-  } catch (err) {
-    logger.error({ err }, 'mail delivery of a sign-in code failed');
-    throw new ApiError(503, 'codeNotDelivered', 'The sign-in code could not be sent');
-  }
+  throw new ApiError(503, 'codeNotDelivered', 'The sign-in code could not be sent');
 }

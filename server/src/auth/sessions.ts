@@ -13,6 +13,9 @@ import { loadProfile } from '../profile/queries';
 
 export type SessionLifetimes = Record<DeviceDescription['kind'], number>;
 
+/** Counted for each kind, so that a day on ward computers never signs out the phone that rings. */
+const MAX_SESSIONS_PER_DEVICE_KIND = 20;
+
 export async function createSession(
   work: UnitOfWork,
   userId: string,
@@ -20,6 +23,7 @@ export async function createSession(
   lifetimeMs: number,
 ): Promise<SessionGrant> {
   await revokeSessions(work, { userId, deviceId: device.id });
+  await evictSessions(work, userId, device.kind);
   const tokenFamily = generateToken();
   const refreshToken = `${tokenFamily}.${generateToken()}`;
   const expiresAt = new Date(work.now.getTime() + lifetimeMs);
@@ -53,6 +57,28 @@ export async function createSession(
     revocationToken: tokenFamily,
     profile,
   };
+}
+
+/** Revokes the least recently refreshed sessions, until one more is within the limit. */
+async function evictSessions(
+  work: UnitOfWork,
+  userId: string,
+  deviceKind: DeviceDescription['kind'],
+): Promise<void> {
+  const sessions = await selectActiveSessions(work.db, work.now)
+    .select(['sessions.id', 'deviceName'])
+    .where('userId', '=', userId)
+    .where('deviceKind', '=', deviceKind)
+    .orderBy('refreshedAt', 'desc')
+    .offset(MAX_SESSIONS_PER_DEVICE_KIND - 1)
+    .execute();
+  for (const { id, deviceName } of sessions) {
+    await revokeSessions(work, { userId, id });
+    await recordAuditEvent(
+      { ...work, user: { id: userId } },
+      { action: 'session.revoked', details: { deviceName } },
+    );
+  }
 }
 
 /**

@@ -40,7 +40,7 @@ export async function verifyCode(
     // The row lock orders this sign-in with a concurrent disabling or change of password.
     await work.db
       .updateTable('users')
-      .set({ language })
+      .set({ language, codeChannel: 'mail' })
       .where('id', '=', userId)
       .where('disabledAt', 'is', null)
       .returning('id')

@@ -1,8 +1,6 @@
 import type { Language } from '@tele/contract/common';
 import type { TicketOutcome } from '@tele/contract/privacy';
-import type { Mail } from '../platform/mail/mailer';
-
-type MailContent = Omit<Mail, 'to'>;
+import type { MailContent } from '../platform/mail/mailer';
 
 /** In both languages, since the support address has no language setting. It names nobody. */
 export function formatSupportMail(ticketNumber: number, publicUrl: string): MailContent {

@@ -1,10 +1,10 @@
 import { ApiError } from '@tele/contract/api';
 import { openTicketRecordType, type TicketOutcome } from '@tele/contract/privacy';
-import { queueMail } from '../admin/mail-queue';
 import { requireAccount } from '../admin/users/queries';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserWork } from '../platform/context';
 import { createNotFoundError } from '../platform/errors';
+import { queueMail } from '../platform/mail/mail-queue';
 import { eraseUser } from './erase-user';
 import { formatSupportMail, OUTCOME_MAILS } from './mail-texts';
 

@@ -1,13 +1,12 @@
 import type { UserFields } from '@tele/contract/admin';
-import type { Language } from '@tele/contract/common';
 import { profileRecordType } from '@tele/contract/profile';
 import { sql } from 'kysely';
 import { inviteUser } from '../../accounts/administration';
+import { suspendPasswordResets } from '../../accounts/reset-requests';
+import { queueSecurityNotice } from '../../accounts/security-notices';
 import { recordAuditEvents } from '../../platform/audit';
 import type { UnitOfWork } from '../../platform/context';
 import { createValidationError } from '../../platform/errors';
-import type { Mail } from '../../platform/mail/mailer';
-import { queueMail } from '../mail-queue';
 import type { Account } from './queries';
 
 interface UserUpdate {
@@ -21,17 +20,6 @@ interface UserChange extends UserUpdate {
 
 /** A clinician who became an administrator would still receive the requests that they had sent. */
 const FIELDS_FIXED_BY_ACTIVATION: (keyof UserFields)[] = ['identifier', 'role'];
-
-const ADDRESS_CHANGE_MAILS: Record<Language, Omit<Mail, 'to'>> = {
-  en: {
-    subject: 'The address of your Tele-expertise account has changed',
-    text: 'An administrator has changed the e-mail address of your account. If you did not ask for this, tell your support team now.',
-  },
-  fr: {
-    subject: 'L’adresse de votre compte Télé-expertise a changé',
-    text: 'Un administrateur a modifié l’adresse e-mail de votre compte. Si vous ne l’avez pas demandé, prévenez votre support sans attendre.',
-  },
-};
 
 export function listChangedFields(account: Account, fields: UserFields): (keyof UserFields)[] {
   const fieldNames = Object.keys(fields) as (keyof UserFields)[];
@@ -79,11 +67,16 @@ function assertChangeAllowed({ account, fields, changedFields }: UserChange): vo
   }
 }
 
-async function notifyUser(work: UnitOfWork, { account, changedFields }: UserChange): Promise<void> {
+async function notifyUser(
+  work: UnitOfWork,
+  { account, fields, changedFields }: UserChange,
+): Promise<void> {
   work.feed.publishRecord(profileRecordType, account.id, [account.id]);
   // The address receives password links and sign-in codes, so its owner must learn of a change.
   if (account.hasPassword && changedFields.includes('email')) {
-    await queueMail(work, { to: account.email, ...ADDRESS_CHANGE_MAILS[account.language] });
+    await suspendPasswordResets(work, account.id);
+    await queueSecurityNotice(work, account, 'addressRemoved');
+    await queueSecurityNotice(work, fields, 'addressAdded');
   }
   const isInvitationOutdated =
     changedFields.includes('email') || changedFields.includes('identifier');

@@ -22,6 +22,7 @@ export interface Tables {
     phone: string | null;
     language: Generated<Language>;
     passwordHash: string | null;
+    resetSuspendedUntil: Date | null;
     codeChannel: Generated<'mail' | 'sms'>;
     encryptedTotpSecret: string | null;
     lastTotpStep: Generated<number>;

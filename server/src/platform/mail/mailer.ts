@@ -1,7 +1,10 @@
-export interface Mail {
-  to: string;
+export interface MailContent {
   subject: string;
   text: string;
+}
+
+export interface Mail extends MailContent {
+  to: string;
 }
 
 export interface Mailer {

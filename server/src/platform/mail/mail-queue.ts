@@ -1,13 +1,13 @@
 import { DAY_MS, instantSchema } from '@tele/contract/common';
 import * as z from 'zod';
-import type { UnitOfWork } from '../platform/context';
-import { handleJob, scheduleJob } from '../platform/jobs/job';
-import type { Mail } from '../platform/mail/mailer';
+import type { UnitOfWork } from '../context';
+import { handleJob, scheduleJob } from '../jobs/job';
+import type { Mail } from './mailer';
 
 const RETRY_PERIOD_MS = 7 * DAY_MS;
 
 const mailJobType = {
-  name: 'admin.sendMail',
+  name: 'platform.sendMail',
   payloadSchema: z.object({
     mail: z.object({ to: z.string(), subject: z.string(), text: z.string() }),
     expiresAt: instantSchema,
