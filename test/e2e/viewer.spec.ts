@@ -114,14 +114,15 @@ test('an MR starts in its own window, which a drag changes, and has no HU', asyn
 test('a preview says so, and cannot be measured until it is lossless', async ({ openInbox }) => {
   const page = await openInbox(generateNumberedSeries(1));
   const heldRoutes: Route[] = [];
-  await page.route('**/opening-detail', (route) => heldRoutes.push(route));
+  await page.route(/\/(opening-detail|segments)/, (route) => heldRoutes.push(route));
   const viewer = await openViewer(page);
   const measureImage = () => dragAcross(viewer.locator('#image'), { from: 0.25, to: 0.75 });
 
   await expect(findText(viewer, 'Preview, not for measuring')).toBeVisible();
   await findButton(viewer, 'Length').tap();
   await measureImage();
-  await heldRoutes[0].continue();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await page.unrouteAll();
   await expect(findText(viewer, 'Preview')).toBeHidden();
   await expect(viewer.locator('#measurement')).toBeHidden();
 
