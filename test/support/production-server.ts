@@ -1,9 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { PROJECT_DIRECTORY } from '../../scripts/shipped-modules';
+import type { MediaStore } from '../../server/src/platform/storage/media-store';
 import { createStorageServices, storageSettingsSchema } from '../../server/src/production/storage';
 import { startSeaweedFs } from '../interop/support/seaweedfs';
 import { findFreePort, startProgram } from './program';
 import { startRegion } from './region';
+
+const WARM_UP_WRITE_COUNT = 6;
+const WARM_UP_BYTES = 600_000;
 
 type Settings = Record<string, string>;
 
@@ -51,6 +55,7 @@ export async function startProductionRegion(overrides: Settings = {}) {
     createStorageServices(storageSettingsSchema.parse(storageSettings)),
   );
   await region.server.jobs.stop();
+  await warmUpStorage(region.services.mediaStore);
 
   const settings = {
     ...storageSettings,
@@ -79,4 +84,13 @@ export async function startProductionRegion(overrides: Settings = {}) {
       await seaweedFs.stop();
     },
   };
+}
+
+/** A new SeaweedFS blocks its first concurrent writes for about 15 s, which would skew a benchmark. */
+function warmUpStorage(mediaStore: MediaStore) {
+  return Promise.all(
+    Array.from({ length: WARM_UP_WRITE_COUNT }, (_value, index) =>
+      mediaStore.writeObject(`warm-up/${index}`, Buffer.alloc(WARM_UP_BYTES)),
+    ),
+  );
 }
