@@ -1,5 +1,5 @@
 import { photoViewSchema } from '@tele/contract/attachments';
-import { attachBytes } from '../../server/src/attachments/attach-bytes';
+import { attachBytes } from './attach-bytes';
 import { sampleCases, type CaseName } from './cases';
 import { drawLesionPhoto, type Lesion } from './draw-lesion';
 import { createSampleWork, type SampleRegion } from './insert-cases';

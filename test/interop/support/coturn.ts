@@ -1,11 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { createHash, randomBytes, X509Certificate } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort, startProgram } from '../../support/program';
+import { buildChromiumTrustArg, createCertificate } from './certificate';
 
 const HOST = '127.0.0.1';
 const DOCS_PATH = path.resolve(import.meta.dirname, '../../../docs/calls.md');
@@ -18,7 +18,7 @@ export async function startCoturn() {
   const configPath = path.join(directory, 'turnserver.conf');
   const [port, tlsPort] = await Promise.all([findFreePort(), findFreePort()]);
   const secret = randomBytes(32).toString('hex');
-  const certificate = await createCertificate(directory);
+  const certificate = createCertificate(directory);
   const config = await buildConfig({
     'listening-ip': HOST,
     'relay-ip': HOST,
@@ -50,7 +50,7 @@ export async function startCoturn() {
       tls: `turns:${HOST}:${tlsPort}`,
     },
     /** Makes Chromium trust this relay's certificate. */
-    chromiumArgs: [`--ignore-certificate-errors-spki-list=${certificate.publicKeyHash}`],
+    chromiumArgs: [buildChromiumTrustArg(certificate.certificatePath)],
     /** Drops every allocation. */
     async restart() {
       await program.stop();
@@ -69,20 +69,6 @@ async function buildConfig(overrides: Record<string, string | number>) {
     ...documentedConfig.split('\n').filter((line) => !(line.split('=')[0] in overrides)),
     ...Object.entries(overrides).map(([name, value]) => `${name}=${value}`),
   ].join('\n');
-}
-
-async function createCertificate(directory: string) {
-  const certificatePath = path.join(directory, 'certificate.pem');
-  const keyPath = path.join(directory, 'key.pem');
-  const args = `req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=${HOST}`.split(' ');
-  execFileSync('openssl', [...args, '-keyout', keyPath, '-out', certificatePath], {
-    stdio: 'pipe',
-  });
-  const { publicKey } = new X509Certificate(await readFile(certificatePath));
-  const publicKeyHash = createHash('sha256')
-    .update(publicKey.export({ type: 'spki', format: 'der' }))
-    .digest('base64');
-  return { certificatePath, keyPath, publicKeyHash };
 }
 
 function isPortOpen(port: number) {

@@ -1,3 +1,4 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../i18n/strings';
 
 export const attachmentStrings = defineStrings({
@@ -5,7 +6,7 @@ export const attachmentStrings = defineStrings({
     attachments: 'Images and files',
     photo: 'Photo',
     numberedPhoto: (number: number) => `Photo ${number}`,
-    views: { overview: 'Overview', midRange: 'Mid-range', closeUp: 'Close-up' },
+    views: vocabulary.en.photoViews,
     states: {
       local: 'Queued',
       uploading: 'Uploading',
@@ -42,7 +43,7 @@ export const attachmentStrings = defineStrings({
     attachments: 'Images et fichiers',
     photo: 'Photo',
     numberedPhoto: (number) => `Photo ${number}`,
-    views: { overview: 'Vue large', midRange: 'Mi-distance', closeUp: 'Gros plan' },
+    views: vocabulary.fr.photoViews,
     states: {
       local: 'En attente',
       uploading: 'En transfert',

@@ -1,3 +1,4 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../../i18n/strings';
 
 export const strokeStrings = defineStrings({
@@ -15,22 +16,12 @@ export const strokeStrings = defineStrings({
     onsetDate: 'Date',
     onsetTime: 'Time',
     wasYesterday: 'It was yesterday',
-    onsetKinds: { witnessed: 'Witnessed onset', lastKnownWell: 'Last known well' },
+    ...vocabulary.en.stroke,
     lateOnsetWarning: 'Onset was more than 24 hours ago. Check the date. You can still send.',
-    nihss: 'NIHSS (0–42)',
-    anticoagulant: 'On anticoagulant',
-    anticoagulantStatuses: { yes: 'Yes', no: 'No', unknown: 'Unknown' },
-    drug: 'Drug',
-    lastDose: 'Last dose',
     lastDoseHint: 'When, and how much',
     optionalTitle: 'If you have them (optional)',
-    deficitSide: 'Side of the deficit',
-    deficitSides: { left: 'Left', right: 'Right', both: 'Both', unspecified: 'Not stated' },
-    bloodPressure: 'Blood pressure (mmHg)',
     bloodPressureHint: 'Such as 150/90',
-    glucose: 'Glucose',
     glucoseUnit: 'Glucose unit',
-    weight: 'Weight (kg)',
     callbackPhone: 'Callback number',
   },
   fr: {
@@ -47,23 +38,13 @@ export const strokeStrings = defineStrings({
     onsetDate: 'Date',
     onsetTime: 'Heure',
     wasYesterday: 'C’était hier',
-    onsetKinds: { witnessed: 'Début constaté', lastKnownWell: 'Dernière fois vu sans déficit' },
+    ...vocabulary.fr.stroke,
     lateOnsetWarning:
       'Le début remonte à plus de 24 heures. Vérifiez la date. L’envoi reste possible.',
-    nihss: 'NIHSS (0–42)',
-    anticoagulant: 'Sous anticoagulant',
-    anticoagulantStatuses: { yes: 'Oui', no: 'Non', unknown: 'Inconnu' },
-    drug: 'Médicament',
-    lastDose: 'Dernière prise',
     lastDoseHint: 'Quand, et quelle dose',
     optionalTitle: 'Si vous en disposez (facultatif)',
-    deficitSide: 'Côté du déficit',
-    deficitSides: { left: 'Gauche', right: 'Droit', both: 'Bilatéral', unspecified: 'Non précisé' },
-    bloodPressure: 'Pression artérielle (mmHg)',
     bloodPressureHint: 'Par exemple 150/90',
-    glucose: 'Glycémie',
     glucoseUnit: 'Unité de la glycémie',
-    weight: 'Poids (kg)',
     callbackPhone: 'Numéro de rappel',
   },
 });

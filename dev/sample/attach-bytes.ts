@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { detectAttachmentKind, type AttachmentDescriptor } from '@tele/contract/attachments';
-import { selectPatient } from '../patients/queries';
-import type { UserWork } from '../platform/context';
-import { computeSha256 } from '../platform/crypto';
-import { lockRequest } from '../requests/access';
-import { addAttachment } from './add-attachment';
-import { storeAttachmentContent } from './attachment-content';
-import { linkAttachments } from './link-attachments';
+import { selectPatient } from '../../server/src/patients/queries';
+import type { UserWork } from '../../server/src/platform/context';
+import { computeSha256 } from '../../server/src/platform/crypto';
+import { lockRequest } from '../../server/src/requests/access';
+import { addAttachment } from '../../server/src/attachments/add-attachment';
+import { storeAttachmentContent } from '../../server/src/attachments/attachment-content';
+import { linkAttachments } from '../../server/src/attachments/link-attachments';
 
 interface ReceivedFile extends Partial<
   Pick<AttachmentDescriptor, 'id' | 'photoView' | 'fileName'>
