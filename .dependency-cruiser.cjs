@@ -14,7 +14,7 @@ module.exports = {
     forbid(
       'contract-is-self-contained',
       { path: '^contract/' },
-      { pathNot: ['^contract/', 'node_modules/(zod|xstate|date-fns)/'] },
+      { pathNot: ['^contract/', 'node_modules/(zod|xstate)/'] },
     ),
     forbid(
       'workspaces-share-only-the-contract',
