@@ -8,6 +8,7 @@ import {
 } from '@tele/contract/requests';
 import { sql, type RawBuilder } from 'kysely';
 import type { Reader } from '../platform/feed/sources';
+import { buildPatientCondition } from './patient-search';
 import { loadRequestRecords } from './request-records';
 
 const HISTORY_PAGE_SIZE = 50;
@@ -34,13 +35,8 @@ export async function listFinishedRequests(
   const conditions = [sql`is_finished`];
   if (type) conditions.push(sql`type = ${type}`);
   if (before) conditions.push(sql`(updated_at, id) < (${before.updatedAt}, ${before.id})`);
-  // Folded words hold only letters and digits, so they contain no LIKE wildcard.
-  const patterns = splitFoldedWords(search).map((word) => `%${word}%`);
-  if (patterns.length > 0) {
-    conditions.push(sql`(
-      select search_text like all(${patterns}) from patients where patients.id = patient_id
-    )`);
-  }
+  const words = splitFoldedWords(search);
+  if (words.length > 0) conditions.push(await buildPatientCondition(reader.db, words));
 
   const condition = sql.join(conditions, sql` and `);
   const ids = await listRequestIds(reader, mailbox, condition, HISTORY_PAGE_SIZE + 1);
