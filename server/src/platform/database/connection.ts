@@ -21,6 +21,8 @@ export interface DatabaseSettings {
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** A new connection has no prepared statements, so an alert after a quiet minute would be slow. */
 const IDLE_TIMEOUT_MS = 240_000;
+/** A server whose machine is lost keeps its locks until PostgreSQL ends its transactions. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function connectDatabase(settings: DatabaseSettings, logger: Logger): Database {
   const types = new pg.TypeOverrides();
@@ -33,6 +35,8 @@ export function connectDatabase(settings: DatabaseSettings, logger: Logger): Dat
     max: settings.poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
     types,
   });
   // An error event with no listener ends the process, for idle and checked-out clients alike.
