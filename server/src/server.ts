@@ -5,6 +5,7 @@ import type { ServerContext } from './platform/context';
 import { connectDatabase } from './platform/database/connection';
 import { connectMessageBus } from './platform/database/message-bus';
 import { migrateDatabase } from './platform/database/migrate';
+import { DocumentCache } from './platform/feed/document-cache';
 import { FeedBroadcaster } from './platform/feed/feed-broadcaster';
 import { createFeedRoutes } from './platform/feed/routes';
 import { createHttpServer } from './platform/http/http-server';
@@ -45,11 +46,10 @@ export async function closeServerContext({ bus, db }: ServerContext): Promise<vo
 export async function createServer(services: ServerServices): Promise<Server> {
   const features = createFeatures(services);
   const context = await openServerContext(services, features);
-  const feedSources = {
-    records: features.flatMap((feature) => feature.recordSources ?? []),
-    documents: features.flatMap((feature) => feature.documentSources ?? []),
-  };
-  const broadcaster = new FeedBroadcaster(context, feedSources.documents);
+  const recordSources = features.flatMap((feature) => feature.recordSources ?? []);
+  const documentSources = features.flatMap((feature) => feature.documentSources ?? []);
+  const documentCache = new DocumentCache(context, documentSources);
+  const broadcaster = new FeedBroadcaster(context, documentCache);
   const jobs = new JobRunner(context, [
     platformRetentionJob,
     mailJob,
@@ -59,7 +59,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   const http = await createHttpServer(context);
   const routeHandlers = [
     ...systemRouteHandlers,
-    ...createFeedRoutes(feedSources, broadcaster),
+    ...createFeedRoutes(recordSources, documentCache, broadcaster),
     ...features.flatMap((feature) => feature.routes ?? []),
   ];
   for (const registerRoute of routeHandlers) registerRoute(http, context);

@@ -76,6 +76,7 @@ export class Connection {
         const subscription: FeedSubscription = {
           accessToken: this.api.getAccessToken(),
           cursor: this.feed.getCursor(),
+          documentsVersion: this.feed.getDocumentsVersion(),
         };
         socket.send(JSON.stringify(subscription));
       },

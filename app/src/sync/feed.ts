@@ -23,6 +23,7 @@ const snapshotTimeTable = defineCacheTable<string>('snapshotTime');
 export const cursorTable = defineCacheTable<FeedCursor>('feedCursor');
 /** Shared documents by name. They hold no patient data, and a snapshot does not replace them. */
 export const documentTable = defineLocalTable<unknown>('sharedDocuments');
+const documentsVersionTable = defineLocalTable<string>('sharedDocumentsVersion');
 export const serverContactTable = defineLocalTable<ServerContact>('serverContact');
 
 /** A snapshot holds only open and recent records, so renewing it keeps the cache bounded. */
@@ -43,6 +44,10 @@ export class Feed {
     return this.store.getRow(cursorTable, SINGLE_ROW_ID);
   }
 
+  getDocumentsVersion(): string | undefined {
+    return this.store.getRow(documentsVersionTable, SINGLE_ROW_ID);
+  }
+
   /** The server's time, estimated from the last contact. Use it for every clinical time. */
   getServerTime(): Date {
     const contact = this.store.getRow(serverContactTable, SINGLE_ROW_ID);
@@ -53,18 +58,20 @@ export class Feed {
     let hasMore = true;
     while (hasMore) {
       const cursor = this.isSnapshotExpired() ? {} : { ...this.getCursor() };
-      const update = await this.api.callRoute(feedRoutes.readFeed, cursor, { signal });
+      const input = { ...cursor, documentsVersion: this.getDocumentsVersion() };
+      const update = await this.api.callRoute(feedRoutes.readFeed, input, { signal });
       await this.applyUpdate(update);
       hasMore = update.page.hasMore;
     }
   }
 
   /** Saves the records and the cursor in one write. Rejects when a page is missing. */
-  applyUpdate({ page, documents = {}, serverTime }: FeedUpdate): Promise<void> {
+  applyUpdate(update: FeedUpdate): Promise<void> {
+    const { page, serverTime } = update;
     const contact = { serverTime, clockOffsetMs: Date.parse(serverTime) - this.clock.now() };
     return this.store.write(() => [
       ...(page ? this.buildPageChanges(page, serverTime) : []),
-      ...this.buildDocumentChanges(documents),
+      ...this.buildDocumentChanges(update),
       ...this.buildContactChanges(contact),
     ]);
   }
@@ -104,8 +111,12 @@ export class Feed {
     ];
   }
 
-  private buildDocumentChanges(documents: Record<string, unknown>): RowChange[] {
-    return Object.entries(documents).map(([name, value]) => putRow(documentTable, name, value));
+  private buildDocumentChanges({ documents, documentsVersion }: FeedUpdate): RowChange[] {
+    if (!documents || !documentsVersion) return [];
+    return [
+      ...Object.entries(documents).map(([name, value]) => putRow(documentTable, name, value)),
+      putRow(documentsVersionTable, SINGLE_ROW_ID, documentsVersion),
+    ];
   }
 
   /** Heartbeats are frequent, so the contact is saved only when its minute or offset changes. */

@@ -19,10 +19,14 @@ export const feedPageSchema = z.object({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
+/** A digest of the shared documents. A device that names the current one is not sent them again. */
+export const documentsVersionSchema = z.string().max(64).optional();
+
 export const feedUpdateSchema = z.object({
   serverTime: instantSchema,
   page: feedPageSchema.optional(),
   documents: z.record(z.string(), z.unknown()).optional(),
+  documentsVersion: documentsVersionSchema,
 });
 /** Every server-to-client socket message. A heartbeat is an update whose page has no changes. */
 export type FeedUpdate = z.infer<typeof feedUpdateSchema>;
@@ -31,6 +35,7 @@ export type FeedUpdate = z.infer<typeof feedUpdateSchema>;
 export const feedSubscriptionSchema = z.object({
   accessToken: z.string(),
   cursor: feedCursorSchema.optional(),
+  documentsVersion: documentsVersionSchema,
 });
 export type FeedSubscription = z.infer<typeof feedSubscriptionSchema>;
 

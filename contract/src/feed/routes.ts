@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineRoute } from '../api';
 import { idSchema } from '../common';
-import { feedPageSchema, feedUpdateSchema } from './messages';
+import { documentsVersionSchema, feedPageSchema, feedUpdateSchema } from './messages';
 
 export const feedRoutes = {
   readFeed: defineRoute({
@@ -13,6 +13,7 @@ export const feedRoutes = {
     input: {
       epoch: idSchema.optional(),
       sequence: z.coerce.number<number>().int().min(0).default(0),
+      documentsVersion: documentsVersionSchema,
     },
     output: feedUpdateSchema.extend({ page: feedPageSchema }),
   }),

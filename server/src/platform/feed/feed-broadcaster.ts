@@ -1,23 +1,25 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { HEARTBEAT_INTERVAL_MS } from '@tele/contract/feed';
-import { Mutex } from 'es-toolkit/promise';
+import { chunk } from 'es-toolkit/array';
 import type { ServerContext } from '../context';
+import type { DocumentCache } from './document-cache';
 import { FeedTopic } from './feed-batch';
 import type { FeedSubscriber } from './feed-subscriber';
 import { HeartbeatScheduler } from './heartbeat-scheduler';
-import { readDocuments } from './read-feed';
-import type { DocumentSource } from './sources';
+
+/** Documents sent to thousands of sockets at once would block the event loop for every request. */
+const SOCKETS_PER_BATCH = 20;
+const BATCH_INTERVAL_MS = 10;
 
 /** Routes notifications and heartbeats to the sockets of this process. */
 export class FeedBroadcaster {
   private readonly subscribersByUserId = new Map<string, Set<FeedSubscriber>>();
   private readonly heartbeats: HeartbeatScheduler;
   private readonly documentsTimer: NodeJS.Timeout;
-  private readonly documentsMutex = new Mutex();
-  private documents: Record<string, unknown> | undefined;
 
   constructor(
     private readonly context: ServerContext,
-    private readonly documentSources: DocumentSource[],
+    private readonly documentCache: DocumentCache,
   ) {
     const refreshDocuments = (): void => {
       this.broadcastDocuments().catch((err: unknown) => {
@@ -35,7 +37,6 @@ export class FeedBroadcaster {
     const subscribers = this.subscribersByUserId.get(subscriber.user.id) ?? new Set();
     this.subscribersByUserId.set(subscriber.user.id, subscribers.add(subscriber));
     this.heartbeats.addSubscriber(subscriber);
-    if (this.documents) subscriber.sendUpdate({ documents: this.documents });
     void subscriber.sendChanges();
   }
 
@@ -62,15 +63,15 @@ export class FeedBroadcaster {
   }
 
   private async broadcastDocuments(): Promise<void> {
-    await this.documentsMutex.acquire();
-    try {
-      const { db, clock } = this.context;
-      const documents = await readDocuments(db, this.documentSources, clock.now());
-      if (JSON.stringify(documents) === JSON.stringify(this.documents)) return;
-      this.documents = documents;
-      for (const subscriber of this.listSubscribers()) subscriber.sendUpdate({ documents });
-    } finally {
-      this.documentsMutex.release();
+    const { documentsVersion } = await this.documentCache.reloadDocuments();
+    const outdatedSubscribers = this.listSubscribers().filter(
+      (subscriber) => subscriber.documentsVersion !== documentsVersion,
+    );
+    for (const batch of chunk(outdatedSubscribers, SOCKETS_PER_BATCH)) {
+      // The documents can change again during a broadcast.
+      const documents = await this.documentCache.readDocuments();
+      for (const subscriber of batch) subscriber.sendDocuments(documents);
+      await sleep(BATCH_INTERVAL_MS);
     }
   }
 }

@@ -3,6 +3,7 @@ import type { FeedCursor } from '@tele/contract/api';
 import { hasReachedCursor, SocketCloseCode, type FeedUpdate } from '@tele/contract/feed';
 import type { ServerContext } from '../context';
 import type { SessionUser } from '../sessions/active-sessions';
+import type { VersionedDocuments } from './document-cache';
 import { readFeedPage } from './read-feed';
 import type { RecordSource } from './sources';
 
@@ -20,6 +21,7 @@ export class FeedSubscriber {
     private readonly socket: WebSocket,
     readonly user: SessionUser,
     private cursor: FeedCursor | undefined,
+    public documentsVersion: string | undefined,
   ) {}
 
   sendUpdate(content: Omit<FeedUpdate, 'serverTime'>): void {
@@ -29,6 +31,12 @@ export class FeedSubscriber {
     }
     const update: FeedUpdate = { ...content, serverTime: this.context.clock.now().toISOString() };
     this.socket.send(JSON.stringify(update));
+  }
+
+  sendDocuments(documents: VersionedDocuments): void {
+    if (documents.documentsVersion === this.documentsVersion) return;
+    this.documentsVersion = documents.documentsVersion;
+    this.sendUpdate(documents);
   }
 
   /** `latestCursor` is undefined when the session has ended. */

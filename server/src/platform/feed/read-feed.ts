@@ -1,9 +1,17 @@
 import type { FeedCursor } from '@tele/contract/api';
 import type { FeedChange, FeedPage } from '@tele/contract/feed';
+import { Semaphore } from 'es-toolkit/promise';
 import type { Database } from '../database/connection';
 import { startNewEpoch } from './feed-batch';
 import { MAX_ENTRIES_PER_PAGE, queryFeedTail } from './session-feeds';
-import type { DocumentSource, Reader, RecordSource } from './sources';
+import type { Reader, RecordSource } from './sources';
+
+/**
+ * After a restore every device asks for a snapshot. Unlimited, they would fill the pool's queue, so
+ * that no alert got through and no snapshot ended before its timeout.
+ */
+const MAX_CONCURRENT_SNAPSHOTS = 4;
+const snapshotSlots = new Semaphore(MAX_CONCURRENT_SNAPSHOTS);
 
 /**
  * Returns the changes after `cursor`, a snapshot when the feed cannot continue from it, or
@@ -55,18 +63,6 @@ export function readLatestCursor(db: Database, userId: string): Promise<FeedCurs
     .executeTakeFirstOrThrow();
 }
 
-export async function readDocuments(
-  db: Database,
-  sources: DocumentSource[],
-  now: Date,
-): Promise<Record<string, unknown>> {
-  const documents: Record<string, unknown> = {};
-  for (const source of sources) {
-    documents[source.type.name] = await source.loadDocument(db, now);
-  }
-  return documents;
-}
-
 async function loadChanges(
   reader: Reader,
   source: RecordSource,
@@ -79,13 +75,18 @@ async function loadChanges(
 }
 
 async function readSnapshot(reader: Reader, sources: RecordSource[]): Promise<FeedPage> {
-  // The cursor is read first: a concurrent change is then delivered twice rather than never.
-  const cursor = await readLatestCursor(reader.db, reader.userId);
-  const changes: FeedChange[] = [];
-  for (const source of sources) {
-    for (const record of await source.loadSnapshot(reader)) {
-      changes.push({ type: source.type.name, id: record.id, record });
+  await snapshotSlots.acquire();
+  try {
+    // The cursor is read first: a concurrent change is then delivered twice rather than never.
+    const cursor = await readLatestCursor(reader.db, reader.userId);
+    const changes: FeedChange[] = [];
+    for (const source of sources) {
+      for (const record of await source.loadSnapshot(reader)) {
+        changes.push({ type: source.type.name, id: record.id, record });
+      }
     }
+    return { previousCursor: null, cursor, changes, hasMore: false };
+  } finally {
+    snapshotSlots.release();
   }
-  return { previousCursor: null, cursor, changes, hasMore: false };
 }

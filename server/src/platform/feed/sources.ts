@@ -20,8 +20,3 @@ export interface DocumentSource<Value = unknown> {
   type: SharedDocumentType<Value>;
   loadDocument(db: Database, now: Date): Promise<Value>;
 }
-
-export interface FeedSources {
-  records: RecordSource[];
-  documents: DocumentSource[];
-}
