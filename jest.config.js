@@ -10,14 +10,56 @@ const esmPackageNames = globSync('{,app/}node_modules/{*,@*/*}/package.json', {
   .filter((manifest) => manifest.type === 'module')
   .map((manifest) => manifest.name);
 
+const swcTransformer = [
+  '@swc/jest',
+  {
+    jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } },
+    inputSourceMap: false,
+  },
+];
+
+function buildIgnorePatterns(transformedPackageNames) {
+  return [`/node_modules/(?!(${transformedPackageNames.join('|')})/)`];
+}
+
 const shared = {
   testEnvironment: 'node',
-  transform: {
-    '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, inputSourceMap: false }],
-  },
-  transformIgnorePatterns: [`/node_modules/(?!(${esmPackageNames.join('|')})/)`],
+  transform: { '\\.(tsx?|m?js)$': swcTransformer },
+  transformIgnorePatterns: buildIgnorePatterns(esmPackageNames),
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/.dev', '<rootDir>/dist'],
 };
+
+/**
+ * Renders the app on React Native's mocks of its native side. The preset's own environment is not
+ * used, because it would give the server the `react-native` exports of its packages.
+ */
+function definePhoneProject(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    transform: {
+      // Only React Native's Flow sources need Babel, which is slower.
+      '/node_modules/@?react-native/.*\\.js$': [
+        'babel-jest',
+        { configFile: './app/babel.config.cjs' },
+      ],
+      ...shared.transform,
+    },
+    transformIgnorePatterns: buildIgnorePatterns([
+      ...esmPackageNames,
+      '@?react-native',
+      '@react-navigation',
+      '@shopify/flash-list',
+    ]),
+    setupFiles: [
+      '@shopify/flash-list/jestSetup',
+      '@testing-library/react-native/dont-cleanup-after-each',
+    ],
+    testMatch: [`<rootDir>/test/phone/{,${platform}/}*.test.ts`],
+  };
+}
 
 export default {
   testTimeout: 60_000,
@@ -26,8 +68,10 @@ export default {
       ...shared,
       displayName: 'core',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(interop|production)/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(interop|phone|production)/'],
     },
+    definePhoneProject('ios'),
+    definePhoneProject('android'),
     { ...shared, displayName: 'interop', testMatch: ['<rootDir>/test/interop/**/*.test.ts'] },
   ],
 };

@@ -19,7 +19,7 @@ import { waitUntil } from './wait-until';
 
 export type HeadlessApp = Awaited<ReturnType<typeof startHeadlessApp>>;
 
-function openNodeSocket(url: string, listeners: SocketListeners) {
+export function openNodeSocket(url: string, listeners: SocketListeners) {
   return new WebSocket(url)
     .on('open', () => listeners.onOpen())
     .on('message', (data) => listeners.onMessage(data.toString()))
