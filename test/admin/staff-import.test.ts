@@ -1,6 +1,7 @@
 import { adminRoutes } from '@tele/contract/admin';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
+import { RUN_COUNT, SEED } from '../fuzz/fuzzing';
 import { waitForLinkToken } from '../support/accounts';
 import { sendStaffList } from '../support/admin';
 import { startRegion, type TestRegion } from '../support/region';
@@ -163,5 +164,5 @@ test('no cell content causes a server error', async () => {
     await importFile(file).catch((error) => expect(error.status).toBe(400));
   });
 
-  await fc.assert(property, { seed: 1, numRuns: 100 });
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT * 5 });
 });

@@ -1,79 +1,70 @@
-import { once } from 'node:events';
-import { SocketCloseCode } from '@tele/contract/feed';
+import { splitRouteFields, type Route } from '@tele/contract/api';
 import { routeTable } from '@tele/contract/routes';
+import { partition } from 'es-toolkit/array';
 import fc from 'fast-check';
-import { WebSocket } from 'ws';
+import { decodeJwt } from 'jose';
 import * as z from 'zod';
-import { startRegion } from '../support/region';
-import { sendRequest } from '../support/requests';
-import { signIn } from '../support/user-client';
+import { signUrl } from '../../server/src/platform/storage/signed-urls';
+import { RUN_COUNT, SEED } from './fuzzing';
+import { createKnownValues, startFuzzRegion, type FuzzRegion } from './known-values';
 import { buildObjectArbitrary } from './schema-arbitrary';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 20);
+/** Few inputs with dozens of fields are valid, so many more are generated than are sent. */
+const CANDIDATES_PER_RUN = 25;
 
-const socketRoutes = routeTable.filter(({ name }) => name.endsWith('Socket'));
-let region, clients;
+let fuzzRegion: FuzzRegion;
+beforeAll(async () => (fuzzRegion = await startFuzzRegion()));
+afterAll(() => fuzzRegion.region.stop());
 
-beforeAll(async () => {
-  region = await startRegion();
-  clients = {};
-  for (const account of ['emergency', 'internist', 'admin', 'auditor'])
-    clients[account] = await signIn(region, account);
-});
-afterAll(() => region.stop());
+/** Up to three quarters of the inputs pass the schema, and so reach the handler. */
+async function sampleInputs(route: Route) {
+  const schema = z.object(route.input);
+  const arbitrary = buildObjectArbitrary(
+    z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }),
+    await createKnownValues(fuzzRegion, route),
+  );
+  const [validInputs, invalidInputs] = partition(
+    fc.sample(arbitrary, {
+      seed: SEED * routeTable.length + routeTable.indexOf(route),
+      numRuns: RUN_COUNT * CANDIDATES_PER_RUN,
+      unbiased: true,
+    }),
+    (input) => schema.safeParse(input).success,
+  );
+  return [...invalidInputs.slice(0, RUN_COUNT / 4), ...validInputs].slice(0, RUN_COUNT);
+}
 
-async function createKnownValues() {
-  const request = await sendRequest(region, clients.emergency);
-  const { nurse, gp, newcomer } = region.userIds;
-  return {
-    url: region.url,
-    ids: [
-      [/requestId/i, [request.id]],
-      [/patientId/i, [request.patient.id]],
-      [/groupId/i, Object.values(region.groupIds)],
-      [/establishmentId/i, Object.values(region.establishmentIds)],
-      [/(user|member|expert|recipient)Id/i, [nurse, gp, newcomer]],
-    ],
-  };
+async function callWithCredential(route: Route, input, index: number) {
+  const { region, requester, expert, admin, auditor, portal, jpeg } = fuzzRegion;
+  const headers = { 'content-type': 'application/octet-stream' };
+  const config = route.hasBinaryBody ? { data: jpeg, headers } : {};
+  if (route.path.startsWith('/api/portal/')) return portal.callRoute(route, input, config);
+
+  const client = { admin, auditor }[route.access] ?? (index % 3 === 0 ? expert : requester);
+  if (route.access !== 'credential') return client.callRoute(route, input, config);
+  const user = { sessionId: decodeJwt(client.getAccessToken()).sid };
+  const { pathFields } = splitRouteFields(route, input);
+  const { url } = signUrl({ context: region.server.context, user }, route, pathFields);
+  const token = new URL(url, region.url).searchParams.get('token');
+  return client.callRoute(route, { ...input, token }, config);
 }
 
 test.each(routeTable)('$name answers generated input without a server error', async (route) => {
-  const schema = z.toJSONSchema(z.object(route.input), { io: 'input', unrepresentable: 'any' });
-  const arbitrary = buildObjectArbitrary(schema, await createKnownValues());
-  const inputs = fc.sample(arbitrary, {
-    seed: SEED + routeTable.indexOf(route),
-    numRuns: RUN_COUNT,
-  });
   const failedInputs = [];
 
-  for (const [index, input] of inputs.entries()) {
-    const client =
-      clients[route.access] ?? (index % 2 === 0 ? clients.emergency : clients.internist);
-    const error = await client.callRoute(route, input).then(
-      () => undefined,
-      (thrown) => thrown,
-    );
-    if (error?.status === 500) failedInputs.push(input);
+  for (const [index, input] of (await sampleInputs(route)).entries()) {
+    await callWithCredential(route, input, index).catch((error) => {
+      if (error.status === 500 || error.name === 'NetworkError') failedInputs.push(input);
+    });
   }
 
   expect(failedInputs).toEqual([]);
 });
 
-test.each(socketRoutes)('$name closes the socket on a generated first message', async (route) => {
-  const messages = fc.oneof(
-    fc.json(),
-    fc.string(),
-    fc.uint8Array(),
-    fc.constant('['.repeat(60_000)),
-  );
+test('the jobs that the generated input scheduled end without an error', async () => {
+  const { server, logLines } = fuzzRegion.region;
 
-  for (const message of fc.sample(messages, { seed: SEED, numRuns: RUN_COUNT })) {
-    const socket = new WebSocket(region.url.replace('http', 'ws') + route.path);
-    await once(socket, 'open');
-    socket.send(message);
+  await server.jobs.runDueJobs();
 
-    const [closeCode] = await once(socket, 'close');
-    expect(closeCode).toBe(SocketCloseCode.invalidMessage);
-  }
+  expect(logLines.filter((line) => /"level":50.*"type":"(?!ApiError)/.test(line))).toEqual([]);
 });

@@ -26,8 +26,8 @@ const EDGE_DATES = [
 const WRONG_TYPES = [null, true, 7, 'text', [], {}];
 
 export interface KnownValues {
-  /** Ids of existing records, by a pattern of the field names that take them. */
-  ids: [fieldPattern: RegExp, ids: string[]][];
+  /** Values that name existing records, by the name of the field that takes them. */
+  valuesByField: Record<string, unknown[]>;
   /** The only URL that is generated, so that no call leaves the test's own servers. */
   url: string;
 }
@@ -41,10 +41,8 @@ function buildStringArbitrary(schema, fieldName, known: KnownValues) {
   const now = new Date().toISOString();
   const edgeDates = fc.constantFrom(...EDGE_DATES);
   switch (schema.format) {
-    case 'uuid': {
-      const ids = known.ids.find(([pattern]) => pattern.test(fieldName))?.[1];
-      return ids ? preferFirst(fc.constantFrom(...ids), fc.uuid()) : fc.uuid();
-    }
+    case 'uuid':
+      return fc.uuid();
     case 'date':
       return fc.oneof(fc.constant(now.slice(0, 10)), edgeDates);
     case 'date-time':
@@ -75,12 +73,14 @@ function buildTypedArbitrary(schema, fieldName, known) {
     case 'object':
       return buildObjectArbitrary(schema, known);
     case 'array':
-      return fc.array(buildArbitrary(schema.items ?? {}, fieldName, known), { maxLength: 3 });
+      return fc.array(buildArbitrary(schema.items ?? {}, fieldName.replace(/s$/, ''), known), {
+        maxLength: 3,
+      });
     case 'string':
       return buildStringArbitrary(schema, fieldName, known);
     case 'integer':
     case 'number':
-      return fc.oneof(fc.nat(40), fc.nat(40), fc.constantFrom(...EDGE_NUMBERS));
+      return fc.oneof(fc.nat(1), fc.nat(40), fc.constantFrom(...EDGE_NUMBERS));
     case 'boolean':
       return fc.boolean();
     default:
@@ -89,7 +89,9 @@ function buildTypedArbitrary(schema, fieldName, known) {
 }
 
 function buildArbitrary(schema, fieldName, known) {
-  const typed = buildTypedArbitrary(schema, fieldName, known);
+  const generated = buildTypedArbitrary(schema, fieldName, known);
+  const knownValues = known.valuesByField[fieldName];
+  const typed = knownValues ? preferFirst(fc.constantFrom(...knownValues), generated) : generated;
   return fc.oneof(typed, preferFirst(typed, fc.constantFrom(...WRONG_TYPES)));
 }
 
