@@ -1,6 +1,7 @@
 import type { FrameFormat } from '@tele/contract/archive';
+import type { Samples } from '@tele/contract/viewer';
 import { round } from 'es-toolkit/math';
-import { findRange, type Samples } from '../../server/src/archive/transcode/samples';
+import { findRange } from '../../server/src/archive/transcode/samples';
 
 export type FrameStatistics = { min: number; max: number; mean: number } | { rgbMean: number[] };
 

@@ -8,6 +8,7 @@ import { migrateDatabase } from './platform/database/migrate';
 import { DocumentCache } from './platform/feed/document-cache';
 import { FeedBroadcaster } from './platform/feed/feed-broadcaster';
 import { createFeedRoutes } from './platform/feed/routes';
+import { createConcurrencyLimits } from './platform/http/concurrency-limits';
 import { createHttpServer } from './platform/http/http-server';
 import { systemRouteHandlers } from './platform/http/system-routes';
 import { JobRunner } from './platform/jobs/job-runner';
@@ -34,6 +35,7 @@ export async function openServerContext(
     db,
     bus: await connectMessageBus(db, services.database.url, services.logger),
     accessTokens: await createAccessTokens(services.serverSecret, services.clock),
+    concurrencyLimits: createConcurrencyLimits(),
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
   };
 }

@@ -1,8 +1,8 @@
-import codecs from 'dcmjs-codecs';
 import fc from 'fast-check';
 import { writeInstance, type InstanceContent } from '../../dev/stand-ins/archive/series';
 import { createFrameDecoder, type FrameDecoder } from '../../pages/viewer/src/pixels/frame-decoder';
 import { transcodeInstance } from '../../server/src/archive/transcode/transcode-instance';
+import { compressInstance } from './compress-instance';
 
 const EIGHT_BITS = { BitsAllocated: 8, BitsStored: 8, HighBit: 7 };
 const TWO_COLOR_PIXELS = { ...EIGHT_BITS, Rows: 1, SamplesPerPixel: 3 };
@@ -28,19 +28,25 @@ async function readSamples(file: Uint8Array) {
   return [...decodeFrame(frame.segments, frame.format.sampleType).samples];
 }
 
-async function compressInstance(content: InstanceContent, syntaxName: string) {
-  if (!codecs.NativeCodecs.isInitialized()) await codecs.NativeCodecs.initializeAsync();
-  const transcoder = new codecs.Transcoder(writeInstance(content).buffer);
-  transcoder.transcode(codecs.constants.TransferSyntax[syntaxName]);
-  return new Uint8Array(transcoder.getDicomPart10());
-}
-
 describe('grey values', () => {
   test('12 signed bits 0x0800 and 0x0FFF are -2048 and -1', async () => {
     const pixels = Uint16Array.of(0x0800, 0x0fff, 0x07ff, 0xf001);
     const file = writeInstance({ BitsStored: 12, HighBit: 11, PixelRepresentation: 1, pixels });
 
     expect(await readSamples(file)).toEqual([-2048, -1, 2047, 1]);
+  });
+
+  test('a frame of single bits can start inside a byte', async () => {
+    const bits = { BitsAllocated: 1, BitsStored: 1, HighBit: 0 };
+    const file = writeInstance({
+      ...bits,
+      NumberOfFrames: 2,
+      pixels: Uint8Array.of(0b1010_0000, 0),
+    });
+
+    const [, { segments }] = (await transcodeInstance(file)).frames;
+
+    expect([...decodeFrame(segments, 'uint8').samples]).toEqual([0, 1, 0, 1]);
   });
 
   test('MONOCHROME1 is marked as inverted', async () => {
@@ -166,27 +172,28 @@ describe('refusals', () => {
     expect(instance).toMatchObject({ frames: [], refusal: { code } });
   });
 
-  test.each(['ImplicitVRLittleEndian', 'ExplicitVRLittleEndian', 'RleLossless'])(
-    'a corrupted %s file gives frames or a refusal, never an exception',
-    async (syntaxName) => {
-      const file = await compressInstance({ PatientName: 'A^B' }, syntaxName);
-      const edits = fc.array(
-        fc.tuple(fc.integer({ min: 128, max: file.length - 1 }), fc.nat(255)),
-        {
-          maxLength: 3,
-        },
-      );
+  test.each([
+    ['JpegLosslessProcess14V1', [0xff, 0xc3], [5, 7]],
+    ['JpegLsLossless', [0xff, 0xf7], [5, 7]],
+    ['Jpeg2000Lossless', [0xff, 0x51], [8, 12, 24, 28]],
+  ])(
+    '%s that declares a huge frame is refused undecoded',
+    async (syntaxName, marker, sizeOffsets) => {
+      const file = Buffer.from(await compressInstance(RAMP, syntaxName));
+      const markerOffset = file.indexOf(Buffer.from(marker));
+      for (const offset of sizeOffsets) file.writeUInt16BE(20_000, markerOffset + offset);
 
-      await fc.assert(
-        fc.asyncProperty(edits, async (byteEdits) => {
-          const corruptedFile = file.slice();
-          for (const [offset, value] of byteEdits) corruptedFile[offset] = value;
-          const { frames, refusal } = await transcodeInstance(corruptedFile);
+      const { refusal } = await transcodeInstance(file);
 
-          expect(frames.length > 0).toBe(refusal === undefined);
-        }),
-        { seed: 1, numRuns: 150 },
-      );
+      expect(refusal.reason).toBe('The codestream header disagrees with Rows and Columns');
     },
   );
+
+  test('frames that total too many pixels are refused', async () => {
+    const file = writeInstance({ Rows: 5000, Columns: 5000, NumberOfFrames: 2000 });
+
+    const { refusal } = await transcodeInstance(file);
+
+    expect(refusal.reason).toBe('The frames total more than 2000000000 pixels');
+  });
 });

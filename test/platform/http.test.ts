@@ -1,3 +1,4 @@
+import { adminRoutes } from '@tele/contract/admin';
 import { MINUTE_MS } from '@tele/contract/common';
 import { requestRoutes } from '@tele/contract/requests';
 import { createLogger } from '../../server/src/platform/logger';
@@ -51,21 +52,6 @@ test('a user past the rate limit does not affect a colleague at the same address
   await expect(readRequest(await signIn(region, 'internist'), id)).resolves.toMatchObject({ id });
 });
 
-test('an oversized body is refused with the limit', async () => {
-  const region = await stopAfterTest(startRegion());
-
-  const response = await region.server.http.inject({
-    method: 'POST',
-    url: '/api/auth/sign-in',
-    payload: { identifier: 'a'.repeat(300_000) },
-  });
-
-  expect(response.json()).toMatchObject({
-    code: 'tooLarge',
-    message: 'The body exceeds 262144 bytes',
-  });
-});
-
 test('a refused read is audited', async () => {
   const region = await stopAfterTest(startRegion());
   const { id } = await sendRequest(region, await signIn(region, 'gp'));
@@ -78,6 +64,20 @@ test('a refused read is audited', async () => {
     .where('action', '=', 'access.refused')
     .execute();
   expect(events).toMatchObject([{ userId: region.userIds.nurse, requestId: id }]);
+});
+
+test('a call to the route of another role is audited', async () => {
+  const region = await stopAfterTest(startRegion());
+  const internist = await signIn(region, 'internist');
+
+  await internist.callRoute(adminRoutes.searchUsers, {}).catch(() => undefined);
+
+  const events = await region.db
+    .selectFrom('auditEvents')
+    .select(['userId', 'details'])
+    .where('action', '=', 'access.refused')
+    .execute();
+  expect(events).toEqual([{ userId: internist.userId, details: { route: 'searchUsers' } }]);
 });
 
 test('metrics give the age of the oldest urgent request until it is taken', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SIGNED_URL_LIFETIME_MS } from '@tele/contract/media';
 import { patientRoutes } from '@tele/contract/patients';
 import { requestRoutes } from '@tele/contract/requests';
@@ -168,6 +169,27 @@ describe('audit', () => {
 
     expect(await listAuditEvents('series.fetched')).toMatchObject([
       { userId: expert.userId, patientId: attached.request.patient.id, details: { attachmentId } },
+    ]);
+  });
+
+  test('drawing a key image is audited', async () => {
+    await expert.callRoute(viewerRoutes.renderKeyImage, { keyImage: buildKeyImage(attachmentId) });
+
+    expect(await listAuditEvents('series.fetched')).toMatchObject([{ userId: expert.userId }]);
+  });
+
+  test('a series that was staged under another patient id is audited under that of its request', async () => {
+    const sourcePatient = { ...attached.request.patient, id: randomUUID() };
+    await region.db
+      .updateTable('attachments')
+      .set({ sourcePatient })
+      .where('id', '=', attachmentId)
+      .execute();
+
+    await openSeriesInPage();
+
+    expect(await listAuditEvents('series.fetched')).toMatchObject([
+      { patientId: attached.request.patient.id },
     ]);
   });
 

@@ -53,6 +53,7 @@ export const activityRoutes = {
     method: 'GET',
     path: '/api/admin/activity',
     access: 'admin',
+    hasStrictRateLimit: true,
     input: activityPeriodSchema.shape,
     output: activitySchema,
   }),
@@ -62,6 +63,7 @@ export const activityRoutes = {
     method: 'GET',
     path: '/api/admin/activity/export',
     access: 'admin',
+    hasStrictRateLimit: true,
     input: { ...activityPeriodSchema.shape, language: languageSchema.default('en') },
     // Wrapped in JSON, because HTTP clients strip the byte order mark from a text response.
     output: z.object({ csv: z.string() }),

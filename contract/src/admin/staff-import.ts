@@ -52,6 +52,7 @@ export type StaffReport = z.infer<typeof staffReportSchema>;
 const staffFileRoute = {
   method: 'POST',
   access: 'admin',
+  hasStrictRateLimit: true,
   hasBinaryBody: true,
   maxBodyBytes: MAX_STAFF_FILE_BYTES,
   /** `language` is that of the invitations, for rows that name none. */

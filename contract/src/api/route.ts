@@ -27,6 +27,8 @@ export interface Route<
   /** The media type of a response that is not JSON. `output` is then not applied. */
   responseMediaType?: string;
   maxBodyBytes?: number;
+  /** For a route that is expensive or could be used for enumeration. */
+  hasStrictRateLimit?: boolean;
 }
 
 /** What a caller passes. */

@@ -1,8 +1,12 @@
 import * as z from 'zod';
 import { createRequiredTextSchema } from '../common';
 
-/** Credentials in the URL would be stored unencrypted, and paths are appended to it. */
-const DICOMWEB_ROOT_PATTERN = /^https?:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
+/**
+ * Plain HTTP is allowed only on loopback, for a TLS tunnel. Credentials in the URL would be stored
+ * unencrypted, and paths are appended to it.
+ */
+const DICOMWEB_ROOT_PATTERN =
+  /^(https:\/\/[^\s/?#@]+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)(\/[^\s?#]*)?$/i;
 
 const archiveCredentialsSchema = z.discriminatedUnion('scheme', [
   z.object({ scheme: z.literal('none') }),

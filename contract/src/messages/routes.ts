@@ -31,6 +31,7 @@ export const messageRoutes = {
     method: 'PUT',
     path: '/api/conversations/groups/:conversationId',
     access: 'clinician',
+    hasStrictRateLimit: true,
     input: {
       conversationId: idSchema,
       title: createRequiredTextSchema(MAX_GROUP_TITLE_LENGTH),

@@ -88,6 +88,7 @@ export const portalRoutes = {
     method: 'GET',
     path: '/api/portal/requests/:requestId/report/:format',
     access: 'credential',
+    hasStrictRateLimit: true,
     input: reportOptionsSchema.shape,
     responseMediaType: 'application/octet-stream',
     output: z.unknown(),

@@ -19,6 +19,7 @@ export const reportRoutes = {
     method: 'GET',
     path: '/api/requests/:requestId/report/:format',
     access: 'credential',
+    hasStrictRateLimit: true,
     input: { ...signedUrlInput, ...reportOptionsSchema.shape },
     responseMediaType: 'application/octet-stream',
     output: z.unknown(),

@@ -51,7 +51,10 @@ export const viewerRoutes = {
       stackIndex: z.coerce.number().int().min(0),
       segments: z
         .string()
-        .refine(isSegmentList, `expected 1 to ${MAX_SEGMENTS_PER_REQUEST} of <frameIndex>.<level>`),
+        .refine(
+          isSegmentList,
+          `expected 1 to ${MAX_SEGMENTS_PER_REQUEST} distinct <frameIndex>.<level>`,
+        ),
       ...signedUrlInput,
     },
     output: z.unknown(),

@@ -16,7 +16,8 @@ export function isSegmentList(text: string): boolean {
   const entries = text.split(',');
   return (
     entries.length <= MAX_SEGMENTS_PER_REQUEST &&
-    entries.every((entry) => /^\d{1,4}\.[012]$/.test(entry))
+    new Set(entries).size === entries.length &&
+    entries.every((entry) => /^(0|[1-9]\d{0,3})\.[012]$/.test(entry))
   );
 }
 

@@ -3,11 +3,11 @@ import {
   type EstablishmentFields,
   type ManagedEstablishment,
 } from '@tele/contract/admin';
-import { profileRecordType } from '@tele/contract/profile';
 import { removeArchiveLink } from '../archive/links';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import { publishStaffProfiles } from '../profile/publish-profiles';
 import { lockDirectory } from './directory-lock';
 import { assertRecordFits, deleteUnusedRecord } from './named-records';
 
@@ -32,12 +32,7 @@ export async function saveEstablishment(
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ name, kind }))
     .execute();
 
-  const staff = await work.db
-    .selectFrom('users')
-    .select('id')
-    .where('establishmentId', '=', id)
-    .execute();
-  for (const user of staff) work.feed.publishRecord(profileRecordType, user.id, [user.id]);
+  await publishStaffProfiles(work, id);
   await recordAuditEvent(work, {
     action: 'establishment.saved',
     details: { establishmentId: id, establishmentName: name, kind },

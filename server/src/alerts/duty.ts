@@ -8,8 +8,8 @@ import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
 import { createValidationError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
+import type { CommandWork } from '../platform/http/handlers';
 import { scheduleJob, type JobType } from '../platform/jobs/job';
-import type { SessionUser } from '../platform/sessions/active-sessions';
 
 /** A browser session lasts only a day, so one this recent is as long as a new sign-in would give. */
 const FRESH_SESSION_AGE_MS = HOUR_MS;
@@ -28,22 +28,17 @@ export async function loadOwnDuty({ db, userId }: Omit<Reader, 'now'>): Promise<
   return [{ id: userId, until: onDutyUntil?.toISOString() ?? null }];
 }
 
-export async function startDuty(work: UnitOfWork, user: SessionUser, until: Date): Promise<void> {
+export async function startDuty(work: CommandWork, until: Date): Promise<void> {
+  const { user } = work;
   if (until <= work.now) throw createValidationError({ until: 'pastDate' });
   await assertSessionOutlastsDay(work, user.sessionId);
   await setDutyEnd(work, user.id, until);
-  await recordAuditEvent(
-    { ...work, user },
-    { action: 'duty.started', details: { until: until.toISOString() } },
-  );
+  await recordAuditEvent(work, { action: 'duty.started', details: { until: until.toISOString() } });
   await scheduleJob(work, dutyExpiryJob, { userId: user.id }, { key: user.id, runAt: until });
 }
 
-export async function endDuty(
-  work: UnitOfWork,
-  user: SessionUser,
-  isConfirmed: boolean,
-): Promise<void> {
+export async function endDuty(work: CommandWork, isConfirmed: boolean): Promise<void> {
+  const { user } = work;
   // Otherwise the last two members could leave at once, each counting on the other.
   await sql`select pg_advisory_xact_lock(hashtext('duty'))`.execute(work.db);
   const groupNames = isConfirmed ? '' : (await listUncoveredGroupNames(work, user.id)).join('; ');
@@ -52,7 +47,7 @@ export async function endDuty(
     throw new ApiError(409, 'lastOnDuty', message, { groupNames });
   }
   await setDutyEnd(work, user.id, null);
-  await recordAuditEvent({ ...work, user }, { action: 'duty.ended' });
+  await recordAuditEvent(work, { action: 'duty.ended' });
 }
 
 /** Warns a user whose duty has reached its set end and left a group with nobody on duty. */

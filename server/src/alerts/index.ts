@@ -1,6 +1,6 @@
 import { alertRecordType, alertRoutes, dutyRecordType } from '@tele/contract/alerts';
 import type { ServerFeature } from '../platform/feature';
-import { handleUserRoute } from '../platform/http/handlers';
+import { handleUserAction } from '../platform/http/user-transaction';
 import { handleJob } from '../platform/jobs/job';
 import { runTransaction } from '../platform/transaction';
 import { loadAlerts, loadAlertSnapshot } from './alert-records';
@@ -13,18 +13,9 @@ import { queueTestAlert } from './test-alert';
 
 export const alertsFeature: ServerFeature = {
   routes: [
-    handleUserRoute(alertRoutes.startDuty, async ({ context, user, input }) => {
-      await runTransaction(context, (work) => startDuty(work, user, new Date(input.until)));
-      return {};
-    }),
-    handleUserRoute(alertRoutes.endDuty, async ({ context, user, input }) => {
-      await runTransaction(context, (work) => endDuty(work, user, input.isConfirmed));
-      return {};
-    }),
-    handleUserRoute(alertRoutes.sendTestAlert, async ({ context, user }) => {
-      await runTransaction(context, (work) => queueTestAlert(work, user.id));
-      return {};
-    }),
+    handleUserAction(alertRoutes.startDuty, (work, { until }) => startDuty(work, new Date(until))),
+    handleUserAction(alertRoutes.endDuty, (work, { isConfirmed }) => endDuty(work, isConfirmed)),
+    handleUserAction(alertRoutes.sendTestAlert, (work) => queueTestAlert(work, work.user.id)),
   ],
   recordSources: [
     { type: alertRecordType, loadRecords: loadAlerts, loadSnapshot: loadAlertSnapshot },

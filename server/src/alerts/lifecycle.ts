@@ -5,6 +5,7 @@ import { buildDelivery } from '../notifications/queue';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
 import { scheduleJob, type JobType } from '../platform/jobs/job';
+import { findActiveOwnerId } from '../requests/access';
 import type { RequestRow } from '../requests/tables';
 import { addBackupGroup } from './backup-group';
 import { cancelDeliveries, deliverAlertJob, type AlertDelivery } from './delivery';
@@ -46,7 +47,8 @@ export async function alertExperts(
 ): Promise<void> {
   if (userIds.length === 0) return;
   const { db, now } = work;
-  const { id: requestId, assignedExpertId: ownerId } = request;
+  const requestId = request.id;
+  const ownerId = await findActiveOwnerId(db, request);
   // The reminder of a taken case interrupts only its owner's screen.
   const recipients = userIds.map((userId) => ({
     requestId,

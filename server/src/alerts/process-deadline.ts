@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@tele/contract/common';
 import { partition, union } from 'es-toolkit/array';
 import type { UnitOfWork } from '../platform/context';
+import { findActiveOwnerId } from '../requests/access';
 import { addBackupGroup } from './backup-group';
 import type { AlertDelivery } from './delivery';
 import { alertExperts, scheduleNextDeadline } from './lifecycle';
@@ -24,16 +25,16 @@ export async function processDeadline(work: UnitOfWork, requestId: string): Prom
   );
   const request = steps.isBackupDue ? await addBackupGroup(work, lockedRequest) : lockedRequest;
 
-  const ownerIds = request.assignedExpertId ? [request.assignedExpertId] : [];
+  const ownerId = await findActiveOwnerId(work.db, request);
   const alertedIds = await listAlertedIds(work, requestId);
-  // Newcomers are the backup group and the experts who have come on duty since the last deadline.
-  const [newcomerIds, otherIds] = partition(
-    union(await listRecipientIds(work, request), ownerIds),
+  // `addedIds` are the backup group, and the experts who came on duty since the last deadline.
+  const [addedIds, otherIds] = partition(
+    union(await listRecipientIds(work, request), ownerId ? [ownerId] : []),
     (userId) => isUntakenStroke(request) && !alertedIds.includes(userId),
   );
   await alertExperts(work, request, {
     kind: 'urgentRequest',
-    userIds: newcomerIds,
+    userIds: addedIds,
     smsPolicy: 'always',
   });
   if (steps.resendKind) {

@@ -1,5 +1,6 @@
 import { queueNotification } from '../notifications/queue';
 import type { DomainEventHandlers, UnitOfWork } from '../platform/context';
+import { findActiveOwnerId } from '../requests/access';
 import type { RequestRow } from '../requests/tables';
 import { endAlert, silenceAlert, startAlert } from './lifecycle';
 import { listRecipientIds } from './recipients';
@@ -31,7 +32,7 @@ async function notifyTargetGroup(work: UnitOfWork, request: RequestRow): Promise
 }
 
 async function notifyOfNewInformation(work: UnitOfWork, request: RequestRow): Promise<void> {
-  const { id: subjectId, assignedExpertId: ownerId } = request;
+  const ownerId = await findActiveOwnerId(work.db, request);
   const userIds = ownerId ? [ownerId] : await listRecipientIds(work, request);
-  await queueNotification(work, { kind: 'reply', subjectId, userIds });
+  await queueNotification(work, { kind: 'reply', subjectId: request.id, userIds });
 }

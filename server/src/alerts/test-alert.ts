@@ -1,8 +1,8 @@
 import { TEST_ALERT_DELAY_MS } from '@tele/contract/alerts';
-import { ApiError } from '@tele/contract/api';
 import { MINUTE_MS } from '@tele/contract/common';
 import { buildDelivery } from '../notifications/queue';
 import type { UnitOfWork } from '../platform/context';
+import { createRateLimitError } from '../platform/errors';
 import { scheduleJob } from '../platform/jobs/job';
 import { deliverAlertJob } from './delivery';
 
@@ -21,9 +21,7 @@ export async function queueTestAlert(work: UnitOfWork, userId: string): Promise<
         .where('testAlerts.requestedAt', '<=', new Date(now.getTime() - MIN_INTERVAL_MS)),
     )
     .returning('userId')
-    .executeTakeFirstOrThrow(
-      () => new ApiError(429, 'rateLimited', 'A user can send one test alert a minute'),
-    );
+    .executeTakeFirstOrThrow(() => createRateLimitError('A user can send one test alert a minute'));
 
   const runAt = new Date(now.getTime() + TEST_ALERT_DELAY_MS);
   const delivery = buildDelivery({ kind: 'test', subjectId: userId, userIds: [userId] }, runAt);

@@ -1,10 +1,14 @@
-import { ApiError, type CommandInput } from '@tele/contract/api';
+import type { CommandInput } from '@tele/contract/api';
 import type { archiveRoutes } from '@tele/contract/archive';
-import { ensureAttachments, type StagingWork } from '../attachments/ensure-attachments';
+import {
+  assertStagingQuota,
+  ensureAttachments,
+  type StagingWork,
+} from '../attachments/ensure-attachments';
 import type { AttachmentRow } from '../attachments/tables';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserWork } from '../platform/context';
-import { createNotFoundError } from '../platform/errors';
+import { createNotFoundError, createRateLimitError } from '../platform/errors';
 import { scheduleJob } from '../platform/jobs/job';
 import { importJobType } from './import/import-job';
 import { requireArchiveLink } from './links';
@@ -27,7 +31,9 @@ export async function importSeries(
     .onConflict((conflict) => conflict.doNothing())
     .returning('attachmentId')
     .executeTakeFirst();
-  if (attachment && insertedRow) await startImport(work, attachment, seriesUid);
+  if (!attachment || !insertedRow) return;
+  if (attachment.requestId === null) await assertStagingQuota(work);
+  await startImport(work, attachment, seriesUid);
 }
 
 export async function retrySeriesImport(
@@ -79,6 +85,6 @@ async function assertWithinPendingLimit(work: UserWork): Promise<void> {
     .execute();
   if (pendingRows.length > MAX_PENDING_IMPORTS_PER_USER) {
     const message = `A user can have ${MAX_PENDING_IMPORTS_PER_USER} imports pending`;
-    throw new ApiError(429, 'rateLimited', message);
+    throw createRateLimitError(message);
   }
 }

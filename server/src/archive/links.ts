@@ -1,8 +1,8 @@
 import { ApiError } from '@tele/contract/api';
 import { archiveLinkSchema, type ArchiveLink } from '@tele/contract/archive';
-import { profileRecordType } from '@tele/contract/profile';
 import type { ServerContext, UnitOfWork } from '../platform/context';
 import { decryptCredential, encryptCredential } from '../platform/crypto';
+import { publishStaffProfiles } from '../profile/publish-profiles';
 
 export async function saveArchiveLink(
   work: UnitOfWork,
@@ -62,10 +62,5 @@ async function publishLinkState(
     .set({ archiveLinked })
     .where('id', '=', establishmentId)
     .execute();
-  const users = await work.db
-    .selectFrom('users')
-    .select('id')
-    .where('establishmentId', '=', establishmentId)
-    .execute();
-  for (const { id } of users) work.feed.publishRecord(profileRecordType, id, [id]);
+  await publishStaffProfiles(work, establishmentId);
 }

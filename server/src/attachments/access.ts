@@ -4,7 +4,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
-import { canReadRequest, listParticipantIds } from '../requests/access';
+import { canReadRequest, listParticipantIds, loadRequestRow } from '../requests/access';
 import type { AttachmentRow } from './tables';
 
 type AttachmentReference = Pick<AttachmentRow, 'id' | 'kind' | 'authorId' | 'requestId'>;
@@ -38,11 +38,7 @@ export async function listAttachmentReaderIds(
   { authorId, requestId }: Pick<AttachmentRow, 'authorId' | 'requestId'>,
 ): Promise<string[]> {
   if (requestId === null) return [authorId];
-  const request = await work.db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
+  const request = await loadRequestRow(work.db, requestId);
   return listParticipantIds(work, request);
 }
 

@@ -3,6 +3,7 @@ import type { AttachmentDescriptor } from '@tele/contract/attachments';
 import { recordAuditEvent } from '../platform/audit';
 import { publishAttachments } from './access';
 import type { StoredContent } from './attachment-content';
+import { buildAttachmentAuditEntry } from './audit-entry';
 import { assertStagingQuota, ensureAttachments, type StagingWork } from './ensure-attachments';
 import { scheduleTagUpdates } from './photos/photo-tags';
 
@@ -25,12 +26,8 @@ export async function addAttachment(
     );
   if (attachment.requestId === null) await assertStagingQuota(work);
 
-  await recordAuditEvent(work, {
-    action: 'attachment.uploaded',
-    requestId: attachment.requestId ?? undefined,
-    patientId: attachment.sourcePatient.id,
-    details: { attachmentId: id },
-  });
+  const entry = await buildAttachmentAuditEntry(work.db, 'attachment.uploaded', attachment);
+  await recordAuditEvent(work, entry);
   await scheduleTagUpdates(work, [attachment]);
   await publishAttachments(work, [attachment]);
 }

@@ -1,13 +1,16 @@
 import { attachmentRoutes } from '@tele/contract/attachments';
 import type { SignedUrl } from '@tele/contract/media';
 import { recordAuditEvent } from '../platform/audit';
-import type { Reader } from '../platform/feed/sources';
+import { limitDownload } from '../platform/http/concurrency-limits';
 import type { UserRouteCall } from '../platform/http/handlers';
 import { signUrl } from '../platform/storage/signed-urls';
 import { loadReadableAttachment } from './access';
 import { readAttachmentContent } from './attachment-content';
+import { buildAttachmentAuditEntry } from './audit-entry';
 import { updatePhotoTags } from './photos/photo-tags';
-import type { AttachmentRow } from './tables';
+
+/** An estimate, since only the size of the content is stored. */
+const THUMBNAIL_BYTES = 30_000;
 
 const MEDIA_TYPE_BY_EXTENSION = {
   jpg: 'image/jpeg',
@@ -22,26 +25,23 @@ export async function signAttachmentUrl(
   return signUrl(call, attachmentRoutes.downloadAttachment, call.input);
 }
 
-export async function downloadAttachment({
-  context,
-  user,
-  reader,
-  reply,
-  input: { attachmentId, rendition },
-}: UserRouteCall<typeof attachmentRoutes.downloadAttachment>): Promise<Buffer> {
+export async function downloadAttachment(
+  call: UserRouteCall<typeof attachmentRoutes.downloadAttachment>,
+): Promise<Buffer> {
+  const { context, user, reader, reply } = call;
+  const { attachmentId, rendition } = call.input;
   // The job that follows a correction may not have run yet.
   if (rendition === 'dicom') await updatePhotoTags(context, attachmentId);
   const attachment = await loadReadableAttachment(reader, attachmentId);
-  const bytes = await readAttachmentContent(context.mediaStore, attachment, rendition);
-  await recordAuditEvent(
-    { ...reader, user },
-    {
-      action: rendition === 'thumbnail' ? 'attachment.previewed' : 'attachment.viewed',
-      requestId: attachment.requestId ?? undefined,
-      patientId: await loadPatientId(reader, attachment),
-      details: { attachmentId },
-    },
+  const isThumbnail = rendition === 'thumbnail';
+  const bytes = await limitDownload(
+    call,
+    isThumbnail ? THUMBNAIL_BYTES : attachment.sizeBytes,
+    () => readAttachmentContent(context.mediaStore, attachment, rendition),
   );
+  const action = isThumbnail ? 'attachment.previewed' : 'attachment.viewed';
+  const entry = await buildAttachmentAuditEntry(reader.db, action, attachment);
+  await recordAuditEvent({ ...reader, user }, entry);
 
   const contentExtension = attachment.kind === 'file' ? 'pdf' : 'jpg';
   const extension = rendition === 'dicom' ? 'dcm' : contentExtension;
@@ -49,14 +49,4 @@ export async function downloadAttachment({
   // The original file name can hold the patient's, so it stays out of the download history.
   reply.header('content-disposition', `inline; filename="${attachmentId}.${extension}"`);
   return bytes;
-}
-
-async function loadPatientId({ db }: Reader, attachment: AttachmentRow): Promise<string> {
-  if (attachment.requestId === null) return attachment.sourcePatient.id;
-  const { patientId } = await db
-    .selectFrom('requests')
-    .select('patientId')
-    .where('id', '=', attachment.requestId)
-    .executeTakeFirstOrThrow();
-  return patientId;
 }

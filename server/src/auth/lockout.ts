@@ -25,7 +25,12 @@ export async function verifyWithLockout(
   const now = clock.now();
   const failureCount = await incrementFailureCount(db, identifier, now);
   if (failureCount === undefined) throw createLockedError();
-  if (await verifyFactor()) return decrementFailureCount(db, identifier);
+  const isValid = await verifyFactor().catch(async (error: unknown) => {
+    // A server that is too busy to check a password must not lock its owner out.
+    await decrementFailureCount(db, identifier);
+    throw error;
+  });
+  if (isValid) return decrementFailureCount(db, identifier);
 
   const error = failureCount >= MAX_SIGN_IN_FAILURES ? createLockedError() : failureError;
   const details = { cause: error.code };

@@ -3,9 +3,8 @@ import type { Updateable } from 'kysely';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
 import type { Tables } from '../platform/database/tables';
-import { listParticipantIds } from '../requests/access';
+import { listParticipantIds, loadRequestRow } from '../requests/access';
 import { addTimelineEvent } from '../requests/request-changes';
-import type { RequestRow } from '../requests/tables';
 import type { CallRow, ParticipantRow } from './tables';
 
 interface CallEvent {
@@ -65,26 +64,19 @@ export async function recordCallEvent(
   const source = { ...work, user: userId ? { id: userId } : undefined };
   const entry = { action, details: { callId: call.id, kind: call.kind, ...details } };
   if (call.requestId && isInTimeline) {
-    await addTimelineEvent(source, await loadRequest(work, call.requestId), entry);
+    await addTimelineEvent(source, await loadRequestRow(work.db, call.requestId), entry);
   } else {
     await recordAuditEvent(source, entry);
   }
 }
 
 async function listMemberIds(work: UnitOfWork, call: CallRow): Promise<string[]> {
-  if (call.requestId) return listParticipantIds(work, await loadRequest(work, call.requestId));
+  if (call.requestId)
+    return listParticipantIds(work, await loadRequestRow(work.db, call.requestId));
   const { memberIds } = await work.db
     .selectFrom('conversations')
     .select('memberIds')
     .where('id', '=', call.subjectId)
     .executeTakeFirstOrThrow();
   return memberIds;
-}
-
-function loadRequest(work: UnitOfWork, requestId: string): Promise<RequestRow> {
-  return work.db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
 }

@@ -4,11 +4,10 @@ import {
   type SignallingRequest,
   type SignallingUpdate,
 } from '@tele/contract/calls';
-import { MINUTE_MS } from '@tele/contract/common';
 import { SocketCloseCode } from '@tele/contract/feed';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../platform/context';
-import { parseSocketMessage } from '../platform/http/socket-handler';
+import { parseSocketMessage, sendSocketMessage } from '../platform/http/socket-handler';
 import { runTransaction } from '../platform/transaction';
 import { lockCall } from './access';
 import { leaveCall, type LeaveReason } from './end-call';
@@ -23,14 +22,10 @@ import {
 } from './room';
 import type { ParticipantRow } from './tables';
 
-/** Joining three peers takes a few dozen messages. */
-const MAX_MESSAGES_PER_MINUTE = 600;
-
 /** Serves the signalling socket of one participant. */
 export class SignallingConnection {
   /** Signals must keep their order: an offer precedes its candidates. */
   private readonly runSerially = pLimit(1);
-  private messageCount = 0;
   private isUpdateQueued = false;
 
   constructor(
@@ -43,20 +38,14 @@ export class SignallingConnection {
   start(): void {
     const { context, socket, participant } = this;
     const unsubscribe = subscribeToRoom(context.bus, participant.callId, () => this.queueUpdate());
-    const rateLimitTimer = setInterval(() => (this.messageCount = 0), MINUTE_MS);
-    socket.once('close', () => {
-      unsubscribe();
-      clearInterval(rateLimitTimer);
-    });
+    socket.once('close', unsubscribe);
     socket.on('message', (data: Buffer) => this.receiveMessage(data));
     this.queueUpdate();
   }
 
   private receiveMessage(data: Buffer): void {
-    this.messageCount += 1;
-    if (this.messageCount > MAX_MESSAGES_PER_MINUTE) {
-      return this.socket.close(SocketCloseCode.invalidMessage, 'rateLimited');
-    }
+    // Messages still arrive while a socket that was refused waits for its closing handshake.
+    if (this.socket.readyState !== this.socket.OPEN) return;
     const request = parseSocketMessage(signallingRequestSchema, data);
     if (!request) return this.socket.close(SocketCloseCode.invalidMessage);
     this.queueTask(() => this.handleRequest(request));
@@ -114,7 +103,7 @@ export class SignallingConnection {
   }
 
   private sendUpdate(update: SignallingUpdate): void {
-    this.socket.send(JSON.stringify(update));
+    sendSocketMessage(this.socket, update);
   }
 
   private queueTask(task: () => Promise<void>): void {

@@ -11,8 +11,9 @@ import { lockConversation } from '../messages/access';
 import { queueNotification } from '../notifications/queue';
 import type { UserWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
+import { createRateLimitError } from '../platform/errors';
 import type { CommandWork } from '../platform/http/handlers';
-import { listParticipantIds, lockRequest } from '../requests/access';
+import { findActiveOwnerId, listParticipantIds, lockRequest } from '../requests/access';
 import type { RequestRow } from '../requests/tables';
 import { findActiveCall, publishCall, recordCallEvent } from './call-changes';
 import { addParticipant, joinCall } from './join-call';
@@ -61,18 +62,19 @@ async function assertBelowStartLimit(work: UserWork, subject: CallSubject): Prom
     .execute();
   if (recentCalls.length < MAX_STARTS_PER_MINUTE) return;
   const message = `A user can start ${MAX_STARTS_PER_MINUTE} calls a minute in one ${subject.type}`;
-  throw new ApiError(429, 'rateLimited', message);
+  throw createRateLimitError(message);
 }
 
 /** An expert rings the requester. The requester rings the owner, or else the experts on duty. */
 async function listConsultedUserIds(work: UserWork, request: RequestRow): Promise<string[]> {
-  const { status, requesterId, assignedExpertId } = request;
+  const { status, requesterId } = request;
   if (isFinalStatus(status)) {
     const message = `A call cannot start in request status "${status}"`;
     throw new ApiError(409, 'invalidTransition', message, { status });
   }
   if (requesterId !== work.user.id) return [requesterId];
-  if (assignedExpertId) return [assignedExpertId];
+  const ownerId = await findActiveOwnerId(work.db, request);
+  if (ownerId) return [ownerId];
 
   const experts = await work.db
     .selectFrom('users')

@@ -2,6 +2,7 @@ import { splitFoldedWords } from '@tele/contract/common';
 import { professionSchema, type Contact, type Profession } from '@tele/contract/directory';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connection';
+import { IS_ACTIVE_CLINICIAN } from './professionals';
 
 const PAGE_SIZE = 50;
 const MAX_SEARCH_WORDS = 8;
@@ -16,11 +17,6 @@ const WORDS_BY_PROFESSION: Record<Profession, string[]> = {
   radiographer: ['radiographer', 'manipulateur', 'manipulatrice'],
   other: [],
 };
-
-/** Holds for the rows of `users` that can be found and written to. */
-export const IS_CONTACT: Expression<SqlBool> = sql`(
-  users.disabled_at is null and 'clinician' = any(users.roles)
-)`;
 
 /** Every word of `search` must match. Without one, lists the user's own establishment. */
 export async function searchContacts(
@@ -43,7 +39,7 @@ export async function searchContacts(
     .innerJoin('establishments', 'establishments.id', 'users.establishmentId')
     .select(['users.id', 'displayName', 'profession', 'establishments.name as establishmentName'])
     .select(groupNames.as('groupNames'))
-    .where((eb) => eb.and([IS_CONTACT, ...conditions]))
+    .where((eb) => eb.and([IS_ACTIVE_CLINICIAN, ...conditions]))
     .where('users.id', '<>', user.id)
     .orderBy(sql`users.name_words`)
     .limit(PAGE_SIZE + 1)

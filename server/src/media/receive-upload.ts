@@ -1,7 +1,7 @@
 import { ApiError, type RouteOutput } from '@tele/contract/api';
 import { listUploadChunks, mediaRoutes } from '@tele/contract/media';
 import { sql } from 'kysely';
-import { createValidationError } from '../platform/errors';
+import { createRateLimitError, createValidationError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import type { UserRouteCall } from '../platform/http/handlers';
 import { signUrl } from '../platform/storage/signed-urls';
@@ -92,6 +92,6 @@ async function assertUploadQuota({ db, userId }: Reader, uploadId: string): Prom
     .executeTakeFirstOrThrow();
   if (count >= MAX_OPEN_UPLOADS_PER_USER) {
     const message = `A user can have ${MAX_OPEN_UPLOADS_PER_USER} unfinished uploads`;
-    throw new ApiError(429, 'rateLimited', message);
+    throw createRateLimitError(message);
   }
 }

@@ -1,15 +1,15 @@
 import { ApiError } from '@tele/contract/api';
 import { listUploadChunks } from '@tele/contract/media';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../platform/context';
 import { computeSha256 } from '../platform/crypto';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import { ObjectNotFoundError } from '../platform/storage/object-storage';
+import { createWorkQueue } from '../platform/work-queue';
 import type { UploadRow } from './tables';
 
 /** Bounds the memory that whole uploads take in one process. */
-const limitConcurrency = pLimit(4);
+const queueProcessing = createWorkQueue('upload', { concurrency: 4, maxPendingCount: 200 });
 
 export function getChunkPrefix({ storageId }: UploadRow): `${string}/` {
   return `uploads/${storageId}/`;
@@ -41,7 +41,7 @@ export function processUploadBytes<Result>(
   sha256: string,
   processBytes: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
-  return limitConcurrency(async () => {
+  return queueProcessing(async () => {
     const bytes = await readChunks(context, upload);
     if (bytes && computeSha256(bytes) === sha256) return processBytes(bytes);
 

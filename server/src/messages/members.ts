@@ -1,5 +1,5 @@
 import { ApiError } from '@tele/contract/api';
-import { IS_CONTACT } from '../directory/search-contacts';
+import { IS_ACTIVE_CLINICIAN } from '../directory/professionals';
 import type { Database } from '../platform/database/connection';
 import { matchAnyId } from '../platform/database/expressions';
 import type { ConversationRow } from './tables';
@@ -10,7 +10,7 @@ export async function assertAreContacts(db: Database, userIds: string[]): Promis
     .selectFrom('users')
     .select('id')
     .where('id', '=', matchAnyId(userIds))
-    .where(IS_CONTACT)
+    .where(IS_ACTIVE_CLINICIAN)
     .execute();
   if (contacts.length < userIds.length) {
     throw new ApiError(400, 'unknownContact', 'A user id is not that of an active clinician');

@@ -1,9 +1,15 @@
 import type { SignedUrl } from '@tele/contract/media';
-import { getVoiceDurationMs, messageRoutes } from '@tele/contract/messages';
+import {
+  getVoiceDurationMs,
+  getVoiceSampleCount,
+  MAX_VOICE_NOTE_MS,
+  messageRoutes,
+} from '@tele/contract/messages';
 import type { VerifiedUpload } from '../media/upload-command';
 import type { UserWork } from '../platform/context';
 import { createNotFoundError, createValidationError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
+import { limitDownload } from '../platform/http/concurrency-limits';
 import type { UserRouteCall } from '../platform/http/handlers';
 import { signUrl } from '../platform/storage/signed-urls';
 import { canReadMessage } from './access';
@@ -39,12 +45,12 @@ export async function signVoiceNoteUrl(
   return signUrl(call, messageRoutes.downloadVoiceNote, call.input);
 }
 
-export async function downloadVoiceNote({
-  context,
-  reader,
-  input,
-}: UserRouteCall<typeof messageRoutes.downloadVoiceNote>): Promise<Buffer> {
-  return context.mediaStore.readObject(await loadReadableMediaKey(reader, input.messageId));
+export async function downloadVoiceNote(
+  call: UserRouteCall<typeof messageRoutes.downloadVoiceNote>,
+): Promise<Buffer> {
+  const mediaKey = await loadReadableMediaKey(call.reader, call.input.messageId);
+  const maxByteCount = getVoiceSampleCount(MAX_VOICE_NOTE_MS);
+  return limitDownload(call, maxByteCount, () => call.context.mediaStore.readObject(mediaKey));
 }
 
 async function loadReadableMediaKey({ db, userId }: Reader, messageId: string): Promise<string> {

@@ -1,8 +1,7 @@
 import { notificationRoutes, notificationSettingsRecordType } from '@tele/contract/notifications';
 import type { ServerFeature } from '../platform/feature';
-import { handleUserRoute } from '../platform/http/handlers';
+import { handleUserAction } from '../platform/http/user-transaction';
 import { handleJob } from '../platform/jobs/job';
-import { runTransaction } from '../platform/transaction';
 import { deletePushTokens, registerPushToken } from './push-tokens';
 import { routinePushJob, urgentPushJob } from './queue';
 import { sendPushes } from './send-pushes';
@@ -10,19 +9,15 @@ import { loadOwnSettings, setCategoryMuted } from './settings';
 
 export const notificationsFeature: ServerFeature = {
   routes: [
-    handleUserRoute(notificationRoutes.registerPushToken, async ({ context, user, input }) => {
-      const row = { ...input, userId: user.id, sessionId: user.sessionId };
-      await runTransaction(context, (work) => registerPushToken(work, row));
-      return {};
-    }),
-    handleUserRoute(notificationRoutes.unregisterPushToken, async ({ context, user }) => {
-      await deletePushTokens(context.db, { sessionId: user.sessionId });
-      return {};
-    }),
-    handleUserRoute(notificationRoutes.setNotificationMuted, async ({ context, user, input }) => {
-      await runTransaction(context, (work) => setCategoryMuted(work, user.id, input));
-      return {};
-    }),
+    handleUserAction(notificationRoutes.registerPushToken, (work, input) =>
+      registerPushToken(work, { ...input, userId: work.user.id, sessionId: work.user.sessionId }),
+    ),
+    handleUserAction(notificationRoutes.unregisterPushToken, ({ db, user }) =>
+      deletePushTokens(db, { sessionId: user.sessionId }),
+    ),
+    handleUserAction(notificationRoutes.setNotificationMuted, (work, input) =>
+      setCategoryMuted(work, work.user.id, input),
+    ),
   ],
   recordSources: [
     {

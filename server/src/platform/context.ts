@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Database, DatabaseSettings } from './database/connection';
 import type { MessageBus } from './database/message-bus';
 import type { FeedBatch } from './feed/feed-batch';
+import type { ConcurrencyLimits } from './http/concurrency-limits';
 import type { HttpSettings } from './http/settings';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
@@ -32,6 +33,7 @@ export interface ServerContext extends PlatformServices {
   db: Database;
   bus: MessageBus;
   accessTokens: AccessTokens;
+  concurrencyLimits: ConcurrencyLimits;
   eventHandlers: DomainEventHandlers[];
 }
 

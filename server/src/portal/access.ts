@@ -1,14 +1,11 @@
 import { ApiError } from '@tele/contract/api';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { IS_ACTIVE_CLINICIAN } from '../directory/professionals';
 import type { UserWork } from '../platform/context';
 import { createNotFoundError, createValidationError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import type { PortalScope } from './portal-route';
 import type { Portal } from './tables';
-
-const IS_ACTIVE_CLINICIAN = sql<boolean>`(
-  users.disabled_at is null and 'clinician' = any(users.roles)
-)`;
 
 /** The access predicate of `requests` for a portal. */
 export function isFiledByPortal(portal: Portal): Expression<SqlBool> {

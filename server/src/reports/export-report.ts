@@ -1,9 +1,9 @@
 import type { ReportOptions } from '@tele/contract/reports';
 import type { FastifyReply } from 'fastify';
-import pLimit from 'p-limit';
 import type { AuditEntry } from '../platform/audit';
 import type { ServerContext } from '../platform/context';
 import type { Reader } from '../platform/feed/sources';
+import { createWorkQueue } from '../platform/work-queue';
 import { loadAnsweredRequest, loadCaseReport } from './case-report';
 import { buildFhirBundle } from './fhir/bundle';
 import { createReportLocale } from './locale';
@@ -15,7 +15,7 @@ const FILE_TYPES = {
 };
 
 /** A report takes one of libuv's four threads, and photo uploads take two. Token checks need one. */
-const limitConcurrency = pLimit(1);
+const queueReport = createWorkQueue('report', { concurrency: 1, maxPendingCount: 20 });
 
 interface ExportCall {
   context: ServerContext;
@@ -24,20 +24,20 @@ interface ExportCall {
   reply: FastifyReply;
 }
 
-/** Builds the file, audits its release through `audit`, and sets the headers of `reply`. */
+/** Builds the file, audits its release through `recordEntry`, and sets the headers of `reply`. */
 export async function exportReport(
   { context, reader, input, reply }: ExportCall,
-  audit: (entry: AuditEntry) => Promise<void>,
+  recordEntry: (entry: AuditEntry) => Promise<void>,
 ): Promise<Buffer> {
   const { requestId, format } = input;
   const answered = await loadAnsweredRequest(reader, requestId);
-  const bytes = await limitConcurrency(async () => {
+  const bytes = await queueReport(async () => {
     const report = await loadCaseReport(context, reader, answered, createReportLocale(input));
     const pdf = await renderPdf(report);
     return format === 'pdf' ? pdf : Buffer.from(JSON.stringify(buildFhirBundle(report, pdf)));
   });
   const action = format === 'pdf' ? 'report.downloaded' : 'fhirBundle.downloaded';
-  await audit({ action, requestId, patientId: answered.request.patient.id });
+  await recordEntry({ action, requestId, patientId: answered.request.patient.id });
 
   // The name holds no identity, because it stays in the browser's download history.
   const { mediaType, disposition, extension } = FILE_TYPES[format];

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { lockGroupMemberIds } from '../directory/membership';
 import type { UnitOfWork, UserWork } from '../platform/context';
+import type { Database } from '../platform/database/connection';
 import { createNotFoundError } from '../platform/errors';
 import type { RequestRow } from './tables';
 
@@ -30,4 +31,30 @@ export function lockRequest(work: UserWork, requestId: string): Promise<RequestR
     .where(canReadRequest(work.user.id))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('Request'));
+}
+
+/** It applies no access predicate. */
+export function loadRequestRow(db: Database, requestId: string): Promise<RequestRow> {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns null when nobody owns the request, or its owner has left the group or been disabled. */
+export async function findActiveOwnerId(
+  db: Database,
+  { id, assignedExpertId }: RequestRow,
+): Promise<string | null> {
+  if (assignedExpertId === null) return null;
+  const owner = await db
+    .selectFrom(['requests', 'users'])
+    .select('users.id')
+    .where('requests.id', '=', id)
+    .where('users.id', '=', assignedExpertId)
+    .where('disabledAt', 'is', null)
+    .where(canReadRequest(assignedExpertId))
+    .executeTakeFirst();
+  return owner?.id ?? null;
 }

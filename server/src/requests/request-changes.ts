@@ -1,4 +1,5 @@
-import { requestRecordType } from '@tele/contract/requests';
+import { ApiError } from '@tele/contract/api';
+import { isFinalStatus, requestRecordType } from '@tele/contract/requests';
 import { sql, type Updateable } from 'kysely';
 import { recordAuditEvent, type AuditEntry } from '../platform/audit';
 import type { UnitOfWork, UserWork } from '../platform/context';
@@ -7,6 +8,9 @@ import { listParticipantIds } from './access';
 import type { RequestRow } from './tables';
 
 type TimelineEntry = Pick<AuditEntry, 'action' | 'details'>;
+
+/** Each change sends the whole record to every participant, so its size must stay bounded. */
+const MAX_CHANGES_PER_REQUEST = 500;
 
 /** Audits `entry`, shows it in the timeline and sends the request to its participants. */
 export async function addTimelineEvent(
@@ -29,6 +33,7 @@ export async function updateRequest(
   changes: Updateable<Tables['requests']>,
   entry: TimelineEntry,
 ): Promise<RequestRow> {
+  assertWithinChangeLimit(request, changes.status);
   const updatedRequest = await work.db
     .updateTable('requests')
     .set({ ...changes, version: request.version + 1, updatedAt: work.now })
@@ -45,6 +50,14 @@ export async function updateRequest(
     .execute();
   await addTimelineEvent(work, updatedRequest, entry);
   return updatedRequest;
+}
+
+/** A request at the limit can still be closed or cancelled. */
+function assertWithinChangeLimit(request: RequestRow, nextStatus = request.status): void {
+  const isFinishing = !request.isFinished && isFinalStatus(nextStatus);
+  if (request.version < MAX_CHANGES_PER_REQUEST || isFinishing) return;
+  const message = `A request takes ${MAX_CHANGES_PER_REQUEST} replies and other changes`;
+  throw new ApiError(409, 'tooManyChanges', message);
 }
 
 export async function markRequestRead(

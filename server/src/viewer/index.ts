@@ -1,4 +1,6 @@
 import { parseSegmentList, viewerRoutes } from '@tele/contract/viewer';
+import { buildAttachmentAuditEntry } from '../attachments/audit-entry';
+import { recordAuditEvent } from '../platform/audit';
 import type { ServerFeature } from '../platform/feature';
 import { handleCommand, handleUserRoute } from '../platform/http/handlers';
 import { handleSignedRoute } from '../platform/storage/signed-urls';
@@ -6,7 +8,7 @@ import { assertKeyImagesBelongToRequest } from './key-image-check';
 import { renderKeyImage } from './key-image-picture';
 import { openSeries, readOpeningDetail } from './open-series';
 import { recordSeriesViewing } from './record-viewing';
-import { readSegments } from './segments';
+import { downloadSegments } from './segments';
 import { loadReadableSeries } from './stored-series';
 
 const THUMBNAIL_SIDE_PX = 192;
@@ -15,14 +17,17 @@ export const viewerFeature: ServerFeature = {
   routes: [
     handleUserRoute(viewerRoutes.openSeries, openSeries),
     handleUserRoute(viewerRoutes.readOpeningDetail, readOpeningDetail),
-    handleSignedRoute(viewerRoutes.readSegments, async ({ context, reader, input }) => {
+    handleSignedRoute(viewerRoutes.readSegments, async (call) => {
+      const { reader, input } = call;
       const series = await loadReadableSeries(reader, input.attachmentId);
       const segmentIds = parseSegmentList(input.segments);
-      return Buffer.concat(await readSegments(context, series, input.stackIndex, segmentIds));
+      return Buffer.concat(await downloadSegments(call, series, input.stackIndex, segmentIds));
     }),
-    handleUserRoute(viewerRoutes.renderKeyImage, async ({ context, reader, input }) => {
+    handleUserRoute(viewerRoutes.renderKeyImage, async ({ context, reader, user, input }) => {
       const series = await loadReadableSeries(reader, input.keyImage.attachmentId);
       const jpeg = await renderKeyImage(context, series, input.keyImage, THUMBNAIL_SIDE_PX);
+      const entry = await buildAttachmentAuditEntry(reader.db, 'series.fetched', series.attachment);
+      await recordAuditEvent({ ...reader, user }, entry);
       return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
     }),
     handleCommand(viewerRoutes.recordSeriesViewing, recordSeriesViewing),

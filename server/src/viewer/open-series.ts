@@ -1,13 +1,13 @@
 import type { SeriesManifest } from '@tele/contract/archive';
 import { viewerRoutes, type FramePosition, type SeriesOpening } from '@tele/contract/viewer';
+import { buildAttachmentAuditEntry } from '../attachments/audit-entry';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserRouteCall } from '../platform/http/handlers';
 import { signUrl } from '../platform/storage/signed-urls';
-import { buildSeriesAuditEntry } from './record-viewing';
-import { readFrameSegments } from './segments';
+import { downloadSegments, readFrameSegments } from './segments';
 import { loadReadableSeries } from './stored-series';
 
-/** Every signed URL and every preview comes from here, so no pixel leaves without an audit row. */
+/** Every signed URL comes from here, so no slice can be decoded without an audit row. */
 export async function openSeries(
   call: UserRouteCall<typeof viewerRoutes.openSeries>,
 ): Promise<SeriesOpening> {
@@ -15,12 +15,10 @@ export async function openSeries(
   const { attachmentId } = input;
   const series = await loadReadableSeries(reader, attachmentId);
   const position = input.position ?? getDefaultPosition(series.manifest);
+  const entry = await buildAttachmentAuditEntry(reader.db, 'series.fetched', series.attachment);
   const [previewSegments] = await Promise.all([
     readFrameSegments(context, series, position, [0]),
-    recordAuditEvent(
-      { ...reader, user },
-      buildSeriesAuditEntry('series.fetched', series.attachment),
-    ),
+    recordAuditEvent({ ...reader, user }, entry),
   ]);
   return {
     manifest: series.manifest,
@@ -31,14 +29,16 @@ export async function openSeries(
 }
 
 /** Called beside `openSeries`, whose preview these segments need in order to decode. */
-export async function readOpeningDetail({
-  context,
-  reader,
-  input,
-}: UserRouteCall<typeof viewerRoutes.readOpeningDetail>): Promise<{ segments: string[] }> {
+export async function readOpeningDetail(
+  call: UserRouteCall<typeof viewerRoutes.readOpeningDetail>,
+): Promise<{ segments: string[] }> {
+  const { reader, input } = call;
   const series = await loadReadableSeries(reader, input.attachmentId);
-  const position = input.position ?? getDefaultPosition(series.manifest);
-  const segments = await readFrameSegments(context, series, position, [1, 2]);
+  const { stackIndex, frameIndex } = input.position ?? getDefaultPosition(series.manifest);
+  const segments = await downloadSegments(call, series, stackIndex, [
+    { frameIndex, level: 1 },
+    { frameIndex, level: 2 },
+  ]);
   return { segments: segments.map((segment) => segment.toString('base64')) };
 }
 

@@ -1,6 +1,6 @@
 import { loadReadableAttachment } from '../attachments/access';
-import type { AttachmentRow } from '../attachments/tables';
-import { recordAuditEvent, type AuditEntry } from '../platform/audit';
+import { buildAttachmentAuditEntry } from '../attachments/audit-entry';
+import { recordAuditEvent } from '../platform/audit';
 import type { UserWork } from '../platform/context';
 import { lockRequest } from '../requests/access';
 import { addTimelineEvent } from '../requests/request-changes';
@@ -13,7 +13,7 @@ export async function recordSeriesViewing(
   { attachmentId }: { attachmentId: string },
 ): Promise<void> {
   const attachment = await loadReadableAttachment({ ...work, userId: work.user.id }, attachmentId);
-  const entry = buildSeriesAuditEntry(VIEWED_ACTION, attachment);
+  const entry = await buildAttachmentAuditEntry(work.db, VIEWED_ACTION, attachment);
   const request = attachment.requestId && (await lockRequest(work, attachment.requestId));
 
   if (request && !(await hasViewedBefore(work, request.id))) {
@@ -21,15 +21,6 @@ export async function recordSeriesViewing(
   } else {
     await recordAuditEvent(work, entry);
   }
-}
-
-export function buildSeriesAuditEntry(action: string, attachment: AttachmentRow): AuditEntry {
-  return {
-    action,
-    requestId: attachment.requestId ?? undefined,
-    patientId: attachment.sourcePatient.id,
-    details: { attachmentId: attachment.id },
-  };
 }
 
 async function hasViewedBefore(work: UserWork, requestId: string): Promise<boolean> {

@@ -9,6 +9,7 @@ import { recordAuditEvent } from '../../platform/audit';
 import type { ServerContext, UnitOfWork } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { runTransaction } from '../../platform/transaction';
+import { loadRequestRow } from '../../requests/access';
 import { addTimelineEvent } from '../../requests/request-changes';
 import type { SeriesUids } from '../dicomweb/queries';
 import { updateSeriesAttachment } from '../series-records';
@@ -121,10 +122,6 @@ async function recordOutcome(
 ): Promise<void> {
   const entry = { action, details: { ...details, attachmentId } };
   if (requestId === null) return recordAuditEvent(work, entry);
-  const request = await work.db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
+  const request = await loadRequestRow(work.db, requestId);
   await addTimelineEvent(work, request, entry);
 }

@@ -1,6 +1,7 @@
 import type * as Codecs from 'dcmjs-codecs';
 import { readBuffers, readFrameCount, type Dataset } from '../dicom/dataset';
-import type { PixelLayout, RawFrame } from './pixel-layout';
+import { readJpeg2000SampleCount, readJpegSampleCount } from './codestream-header';
+import { countFrameSamples, type PixelLayout, type RawFrame } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
 type DecoderName = Extract<keyof typeof Codecs.NativeCodecs, `decode${string}`>;
@@ -40,7 +41,16 @@ export async function* decodeCompressedFrames(
     if (decoderName === 'decodeJpeg' && encodedFrame.lastIndexOf(END_MARKER) < 0) {
       throw new InstanceRefusal('damaged', 'The JPEG data is truncated');
     }
+    if (decoderName !== 'decodeRle') assertExpectedSize(encodedFrame, decoderName, layout);
     yield describeDecodedFrame(runDecoder(codecs, decoderName, encodedFrame, layout), layout);
+  }
+}
+
+/** A decoder allocates what the codestream declares, which can be gigabytes in a tiny file. */
+function assertExpectedSize(codestream: Buffer, name: DecoderName, layout: PixelLayout): void {
+  const readSampleCount = name === 'decodeJpeg2000' ? readJpeg2000SampleCount : readJpegSampleCount;
+  if (readSampleCount(codestream) !== countFrameSamples(layout)) {
+    throw new InstanceRefusal('damaged', 'The codestream header disagrees with Rows and Columns');
   }
 }
 
@@ -70,7 +80,7 @@ function joinFragments(dataset: Dataset): Buffer[] {
 }
 
 function describeDecodedFrame(bytes: Uint8Array, layout: PixelLayout): RawFrame {
-  const sampleCount = layout.rows * layout.columns * layout.samplesPerPixel;
+  const sampleCount = countFrameSamples(layout);
   // The codestream's precision overrides BitsAllocated. The output is padded to an even length.
   const bitsAllocated = [layout.bitsAllocated, 8, 16].find((bitCount) =>
     [0, 1].includes(bytes.length - (sampleCount * bitCount) / 8),

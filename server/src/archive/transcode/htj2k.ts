@@ -1,7 +1,8 @@
 import loadOpenJph from '@cornerstonejs/codec-openjph/wasmjs';
 import type { FrameFormat, ResolutionLevel } from '@tele/contract/archive';
+import type { Samples } from '@tele/contract/viewer';
 import { once } from 'es-toolkit/function';
-import type { FramePixels, Samples } from './samples';
+import type { FramePixels } from './samples';
 
 /** The parts of a codestream, in the order of `RESOLUTION_LEVELS`. */
 export type Segments = [Uint8Array, Uint8Array, Uint8Array];

@@ -57,6 +57,10 @@ export function readPixelLayout(dataset: Dataset): PixelLayout {
   return layout;
 }
 
+export function countFrameSamples({ rows, columns, samplesPerPixel }: PixelLayout): number {
+  return rows * columns * samplesPerPixel;
+}
+
 function assertImage(dataset: Dataset): void {
   if (dataset[getTag('PixelData')]) return;
   if (dataset[getTag('FloatPixelData')] ?? dataset[getTag('DoubleFloatPixelData')]) {

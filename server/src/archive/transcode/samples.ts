@@ -1,11 +1,10 @@
 import type { FrameFormat } from '@tele/contract/archive';
+import type { Samples } from '@tele/contract/viewer';
 import type { Dataset } from '../dicom/dataset';
 import { convertToRgb } from './color';
 import { applyPalette } from './palette';
 import type { RawFrame, StoredValues } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
-
-export type Samples = Uint8Array | Uint16Array | Int16Array;
 
 interface ValueRange {
   minValue: number;

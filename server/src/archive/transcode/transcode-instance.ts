@@ -15,6 +15,9 @@ import { readPixelLayout } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 import { normalizeFrame } from './samples';
 
+/** Above a breast tomosynthesis or a long ultrasound clip, which have about a billion. */
+const MAX_INSTANCE_PIXEL_COUNT = 2_000_000_000;
+
 export interface InstanceHeader {
   sopInstanceUid: string;
   identity: ArchiveIdentity;
@@ -56,6 +59,10 @@ async function transcodeFrames(dataset: Dataset): Promise<TranscodedFrame[]> {
   const frameCount = readFrameCount(dataset);
   if (frameCount > MAX_SERIES_FRAME_COUNT) {
     throw new InstanceRefusal('unsupported', `${frameCount} frames exceed the limit of a series`);
+  }
+  if (frameCount * layout.rows * layout.columns > MAX_INSTANCE_PIXEL_COUNT) {
+    const message = `The frames total more than ${MAX_INSTANCE_PIXEL_COUNT} pixels`;
+    throw new InstanceRefusal('unsupported', message);
   }
   const readFrames = isNativeTransferSyntax(layout.transferSyntax)
     ? readNativeFrames

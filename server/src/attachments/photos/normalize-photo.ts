@@ -4,13 +4,13 @@ import {
   THUMBNAIL_ENCODING,
   type JpegEncoding,
 } from '@tele/contract/attachments';
-import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
+import { createWorkQueue } from '../../platform/work-queue';
 
 const MAX_INPUT_PIXELS = 64_000_000;
 
 /** sharp shares libuv's four threads with token checks, so photos must never take all of them. */
-const limitConcurrency = pLimit(2);
+const queueEncoding = createWorkQueue('photo', { concurrency: 2, maxPendingCount: 16 });
 
 export interface NormalizedPhoto {
   jpeg: Buffer;
@@ -19,7 +19,7 @@ export interface NormalizedPhoto {
 
 /** Re-encodes a JPEG as upright and baseline, with no metadata but its colour profile. */
 export function normalizePhoto(source: Buffer): Promise<NormalizedPhoto> {
-  return limitConcurrency(async () => {
+  return queueEncoding(async () => {
     const { width, height, space } = await sharp(source, { limitInputPixels: false })
       .metadata()
       .catch(throwInvalidPhoto);

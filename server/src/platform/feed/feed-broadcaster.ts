@@ -11,6 +11,9 @@ import { HeartbeatScheduler } from './heartbeat-scheduler';
 const SOCKETS_PER_BATCH = 20;
 const BATCH_INTERVAL_MS = 10;
 
+/** A device uses one. The others are half-open after a change of network. */
+const MAX_SOCKETS_PER_SESSION = 4;
+
 /** Routes notifications and heartbeats to the sockets of this process. */
 export class FeedBroadcaster {
   private readonly subscribersByUserId = new Map<string, Set<FeedSubscriber>>();
@@ -36,6 +39,7 @@ export class FeedBroadcaster {
   addSubscriber(subscriber: FeedSubscriber): void {
     const subscribers = this.subscribersByUserId.get(subscriber.user.id) ?? new Set();
     this.subscribersByUserId.set(subscriber.user.id, subscribers.add(subscriber));
+    closeOldestSockets([...subscribers], subscriber.user.sessionId);
     this.heartbeats.addSubscriber(subscriber);
     void subscriber.sendChanges();
   }
@@ -74,4 +78,11 @@ export class FeedBroadcaster {
       await sleep(BATCH_INTERVAL_MS);
     }
   }
+}
+
+/** The newest socket is never the one refused, because it is the one that carries the alerts. */
+function closeOldestSockets(subscribers: FeedSubscriber[], sessionId: string): void {
+  const sessionSubscribers = subscribers.filter(({ user }) => user.sessionId === sessionId);
+  for (const { socket } of sessionSubscribers.slice(0, -MAX_SOCKETS_PER_SESSION))
+    socket.terminate();
 }

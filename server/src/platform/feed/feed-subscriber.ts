@@ -2,13 +2,11 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FeedCursor } from '@tele/contract/api';
 import { hasReachedCursor, SocketCloseCode, type FeedUpdate } from '@tele/contract/feed';
 import type { ServerContext } from '../context';
+import { sendSocketMessage } from '../http/socket-handler';
 import type { SessionUser } from '../sessions/active-sessions';
 import type { VersionedDocuments } from './document-cache';
 import { readFeedPage } from './read-feed';
 import type { RecordSource } from './sources';
-
-/** A client that does not read is disconnected at this backlog, and catches up over HTTP. */
-const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /** One authenticated socket and its position in the feed. */
 export class FeedSubscriber {
@@ -18,19 +16,15 @@ export class FeedSubscriber {
   constructor(
     private readonly context: ServerContext,
     private readonly sources: RecordSource[],
-    private readonly socket: WebSocket,
+    readonly socket: WebSocket,
     readonly user: SessionUser,
     private cursor: FeedCursor | undefined,
     public documentsVersion: string | undefined,
   ) {}
 
   sendUpdate(content: Omit<FeedUpdate, 'serverTime'>): void {
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-      this.socket.terminate();
-      return;
-    }
     const update: FeedUpdate = { ...content, serverTime: this.context.clock.now().toISOString() };
-    this.socket.send(JSON.stringify(update));
+    sendSocketMessage(this.socket, update);
   }
 
   sendDocuments(documents: VersionedDocuments): void {

@@ -4,6 +4,8 @@ import type { ServerContext } from '../context';
 import { createValidationError } from '../errors';
 import { auditRefusal } from './refusal-audit';
 
+const MAX_REPORTED_ISSUES = 50;
+
 export async function sendErrorResponse(
   context: ServerContext,
   error: FastifyError,
@@ -20,7 +22,8 @@ export async function sendErrorResponse(
 function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) {
-    const fieldErrors = error.validation.map(({ instancePath, message }): [string, string] => [
+    const issues = error.validation.slice(0, MAX_REPORTED_ISSUES);
+    const fieldErrors = issues.map(({ instancePath, message }): [string, string] => [
       instancePath.slice(1).replaceAll('/', '.') || 'body',
       message ?? 'invalid',
     ]);

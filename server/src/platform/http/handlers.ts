@@ -1,11 +1,10 @@
-import {
-  ApiError,
-  type CommandResult,
-  type CommandRoute,
-  type ParsedRouteInput,
-  type Route,
-  type RouteOutput,
-  type SessionAccess,
+import type {
+  CommandResult,
+  CommandRoute,
+  ParsedRouteInput,
+  Route,
+  RouteOutput,
+  SessionAccess,
 } from '@tele/contract/api';
 import type { FastifyRequest } from 'fastify';
 import { executeCommandOnce } from '../commands';
@@ -41,7 +40,19 @@ export function handleUserRoute<R extends Route & { access: SessionAccess }>(
   route: R,
   respond: (call: UserRouteCall<R>) => Promise<RouteOutput<R>>,
 ): RouteHandler {
-  return createRouteHandler(route, createSessionAuthenticator(route.access), (call, user) => {
+  return createUserRouteHandler(
+    route,
+    (context, request) => authenticateUser(context, readBearerToken(request)),
+    respond,
+  );
+}
+
+export function createUserRouteHandler<R extends Route>(
+  route: R,
+  authenticate: Authenticator<SessionUser>,
+  respond: (call: UserRouteCall<R>) => Promise<RouteOutput<R>>,
+): RouteHandler {
+  return createRouteHandler(route, authenticate, (call, user) => {
     const reader = { db: call.context.db, userId: user.id, now: call.context.clock.now() };
     return respond({ ...call, user, reader });
   });
@@ -77,14 +88,4 @@ export async function runCommand(
 
 export function readBearerToken(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-}
-
-function createSessionAuthenticator(access: SessionAccess): Authenticator<SessionUser> {
-  return async (context, request) => {
-    const user = await authenticateUser(context, readBearerToken(request));
-    if (access !== 'user' && !user.roles.includes(access)) {
-      throw new ApiError(403, 'forbidden', `This route requires the role "${access}"`);
-    }
-    return user;
-  };
 }

@@ -17,7 +17,9 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { ServerContext } from '../context';
+import { findCaller } from './caller';
 import { sendErrorResponse } from './error-handler';
+import { assertBoundedJson } from './json-size';
 import { registerRateLimit } from './rate-limit';
 import { registerTransportSecurity } from './transport-security';
 import { serveWebApp } from './web-app';
@@ -55,8 +57,16 @@ export async function createHttpServer(context: ServerContext): Promise<FastifyI
     if (request.routeOptions.config.contractRoute) reply.header('cache-control', 'no-store');
     done();
   });
+  http.addHook('preValidation', (request, _reply, done) => {
+    assertBoundedJson(request.body);
+    done();
+  });
   http.addHook('onResponse', (req, { statusCode, elapsedTime }, done) => {
-    req.log.info({ req, statusCode, durationMs: Math.round(elapsedTime) }, 'request completed');
+    const caller = { address: req.ip, callerId: findCaller(req)?.id };
+    req.log.info(
+      { req, ...caller, statusCode, durationMs: Math.round(elapsedTime) },
+      'request completed',
+    );
     done();
   });
 

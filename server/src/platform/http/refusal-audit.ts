@@ -2,7 +2,7 @@ import { idSchema } from '@tele/contract/common';
 import type { FastifyRequest } from 'fastify';
 import { recordAuditEvent } from '../audit';
 import type { ServerContext } from '../context';
-import type { SessionUser } from '../sessions/active-sessions';
+import { findCaller } from './caller';
 
 /** Another user's record answers 404, so that status is a refusal as well. */
 const REFUSAL_STATUSES = [403, 404];
@@ -12,7 +12,7 @@ export async function auditRefusal(
   request: FastifyRequest,
   status: number,
 ): Promise<void> {
-  const user = request.getDecorator<SessionUser | null>('caller');
+  const user = findCaller(request);
   const route = request.routeOptions.config.contractRoute;
   if (!route || !user?.sessionId || !REFUSAL_STATUSES.includes(status)) return;
   const requestId = idSchema.safeParse((request.params as { requestId?: string }).requestId).data;

@@ -1,7 +1,9 @@
 import {
+  ApiError,
   errorBodySchema,
   hasJsonBody,
   splitRouteFields,
+  type Access,
   type ParsedRouteInput,
   type Route,
   type RouteOutput,
@@ -10,12 +12,17 @@ import { once } from 'es-toolkit/function';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import type { ServerContext } from '../context';
+import { findCaller } from './caller';
+import { admitCall } from './concurrency-limits';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     contractRoute?: Route;
   }
 }
+
+/** The longest identifier and password fit in half of it, with every character escaped. */
+const MAX_PUBLIC_BODY_BYTES = 8 * 1024;
 
 /** Adds one route of the contract to the HTTP server. */
 export type RouteHandler = (http: FastifyInstance, context: ServerContext) => void;
@@ -39,15 +46,20 @@ export function createRouteHandler<R extends Route, Caller>(
   respond: (call: RouteCall<R>, caller: Caller) => Promise<RouteOutput<R>>,
 ): RouteHandler {
   return (http, context) => {
+    const applyRateLimit = http.rateLimit().bind(http);
     http.route({
       method: route.method,
       url: route.path,
-      bodyLimit: route.maxBodyBytes,
+      bodyLimit: route.access === 'public' ? MAX_PUBLIC_BODY_BYTES : route.maxBodyBytes,
       config: { contractRoute: route },
       schema: buildRouteSchema(route),
       serializerCompiler: ({ schema }) => createSerializer(schema as z.ZodType),
-      async onRequest(request) {
+      async onRequest(request, reply) {
         request.setDecorator('caller', await authenticate(context, request));
+        await applyRateLimit(request, reply);
+        // After the caller is known and counted, because a refusal adds an audit row.
+        assertCallerHasRole(request, route.access);
+        admitCall({ context, reply });
       },
       handler(request, reply) {
         const fields = (hasJsonBody(route) ? request.body : request.query) as object;
@@ -57,6 +69,12 @@ export function createRouteHandler<R extends Route, Caller>(
       },
     });
   };
+}
+
+function assertCallerHasRole(request: FastifyRequest, access: Access): void {
+  if (access === 'public' || access === 'credential' || access === 'user') return;
+  if (findCaller(request)?.roles?.includes(access)) return;
+  throw new ApiError(403, 'forbidden', `This route requires the role "${access}"`);
 }
 
 function buildRouteSchema(route: Route): FastifySchema {

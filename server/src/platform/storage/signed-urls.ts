@@ -5,8 +5,8 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { computeHmac, deriveKey } from '../crypto';
 import { createUnauthenticatedError } from '../errors';
-import type { UserRouteCall } from '../http/handlers';
-import { createRouteHandler, type RouteHandler } from '../http/register-route';
+import { createUserRouteHandler, type UserRouteCall } from '../http/handlers';
+import type { RouteHandler } from '../http/register-route';
 import { loadSessionUser, type SessionUser } from '../sessions/active-sessions';
 
 type SignedRoute = Route & { access: 'credential' };
@@ -37,13 +37,10 @@ export function handleSignedRoute<R extends SignedRoute>(
   route: R,
   respond: (call: UserRouteCall<R>) => Promise<RouteOutput<R>>,
 ): RouteHandler {
-  return createRouteHandler(
+  return createUserRouteHandler(
     route,
     (context, request) => authenticateSignedUrl(context, route, request),
-    (call, user) => {
-      const reader = { db: call.context.db, userId: user.id, now: call.context.clock.now() };
-      return respond({ ...call, user, reader });
-    },
+    respond,
   );
 }
 
