@@ -1,3 +1,4 @@
+import { vocabulary } from '@tele/contract/vocabulary';
 import { defineStrings } from '../../i18n/strings';
 
 export const directoryStrings = defineStrings({
@@ -12,15 +13,7 @@ export const directoryStrings = defineStrings({
     noContactHelp:
       'Search the whole region by the first letters of a name, profession, establishment or group.',
     moreContacts: 'There are more. Add a word to narrow the search.',
-    professions: {
-      doctor: 'Doctor',
-      nurse: 'Nurse',
-      midwife: 'Midwife',
-      pharmacist: 'Pharmacist',
-      physiotherapist: 'Physiotherapist',
-      radiographer: 'Radiographer',
-      other: 'Other profession',
-    },
+    professions: vocabulary.en.professions,
   },
   fr: {
     onDuty: 'De garde',
@@ -33,14 +26,6 @@ export const directoryStrings = defineStrings({
     noContactHelp:
       'Cherchez dans toute la région par les premières lettres d’un nom, d’une profession, d’un établissement ou d’un groupe.',
     moreContacts: 'Il y en a d’autres. Ajoutez un mot pour affiner la recherche.',
-    professions: {
-      doctor: 'Médecin',
-      nurse: 'Infirmier ou infirmière',
-      midwife: 'Sage-femme',
-      pharmacist: 'Pharmacien ou pharmacienne',
-      physiotherapist: 'Kinésithérapeute',
-      radiographer: 'Manipulateur ou manipulatrice radio',
-      other: 'Autre profession',
-    },
+    professions: vocabulary.fr.professions,
   },
 });
