@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@tele/contract/common';
 import { withdrawAlert } from '../../app/src/features/alerts/undelivered/withdraw-alert';
+import { deselectLinkedAttachments } from '../../app/src/features/attachments/selections';
+import { parseDraft } from '../../app/src/features/requests/draft/request-draft';
 import { sendDraft } from '../../app/src/features/requests/draft/send-draft';
 import { buildPickedOnset } from '../../app/src/features/requests/stroke/onset-form';
 import {
@@ -9,6 +11,7 @@ import {
 } from '../../app/src/features/requests/stroke/stroke-form';
 import { draftTable, requestTable } from '../../app/src/features/requests/tables';
 import { collectDeliveries, resetAlerts, signInWithPush } from '../support/alerts';
+import { savePhoto } from '../support/attachments';
 import { registerCleanup } from '../support/cleanup';
 import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';
 import { startRegion, type TestRegion } from '../support/region';
@@ -87,20 +90,43 @@ describe('an alert withdrawn as handled by phone', () => {
     await app.waitUntilSynced();
 
     expect(await collectDeliveries(region)).toEqual([]);
-    expect(app.session.store.getRow(draftTable, requestId)).toMatchObject({
-      stroke: { nihss: '12' },
-    });
+    expect(app.session.store.listRows(draftTable)).toMatchObject([{ stroke: { nihss: '12' } }]);
   });
+});
 
-  test('is cancelled when it had in fact reached the server', async () => {
-    const app = await stopAfterTest(startHeadlessApp(region, 'emergency'));
+describe('a withdrawn alert that had in fact reached the server', () => {
+  let app: HeadlessApp;
+  let requestId: string;
+
+  beforeEach(async () => {
+    const sessionServices = [deselectLinkedAttachments];
+    app = await stopAfterTest(startHeadlessApp(region, 'emergency', { sessionServices }));
+    const request = buildRequest(region, { type: 'stroke' });
+    requestId = request.id;
+    await savePhoto(app, request.patient, { requestId });
+    // The device hears nothing back, by the response or by the feed.
+    app.session.connection.stop();
     app.proxy.dropNextResponse(/^POST \/api\/requests /);
-    const requestId = await sendStrokeFrom(app);
-    await waitUntil(() => app.session.store.getRow(requestTable, requestId));
+    app.proxy.blockRequests(/health/);
+    await sendDraft(app.session, request);
+    await waitUntil(() => readRequest(expert, requestId).catch(() => undefined));
 
     await withdrawAlert(app.session, requestId);
+    await app.restart();
+    await app.waitUntilSynced();
+  });
+
+  test('is cancelled', async () => {
+    expect(await readRequest(expert, requestId)).toMatchObject({ status: 'cancelled' });
+  });
+
+  test('leaves a draft that can be sent', async () => {
+    const { store, feed } = app.session;
+    const request = parseDraft(store.listRows(draftTable)[0]!, feed.getServerTime()).value!;
+
+    await sendDraft(app.session, request);
     await app.waitUntilSynced();
 
-    expect(await readRequest(expert, requestId)).toMatchObject({ status: 'cancelled' });
+    expect(store.getRow(requestTable, request.id)).toMatchObject({ status: 'sent' });
   });
 });

@@ -3,11 +3,8 @@ import { requestRoutes } from '@tele/contract/requests';
 import { selectionTable } from '../../app/src/features/attachments/selections';
 import { attachmentTable } from '../../app/src/features/attachments/tables';
 import { reportClaims } from '../../app/src/features/attachments/report-claims';
-import {
-  discardDraft,
-  restoreRejectedDrafts,
-  sendDraft,
-} from '../../app/src/features/requests/draft/send-draft';
+import { restoreRejectedDrafts } from '../../app/src/features/requests/draft/restore-draft';
+import { discardDraft, sendDraft } from '../../app/src/features/requests/draft/send-draft';
 import { draftTable } from '../../app/src/features/requests/tables';
 import { outboxTable } from '../../app/src/sync/outbox/entry';
 import {

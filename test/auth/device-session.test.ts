@@ -74,6 +74,14 @@ describe('sign-out', () => {
     expect(await app.device.credentialStorage.readCredentials()).toEqual({ status: 'empty' });
   });
 
+  test('made offline is known at once, so pushes are turned off', async () => {
+    app.setOffline(true);
+
+    await app.auth.signOut();
+
+    expect(app.auth.hasUserSignedOut()).toBe(true);
+  });
+
   test('keeps a queued request from the next user, and returns it to its author', async () => {
     app.setOffline(true);
     const requestId = await queueRequest(region, app);
@@ -130,6 +138,14 @@ describe('session expiry', () => {
 
     await waitUntil(() => getStatus() === 'signedOut');
     expect(listCachedRows()).toEqual([]);
+  });
+
+  test('on the device alone is no sign-out, so pushes stay on after a restart', async () => {
+    await app.auth.expireSession();
+
+    await app.restart();
+
+    expect(app.auth.hasUserSignedOut()).toBe(false);
   });
 
   test('on the device alone is followed by a revocation when another user signs in', async () => {

@@ -1,12 +1,14 @@
-import { DAY_MS } from '@tele/contract/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tele/contract/common';
 import { feedRoutes } from '@tele/contract/feed';
-import { requestTable } from '../../app/src/features/requests/tables';
+import { requestRoutes } from '@tele/contract/requests';
+import { requestHistoryTable, requestTable } from '../../app/src/features/requests/tables';
+import { putRow } from '../../app/src/sync/tables';
 import { setUserGroups } from '../../server/src/directory/membership';
 import { runTransaction } from '../../server/src/platform/transaction';
 import { registerCleanup } from '../support/cleanup';
-import { startHeadlessApp } from '../support/headless-app';
+import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';
 import { startRegion } from '../support/region';
-import { sendRequest } from '../support/requests';
+import { readRequest, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
 import { waitUntil } from '../support/wait-until';
 
@@ -75,4 +77,61 @@ test('a cursor older than the retained feed rows gets a snapshot', async () => {
 
   expect(page.previousCursor).toBeNull();
   expect(page.changes).toContainEqual(expect.objectContaining({ type: 'request', id }));
+});
+
+describe('a request that was fetched on demand', () => {
+  let expert: HeadlessApp;
+  let requestId: string;
+
+  beforeEach(async () => {
+    requestId = (await sendRequest(region, gp)).id;
+    expert = await stopAfterTest(startHeadlessApp(region, 'internist'));
+    const record = await readRequest(gp, requestId);
+    await expert.session.store.write([putRow(requestHistoryTable, requestId, record)]);
+  });
+
+  test('is removed when it is redirected to another group', async () => {
+    const input = { requestId, targetGroupId: region.groupIds.derm, reason: '' };
+
+    await expert.session.outbox.enqueueCommand(requestRoutes.redirectRequest, input, {
+      stream: requestId,
+    });
+    await expert.waitUntilSynced();
+
+    expect(expert.session.store.listRows(requestHistoryTable)).toEqual([]);
+  });
+
+  test('is removed by the weekly snapshot of a device that stays connected', async () => {
+    region.clock.advanceBy(8 * DAY_MS);
+
+    await sendRequest(region, gp);
+
+    await waitUntil(() => expert.session.store.listRows(requestHistoryTable).length === 0);
+  });
+});
+
+describe('the estimated server time', () => {
+  function isAccurate({ session }: HeadlessApp) {
+    return Math.abs(session.feed.getServerTime().getTime() - Date.now()) < MINUTE_MS;
+  }
+
+  test('is not set back by a heartbeat that a suspended app reads hours late', async () => {
+    const app = await stopAfterTest(startHeadlessApp(region, 'emergency'));
+    app.setOffline(true);
+
+    await app.session.feed.applyUpdate({
+      serverTime: new Date(Date.now() - 3 * HOUR_MS).toISOString(),
+    });
+
+    expect(isAccurate(app)).toBe(true);
+  });
+
+  test('recovers when the clock of a connected device is set forward', async () => {
+    const app = await stopAfterTest(startHeadlessApp(region, 'internist'));
+    jest.spyOn(app.device.clock, 'now').mockImplementation(() => Date.now() + 3 * HOUR_MS);
+
+    await sendRequest(region, gp);
+
+    await waitUntil(() => isAccurate(app));
+  });
 });

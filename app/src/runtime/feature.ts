@@ -32,7 +32,7 @@ export interface AppFeature {
   /** Components that this feature places in other features' screens. */
   slots?: { [Name in keyof SlotProps]?: ComponentType<SlotProps[Name]> };
   sessionServices?: SessionService[];
-  /** Called when nobody is signed in: after sign-out, after expiry, and at start. */
+  /** Called after a sign-out, and at each start until the next sign-in. Not after an expiry. */
   onSignedOut?: (device: Device) => void;
   labels?: {
     /** By API error code or validation code. */

@@ -19,8 +19,8 @@ export function App({ onStopped, ...providerProps }: Props): ReactElement {
   const { device } = providerProps;
   useEffect(
     () =>
-      auth.state.subscribe(({ status }) => {
-        if (status === 'signedOut') for (const feature of features) feature.onSignedOut?.(device);
+      auth.state.subscribe(() => {
+        if (auth.hasUserSignedOut()) for (const feature of features) feature.onSignedOut?.(device);
       }),
     [auth, device],
   );

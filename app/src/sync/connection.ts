@@ -13,6 +13,7 @@ import type { Feed } from './feed';
 
 export class Connection {
   private readonly actor: Actor<typeof connectionMachine>;
+  private pendingProbe: Promise<boolean> | undefined;
   private unsubscribeFromNetwork: (() => void) | undefined;
 
   constructor(
@@ -56,8 +57,16 @@ export class Connection {
     if (this.actor.getSnapshot().status === 'active') this.actor.send({ type: 'reconnect' });
   }
 
+  /** Concurrent calls share one probe. */
+  checkReachability(): Promise<boolean> {
+    this.pendingProbe ??= this.probeServer().finally(() => {
+      this.pendingProbe = undefined;
+    });
+    return this.pendingProbe;
+  }
+
   /** Asks our own server, and corrects the status when it does not answer. */
-  async checkReachability(): Promise<boolean> {
+  private async probeServer(): Promise<boolean> {
     try {
       await this.api.callRoute(systemRoutes.getHealth, {}, { timeout: 5 * SECOND_MS });
       return true;
@@ -83,7 +92,12 @@ export class Connection {
       onMessage: (data) => {
         if (isClosed) return;
         listeners.onUpdate();
-        this.feed.applyUpdate(JSON.parse(data) as FeedUpdate).catch(() => listeners.onClose());
+        const update = JSON.parse(data) as FeedUpdate;
+        // Reporting the socket as closed makes the connection catch up over HTTP.
+        this.feed.applyUpdate(update).then(
+          () => this.feed.needsCatchUp(update) && listeners.onClose(),
+          () => listeners.onClose(),
+        );
       },
       onClose: () => listeners.onClose(),
     });

@@ -1,13 +1,14 @@
 import type { FeedCursor } from '@tele/contract/api';
 import { DAY_MS, SECOND_MS } from '@tele/contract/common';
 import { feedRoutes, hasReachedCursor, type FeedPage, type FeedUpdate } from '@tele/contract/feed';
+import { clamp } from 'es-toolkit/math';
 import type { Clock } from '../device/clock';
 import type { ApiClient } from './api-client';
 import type { LocalStore } from './local-store';
 import {
+  buildRecordChanges,
   defineCacheTable,
   defineLocalTable,
-  deleteRow,
   putRow,
   SINGLE_ROW_ID,
   type RowChange,
@@ -30,6 +31,7 @@ export const serverContactTable = defineLocalTable<ServerContact>('serverContact
 const SNAPSHOT_LIFETIME_MS = 7 * DAY_MS;
 /** Smaller changes of the offset are network jitter. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
+const MAX_UPDATE_DELAY_MS = 30 * SECOND_MS;
 const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 
 /** Applies the server's updates to the store, from catch-up calls and from the socket alike. */
@@ -50,8 +52,7 @@ export class Feed {
 
   /** The server's time, estimated from the last contact. Use it for every clinical time. */
   getServerTime(): Date {
-    const contact = this.store.getRow(serverContactTable, SINGLE_ROW_ID);
-    return new Date(this.clock.now() + (contact?.clockOffsetMs ?? 0));
+    return new Date(this.clock.now() + this.getClockOffset());
   }
 
   async catchUp(signal?: AbortSignal): Promise<void> {
@@ -59,21 +60,44 @@ export class Feed {
     while (hasMore) {
       const cursor = this.isSnapshotExpired() ? {} : { ...this.getCursor() };
       const input = { ...cursor, documentsVersion: this.getDocumentsVersion() };
+      const requestedAtMs = this.clock.now();
       const update = await this.api.callRoute(feedRoutes.readFeed, input, { signal });
-      await this.applyUpdate(update);
+      await this.applyUpdate(update, requestedAtMs);
       hasMore = update.page.hasMore;
     }
   }
 
   /** Saves the records and the cursor in one write. Rejects when a page is missing. */
-  applyUpdate(update: FeedUpdate): Promise<void> {
+  applyUpdate(update: FeedUpdate, requestedAtMs = -Infinity): Promise<void> {
     const { page, serverTime } = update;
-    const contact = { serverTime, clockOffsetMs: Date.parse(serverTime) - this.clock.now() };
-    return this.store.write(() => [
+    const contact = {
+      serverTime,
+      clockOffsetMs: this.measureClockOffset(serverTime, requestedAtMs),
+    };
+    return this.store.writeOrDefer(() => [
       ...(page ? this.buildPageChanges(page, serverTime) : []),
       ...this.buildDocumentChanges(update),
       ...this.buildContactChanges(contact),
     ]);
+  }
+
+  /** A socket can neither renew the snapshot nor tell a late update from a clock set forward. */
+  needsCatchUp({ serverTime }: FeedUpdate): boolean {
+    const delayMs = this.getServerTime().getTime() - Date.parse(serverTime);
+    return delayMs > MAX_UPDATE_DELAY_MS || this.isSnapshotExpired();
+  }
+
+  private getClockOffset(): number {
+    return this.store.getRow(serverContactTable, SINGLE_ROW_ID)?.clockOffsetMs ?? 0;
+  }
+
+  /**
+   * The server read its clock between `requestedAtMs` and now, which can be hours apart when the
+   * app was suspended. The offset changes only as far as that interval proves it wrong.
+   */
+  private measureClockOffset(serverTime: string, requestedAtMs: number): number {
+    const serverMs = Date.parse(serverTime);
+    return clamp(this.getClockOffset(), serverMs - this.clock.now(), serverMs - requestedAtMs);
   }
 
   private isSnapshotExpired(): boolean {
@@ -103,10 +127,7 @@ export class Feed {
             ...this.store.buildCacheDeletions(),
             putRow(snapshotTimeTable, SINGLE_ROW_ID, serverTime),
           ]),
-      ...changes.map(({ type, id, record }) => {
-        const table = defineCacheTable(type);
-        return record === null ? deleteRow(table, id) : putRow(table, id, record);
-      }),
+      ...changes.flatMap(buildRecordChanges),
       putRow(cursorTable, SINGLE_ROW_ID, cursor),
     ];
   }

@@ -1,18 +1,29 @@
 import pLimit from 'p-limit';
 import { createStore } from 'tinybase/store';
 import type { LocalDatabase } from '../device/local-database';
-import { CACHE_PREFIX, deleteRow, MEMORY_PREFIX, type RowChange, type Table } from './tables';
+import {
+  CACHE_PREFIX,
+  deleteRow,
+  HISTORY_PREFIX,
+  MEMORY_PREFIX,
+  type RowChange,
+  type Table,
+} from './tables';
 
 const JSON_CELL = 'json';
 
+/** A function computes the changes after all earlier writes. */
+type Changes = RowChange[] | (() => RowChange[]);
+
 /**
- * What screens read. A write reaches the encrypted database before it becomes visible, so whatever
+ * What screens read. `write` reaches the encrypted database before it becomes visible, so whatever
  * a screen shows as saved survives a crash.
  */
 export class LocalStore {
   private readonly tinybase = createStore();
   private readonly runExclusively = pLimit(1);
   private readonly cacheClearListeners: (() => RowChange[])[] = [];
+  private readonly deferredChanges = new Map<string, RowChange>();
   // Parsed values keep their identity until they change, which React relies on.
   private readonly parsedRows = new Map<string, unknown>();
   private readonly rowLists = new Map<string, unknown[]>();
@@ -53,14 +64,37 @@ export class LocalStore {
     return () => this.tinybase.delListener(listenerId);
   }
 
-  /** Writes atomically. Pass a function to compute the changes after all earlier writes. */
-  write(changes: RowChange[] | (() => RowChange[])): Promise<void> {
+  /** Writes atomically. When the database fails, it rejects and changes nothing. */
+  write(changes: Changes): Promise<void> {
     return this.runExclusively(async () => {
-      const rowChanges = typeof changes === 'function' ? changes() : changes;
-      const durableChanges = rowChanges.filter(({ table }) => !table.startsWith(MEMORY_PREFIX));
-      if (durableChanges.length > 0) await this.database.writeRows(durableChanges);
+      const rowChanges = resolveChanges(changes);
+      await this.saveChanges(rowChanges);
       this.applyChanges(rowChanges);
     });
+  }
+
+  /**
+   * For changes that a full disk must not hold back, such as an incoming alert. When the database
+   * fails, they apply in memory and are saved with the next write that succeeds.
+   */
+  writeOrDefer(changes: Changes): Promise<void> {
+    return this.runExclusively(async () => {
+      const rowChanges = resolveChanges(changes);
+      await this.saveChanges(rowChanges).catch(() => {
+        for (const change of rowChanges.filter(isDurableChange)) {
+          this.deferredChanges.set(`${change.table}/${change.id}`, change);
+        }
+      });
+      this.applyChanges(rowChanges);
+    });
+  }
+
+  /** Writes `buildChanges()` now and after each change of `tables`. Returns a function that stops. */
+  addTrigger(tables: Table<unknown>[], buildChanges: () => RowChange[]): () => void {
+    const runTrigger = (): void => void this.writeOrDefer(buildChanges);
+    const subscriptions = tables.map((table) => this.subscribe(table, runTrigger));
+    runTrigger();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   /** The changes that `listener` returns are saved atomically with each clearing of the cache. */
@@ -71,7 +105,7 @@ export class LocalStore {
   buildCacheDeletions(): RowChange[] {
     const deletions = this.tinybase
       .getTableIds()
-      .filter((name) => name.startsWith(CACHE_PREFIX))
+      .filter((name) => name.startsWith(CACHE_PREFIX) || name.startsWith(HISTORY_PREFIX))
       .flatMap((name) => this.tinybase.getRowIds(name).map((id) => deleteRow({ name }, id)));
     return [...this.cacheClearListeners.flatMap((listener) => listener()), ...deletions];
   }
@@ -79,6 +113,14 @@ export class LocalStore {
   /** Closes the database after the pending writes. */
   close(): Promise<void> {
     return this.runExclusively(() => this.database.close());
+  }
+
+  /** The deferred changes join the transaction, so the database never skips a write. */
+  private async saveChanges(changes: RowChange[]): Promise<void> {
+    const durableChanges = changes.filter(isDurableChange);
+    if (durableChanges.length === 0) return;
+    await this.database.writeRows([...this.deferredChanges.values(), ...durableChanges]);
+    this.deferredChanges.clear();
   }
 
   private applyChanges(changes: RowChange[]): void {
@@ -91,4 +133,12 @@ export class LocalStore {
       }
     });
   }
+}
+
+function resolveChanges(changes: Changes): RowChange[] {
+  return typeof changes === 'function' ? changes() : changes;
+}
+
+function isDurableChange({ table }: RowChange): boolean {
+  return !table.startsWith(MEMORY_PREFIX);
 }

@@ -1,4 +1,4 @@
-import type { RecordType } from '@tele/contract/feed';
+import type { FeedChange, RecordType } from '@tele/contract/feed';
 import type { RowChange } from '../device/local-database';
 
 export type { RowChange };
@@ -12,6 +12,7 @@ export interface Table<Value> {
 
 export const CACHE_PREFIX = 'cache/';
 export const MEMORY_PREFIX = 'memory/';
+export const HISTORY_PREFIX = `${MEMORY_PREFIX}history/`;
 
 /** The id of the row in a table that holds one value. */
 export const SINGLE_ROW_ID = 'value';
@@ -34,6 +35,25 @@ export function defineMemoryTable<Value>(name: string): Table<Value> {
 /** The table in which the feed stores the records of `type`. */
 export function getFeedTable<Value extends { id: string }>(type: RecordType<Value>): Table<Value> {
   return defineCacheTable(type.name);
+}
+
+/**
+ * Records of `type` that were fetched on demand, in memory. Each is dropped when the feed reports
+ * on it, and all by a snapshot, so that none outlives the user's access.
+ */
+export function getHistoryTable<Value extends { id: string }>(
+  type: RecordType<Value>,
+): Table<Value> {
+  return { name: `${HISTORY_PREFIX}${type.name}` };
+}
+
+/** Applies one change of the feed to its feed table and its history table. */
+export function buildRecordChanges({ type, id, record }: FeedChange): RowChange[] {
+  const table = defineCacheTable(type);
+  return [
+    record === null ? deleteRow(table, id) : putRow(table, id, record),
+    deleteRow({ name: `${HISTORY_PREFIX}${type}` }, id),
+  ];
 }
 
 export function putRow<Value>(table: Table<Value>, id: string, value: NoInfer<Value>): RowChange {

@@ -57,7 +57,7 @@ export async function openUserSession(
   });
   const feed = new Feed(store, api, device.clock);
   const connection = new Connection(device, api, feed);
-  const uploader = new Uploader(store, database, api);
+  const uploader = new Uploader(store, api);
   const outbox = new Outbox({ store, api, feed, connection, uploader, clock: device.clock });
   connection.start();
   outbox.start();

@@ -7,6 +7,7 @@ import { InfoAttachments } from './InfoAttachments';
 import { attachmentCommandLabels, attachmentErrorLabels } from './labels';
 import { PhotoScreen } from './photo-viewer/PhotoScreen';
 import { reportClaims } from './report-claims';
+import { deselectLinkedAttachments } from './selections';
 
 export const attachmentsFeature: AppFeature = {
   screens: { Camera: CameraScreen, Photo: PhotoScreen },
@@ -16,6 +17,6 @@ export const attachmentsFeature: AppFeature = {
     replyComposerTool: InfoAttachments,
     outboxEntryContent: AttachmentOutboxContent,
   },
-  sessionServices: [reportClaims],
+  sessionServices: [reportClaims, deselectLinkedAttachments],
   labels: { errors: attachmentErrorLabels, commands: attachmentCommandLabels },
 };

@@ -2,6 +2,8 @@ import { attachmentDescriptorSchema, type AttachmentDescriptor } from '@tele/con
 import { sortBy } from 'es-toolkit/array';
 import type { LocalStore } from '../../sync/local-store';
 import { defineLocalTable, deleteRow, putRow, type RowChange } from '../../sync/tables';
+import type { SessionService } from '../../sync/user-session';
+import { attachmentTable } from './tables';
 
 /** An attachment chosen for the draft `requestId`, or for the unsent Add info of that request. */
 export interface Selection {
@@ -37,3 +39,12 @@ export function readSelection(
   const attachments = filterSelectedAttachments(store.listRows(selectionTable), requestId);
   return { attachments, deletions: attachments.map(({ id }) => deleteRow(selectionTable, id)) };
 }
+
+/** The server refuses a draft that holds an attachment of a request, such as a withdrawn alert. */
+export const deselectLinkedAttachments: SessionService = ({ store }) =>
+  store.addTrigger([attachmentTable, selectionTable], () =>
+    store
+      .listRows(selectionTable)
+      .filter(({ attachment }) => store.getRow(attachmentTable, attachment.id)?.requestId)
+      .map(({ attachment }) => deleteRow(selectionTable, attachment.id)),
+  );

@@ -98,6 +98,11 @@ export class AuthController {
     });
   }
 
+  /** False after `expireSession`, and a restart too: the server may still alert this device. */
+  hasUserSignedOut(): boolean {
+    return this.state.getState().status === 'signedOut' && !this.revoker.hasCurrentSession();
+  }
+
   /** Closes the session and keeps its credentials, as when the app quits. */
   stop(): Promise<void> {
     return this.runTransition(async () => {
@@ -138,7 +143,7 @@ export class AuthController {
     // Queued together, so that no late write can fall between the deletions and the closing.
     await Promise.all([
       this.device.credentialStorage.deleteCredentials(),
-      store?.write(() => store.buildCacheDeletions()),
+      store?.writeOrDefer(() => store.buildCacheDeletions()),
       store?.close(),
     ]);
   }

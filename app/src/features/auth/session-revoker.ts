@@ -35,6 +35,10 @@ export class SessionRevoker {
     this.start();
   }
 
+  hasCurrentSession(): boolean {
+    return Boolean(this.device.preferences.getValue(CURRENT_TOKEN_KEY));
+  }
+
   /** Resolves to false when the server does not answer. */
   async hasCurrentSessionEnded(): Promise<boolean> {
     const revocationToken = this.device.preferences.getValue(CURRENT_TOKEN_KEY);

@@ -35,13 +35,15 @@ export function readPinSettings({ store, expiresAt }: PinSession): PinSettings |
   return settings?.sessionExpiresAt === expiresAt ? settings : undefined;
 }
 
+/** A full disk must not keep a user who has just signed in out of the app. */
 export function createPin(session: PinSession, pin: string, hasBiometrics: boolean): Promise<void> {
-  return writePinSettings(session, {
+  const settings = {
     sessionExpiresAt: session.expiresAt,
     pinHash: hashPin(session, pin),
     failureCount: 0,
     hasBiometrics,
-  });
+  };
+  return session.store.writeOrDefer([putRow(pinSettingsTable, SINGLE_ROW_ID, settings)]);
 }
 
 export function writePinSettings({ store }: PinSession, settings: PinSettings): Promise<void> {

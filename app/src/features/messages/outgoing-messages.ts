@@ -89,13 +89,8 @@ export function getDeliveryMark(
 
 /** A message whose response was lost still arrives by the feed, and then needs no Retry. */
 export const deleteDeliveredEntries: SessionService = ({ store, userId }) =>
-  store.subscribe(messageTable, () => {
-    store
-      .write(() =>
-        listOutgoingMessages(store.listRows(outboxTable), userId)
-          .filter(({ id }) => store.getRow(messageTable, id))
-          .map(({ entry }) => deleteRow(outboxTable, entry.id)),
-      )
-      // A remaining entry is harmless: the server recognises its repeat.
-      .catch(() => undefined);
-  });
+  store.addTrigger([messageTable], () =>
+    listOutgoingMessages(store.listRows(outboxTable), userId)
+      .filter(({ id }) => store.getRow(messageTable, id))
+      .map(({ entry }) => deleteRow(outboxTable, entry.id)),
+  );

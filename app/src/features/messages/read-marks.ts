@@ -1,9 +1,5 @@
 import { messageRoutes, type Conversation } from '@tele/contract/messages';
-import {
-  DEFAULT_RETRY_POLICY,
-  filterEntriesByRoute,
-  type OutboxEntry,
-} from '../../sync/outbox/entry';
+import { filterEntriesByRoute, type OutboxEntry } from '../../sync/outbox/entry';
 import type { UserSession } from '../../sync/user-session';
 
 export function markConversationRead(
@@ -18,7 +14,6 @@ export function markConversationRead(
       // Not the stream of the messages, where a failed one would hold the mark back.
       stream: `conversation-read/${conversationId}`,
       isBackground: true,
-      retryPolicy: { backoffMs: DEFAULT_RETRY_POLICY.backoffMs },
     },
   );
 }

@@ -1,4 +1,4 @@
-import { patientIdentitySchema, patientRoutes, type Patient } from '@tele/contract/patients';
+import { patientIdentitySchema, type Patient } from '@tele/contract/patients';
 import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../i18n/language';
@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { convertPatientToForm, parsePatientForm } from './patient-form';
 import { PatientBand } from './PatientBand';
 import { PatientFields } from './PatientFields';
+import { sendPatientCorrection } from './send-correction';
 import { patientStrings } from './strings';
 import { useOwnPatients } from './use-own-patients';
 
@@ -33,15 +34,13 @@ export function CorrectPatientScreen({ route }: ScreenProps<'CorrectPatient'>): 
 
 function CorrectionForm({ patient }: { patient: Patient }): ReactElement {
   const navigation = useAppNavigation();
-  const { outbox, feed } = useSession();
+  const session = useSession();
+  const { feed } = session;
   const strings = useStrings(patientStrings);
   const correction = useAsyncAction(async (correctedPatient: Patient) => {
-    const input = {
+    await sendPatientCorrection(session, {
       patientId: patient.id,
       identity: patientIdentitySchema.parse(correctedPatient),
-    };
-    await outbox.enqueueCommand(patientRoutes.correctPatient, input, {
-      stream: `patient/${patient.id}`,
     });
     navigation.goBack();
   });

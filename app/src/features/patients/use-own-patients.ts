@@ -1,11 +1,9 @@
 import type { Patient } from '@tele/contract/patients';
-import { requestRecordType, requestRoutes } from '@tele/contract/requests';
+import { requestRoutes } from '@tele/contract/requests';
 import { orderBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useOutboxEntries, useRows, useSession } from '../../sync/hooks';
-import { getFeedTable } from '../../sync/tables';
-
-const requestTable = getFeedTable(requestRecordType);
+import { requestTable } from '../requests/tables';
 
 /** The patients of the user's own requests, most recent first. */
 export function useOwnPatients(): Patient[] {

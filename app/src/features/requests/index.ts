@@ -2,7 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { AppFeature } from '../../runtime/feature';
 import { RequestDetailScreen } from './case/CaseScreen';
 import { NewRequestScreen } from './draft/NewRequestScreen';
-import { restoreRejectedDrafts } from './draft/send-draft';
+import { restoreRejectedDrafts } from './draft/restore-draft';
 import { requestCommandLabels, requestErrorLabels, requestTimelineLabels } from './labels';
 import { RequestsScreen } from './list/RequestsScreen';
 import { listStrings } from './list/strings';

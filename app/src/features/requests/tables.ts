@@ -1,11 +1,11 @@
-import { requestRecordType, type RequestRecord } from '@tele/contract/requests';
-import { defineLocalTable, defineMemoryTable, getFeedTable } from '../../sync/tables';
+import { requestRecordType } from '@tele/contract/requests';
+import { defineLocalTable, getFeedTable, getHistoryTable } from '../../sync/tables';
 import type { RequestDraft } from './draft/request-draft';
 
 export const requestTable = getFeedTable(requestRecordType);
 
-/** Older requests paged from the server. The feed does not maintain them, so they are not saved. */
-export const requestHistoryTable = defineMemoryTable<RequestRecord>('requestHistory');
+/** Older requests, which a snapshot leaves out. */
+export const requestHistoryTable = getHistoryTable(requestRecordType);
 
 export const draftTable = defineLocalTable<RequestDraft>('requestDraft');
 

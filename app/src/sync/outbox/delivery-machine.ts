@@ -1,5 +1,4 @@
 import type { ErrorBody, FeedCursor } from '@tele/contract/api';
-import { SECOND_MS } from '@tele/contract/common';
 import { assign, fromPromise, setup } from 'xstate';
 import type { DeliveryProgress, RetryPolicy } from './entry';
 
@@ -12,9 +11,6 @@ interface DeliveryInput extends DeliveryProgress {
   retryPolicy: RetryPolicy;
   send: (signal: AbortSignal) => Promise<SendResult>;
 }
-
-/** Covers an outage that was too short to change the connection's status. */
-const OFFLINE_RECHECK_MS = 10 * SECOND_MS;
 
 /** Delivers one outbox entry. Only a failure while the server is reachable uses an attempt. */
 export const deliveryMachine = setup({
@@ -74,7 +70,6 @@ export const deliveryMachine = setup({
     waitingForConnection: {
       entry: assign({ state: 'queued' }),
       on: { retryNow: 'sending' },
-      after: { [OFFLINE_RECHECK_MS]: 'sending' },
     },
     backingOff: {
       entry: assign({ state: 'queued' }),

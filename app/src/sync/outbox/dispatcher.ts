@@ -27,35 +27,40 @@ export interface OutboxDependencies {
   clock: Clock;
 }
 
-const FAILED_WRITE_RETRY_MS = 5 * SECOND_MS;
+/** The probe covers an outage whose end does not change the connection's status. */
+const PROBE_INTERVAL_MS = 10 * SECOND_MS;
+
+type Delivery = Actor<typeof deliveryMachine>;
 
 /** Keeps one delivery running for the first unsent entry of each stream. */
 export class OutboxDispatcher {
-  private readonly deliveries = new Map<string, Actor<typeof deliveryMachine>>();
+  private readonly deliveries = new Map<string, Delivery>();
   private subscriptions: (() => void)[] = [];
   private timeoutTimer: TimerId | undefined;
-  private isRunning = false;
+  private probeTimer: TimerId | undefined;
 
   constructor(private readonly dependencies: OutboxDependencies) {}
 
   start(): void {
     const { store, connection } = this.dependencies;
-    this.isRunning = true;
     this.subscriptions = [
       store.subscribe(outboxTable, () => this.reconcile()),
-      store.subscribe(cursorTable, () => this.deleteCompletedEntries()),
+      store.addTrigger([outboxTable, cursorTable], () => this.buildCompletedDeletions()),
       connection.subscribe((status) => {
         if (status === 'online') for (const id of this.deliveries.keys()) this.retryNow(id);
       }),
     ];
     this.reconcile();
+    this.scheduleProbe();
   }
 
   stop(): void {
-    this.isRunning = false;
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     for (const delivery of this.deliveries.values()) delivery.stop();
-    if (this.timeoutTimer !== undefined) this.dependencies.clock.clearTimeout(this.timeoutTimer);
+    this.deliveries.clear();
+    for (const timer of [this.timeoutTimer, this.probeTimer]) {
+      if (timer !== undefined) this.dependencies.clock.clearTimeout(timer);
+    }
   }
 
   retryNow(entryId: string): void {
@@ -81,7 +86,6 @@ export class OutboxDispatcher {
       if (!this.deliveries.has(entry.id)) this.startDelivery(entry);
     }
     this.enforceTimeouts(entries.filter(isPendingEntry));
-    this.deleteCompletedEntries();
   }
 
   private startDelivery(entry: OutboxEntry): void {
@@ -94,6 +98,25 @@ export class OutboxDispatcher {
       this.saveProgress(entry.id, { state, attempts, lastError, resultCursor }),
     );
     delivery.start();
+  }
+
+  private scheduleProbe(): void {
+    this.probeTimer = this.dependencies.clock.setTimeout(() => {
+      this.scheduleProbe();
+      void this.resumeWaitingDeliveries();
+    }, PROBE_INTERVAL_MS);
+  }
+
+  private async resumeWaitingDeliveries(): Promise<void> {
+    if (this.listWaitingDeliveries().length === 0) return;
+    if (!(await this.dependencies.connection.checkReachability())) return;
+    for (const delivery of this.listWaitingDeliveries()) delivery.send({ type: 'retryNow' });
+  }
+
+  private listWaitingDeliveries(): Delivery[] {
+    return [...this.deliveries.values()].filter((delivery) =>
+      delivery.getSnapshot().matches('waitingForConnection'),
+    );
   }
 
   private getRemainingMs({ queuedAtMs, retryPolicy }: OutboxEntry): number {
@@ -115,20 +138,19 @@ export class OutboxDispatcher {
   }
 
   private saveProgress(entryId: string, progress: Partial<DeliveryProgress>): void {
-    this.writeWithRetry(() => {
-      const entry = this.dependencies.store.getRow(outboxTable, entryId);
+    const { store } = this.dependencies;
+    void store.writeOrDefer(() => {
+      const entry = store.getRow(outboxTable, entryId);
       if (!entry || !isPendingEntry(entry)) return [];
       return [putRow(outboxTable, entryId, { ...entry, ...progress })];
     });
   }
 
-  private deleteCompletedEntries(): void {
-    this.writeWithRetry(() =>
-      this.dependencies.store
-        .listRows(outboxTable)
-        .filter((entry) => this.isCompleted(entry))
-        .map((entry) => deleteRow(outboxTable, entry.id)),
-    );
+  private buildCompletedDeletions(): RowChange[] {
+    return this.dependencies.store
+      .listRows(outboxTable)
+      .filter((entry) => this.isCompleted(entry))
+      .map((entry) => deleteRow(outboxTable, entry.id));
   }
 
   private isCompleted({ state, isBackground, resultCursor }: OutboxEntry): boolean {
@@ -136,14 +158,5 @@ export class OutboxDispatcher {
     const cursor = this.dependencies.feed.getCursor();
     if (state !== 'sent' || !cursor || !resultCursor) return false;
     return cursor.epoch !== resultCursor.epoch || cursor.sequence >= resultCursor.sequence;
-  }
-
-  /** A failed write, as on a full disk, would otherwise stall its stream until a restart. */
-  private writeWithRetry(buildChanges: () => RowChange[]): void {
-    const { store, clock } = this.dependencies;
-    if (!this.isRunning) return;
-    store.write(buildChanges).catch(() => {
-      clock.setTimeout(() => this.writeWithRetry(buildChanges), FAILED_WRITE_RETRY_MS);
-    });
   }
 }

@@ -8,7 +8,10 @@ export interface EnqueueOptions {
   /** Such as `request/<id>`. Order holds within a stream, and streams never wait for each other. */
   stream: string;
   retryPolicy?: RetryPolicy;
+  /** The user cannot see a background entry to retry it, so it never runs out of attempts. */
   isBackground?: boolean;
+  /** The command is sent even if it cannot be saved first, as on a full disk. */
+  isUrgent?: boolean;
   /** Saved atomically with the entry, such as the deletion of the draft that it came from. */
   relatedChanges?: RowChange[];
 }
@@ -37,7 +40,7 @@ export class Outbox {
   ): Promise<void> {
     const { store, feed, clock } = this.dependencies;
     const { stream, retryPolicy = DEFAULT_RETRY_POLICY, isBackground = false } = options;
-    return store.write(() => {
+    const buildChanges = (): RowChange[] => {
       const lastSequence = Math.max(0, ...store.listRows(outboxTable).map((row) => row.sequence));
       const entry: OutboxEntry = {
         id: generateUuid(),
@@ -45,7 +48,7 @@ export class Outbox {
         input,
         stream,
         sequence: lastSequence + 1,
-        retryPolicy,
+        retryPolicy: isBackground ? { ...retryPolicy, maxAttempts: undefined } : retryPolicy,
         isBackground,
         state: 'queued',
         attempts: 0,
@@ -59,18 +62,27 @@ export class Outbox {
         ...(isBackground ? [] : this.buildRequeueChanges(stream)),
         putRow(outboxTable, entry.id, entry),
       ];
-    });
+    };
+    // An earlier entry's backoff would otherwise delay the user's action by up to 10 minutes.
+    if (!isBackground) this.retryQueuedEntries(stream);
+    return options.isUrgent ? store.writeOrDefer(buildChanges) : store.write(buildChanges);
   }
 
-  /** Sends `entry` now. The failed entries of its stream get a new set of attempts. */
-  retryEntry(entry: Pick<OutboxEntry, 'id' | 'stream'>): Promise<void> {
-    this.dispatcher.retryNow(entry.id);
-    return this.dependencies.store.write(() => this.buildRequeueChanges(entry.stream));
+  /** Resumes the entry's stream now. Its failed entries get a new set of attempts. */
+  retryEntry({ stream }: Pick<OutboxEntry, 'stream'>): Promise<void> {
+    this.retryQueuedEntries(stream);
+    return this.dependencies.store.writeOrDefer(() => this.buildRequeueChanges(stream));
   }
 
   /** Stops sending the entry. An earlier attempt may already have reached the server. */
   removeEntry(entryId: string, relatedChanges: RowChange[] = []): Promise<void> {
     return this.dependencies.store.write([deleteRow(outboxTable, entryId), ...relatedChanges]);
+  }
+
+  private retryQueuedEntries(stream: string): void {
+    for (const entry of this.dependencies.store.listRows(outboxTable)) {
+      if (entry.stream === stream && entry.state === 'queued') this.dispatcher.retryNow(entry.id);
+    }
   }
 
   private buildRequeueChanges(stream: string): RowChange[] {

@@ -8,6 +8,8 @@ import type { SendResult } from './delivery-machine';
 import type { OutboxEntry } from './entry';
 
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
+/** The next attempt uploads whatever bytes the server lacks. */
+const RETRYABLE_UPLOAD_CODES = ['checksumMismatch', 'uploadIncomplete'];
 const NO_RESPONSE_ERROR: ErrorBody = { code: 'network', message: 'No response', details: {} };
 
 export async function sendCommand(
@@ -37,10 +39,9 @@ async function classifySendError(error: unknown, connection: Connection): Promis
   // The session has ended, so the entry waits for the user's next sign-in.
   if (isUnauthenticatedError(error)) return { outcome: 'unreachable' };
   if (error instanceof ApiError) {
-    // After a checksum mismatch, the next attempt uploads the bytes again.
     const isRetryable =
       error.status >= 500 ||
-      error.code === 'checksumMismatch' ||
+      RETRYABLE_UPLOAD_CODES.includes(error.code) ||
       RETRYABLE_CLIENT_STATUSES.includes(error.status);
     return { outcome: isRetryable ? 'retryable' : 'rejected', error: error.toBody() };
   }

@@ -3,7 +3,6 @@ import { SECOND_MS } from '@tele/contract/common';
 import { listUploadChunks, mediaRoutes, type UploadChunk } from '@tele/contract/media';
 import { sumBy } from 'es-toolkit/math';
 import pLimit, { type Limit } from 'p-limit';
-import type { LocalDatabase } from '../../device/local-database';
 import type { ApiClient } from '../api-client';
 import type { LocalStore } from '../local-store';
 import { outboxTable, type OutboxEntry } from '../outbox/entry';
@@ -23,21 +22,17 @@ export class Uploader {
 
   constructor(
     private readonly store: LocalStore,
-    private readonly database: LocalDatabase,
     private readonly api: ApiClient,
   ) {}
 
   /** Wipes each upload once its command is accepted or discarded. Returns a function that stops. */
   startWiping(): () => void {
-    // A failed write is repeated at the next change of the outbox, or the next start.
-    const wipe = (): void => void this.store.write(() => this.buildWipes()).catch(() => undefined);
-    wipe();
-    return this.store.subscribe(outboxTable, wipe);
+    return this.store.addTrigger([outboxTable], () => this.buildWipes());
   }
 
   /** Resolves to undefined once the upload has been wiped. */
   readBytes(uploadId: string): Promise<Uint8Array | undefined> {
-    return this.database.readBlob(uploadTable.name, uploadId);
+    return this.store.readBlob(uploadTable, uploadId);
   }
 
   /** Resolves when the server has confirmed the SHA-256 of the entry's upload, if it has one. */

@@ -10,10 +10,9 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Detail, Section } from '../../../ui/Section';
 import { PatientBand } from '../../patients/PatientBand';
-import { getRetryPolicy } from '../../requests/retry-policy';
+import { getEnqueueOptions } from '../../requests/enqueue-options';
 import { requestStrings } from '../../requests/strings';
 import { StrokeSummary } from '../../requests/stroke/StrokeSummary';
-import { getRequestStream } from '../../requests/tables';
 import { AlertScreen } from '../AlertScreen';
 import { LateArrivalBanner, OnsetClock } from '../status/OnsetClock';
 import { acknowledgeAlert } from './ringing-alerts';
@@ -39,10 +38,11 @@ export function IncomingAlertScreen({
   }
   const taking = useAsyncAction(async () => {
     const input = { requestId, previousExpertId: null };
-    await session.outbox.enqueueCommand(requestRoutes.takeRequest, input, {
-      stream: getRequestStream(requestId),
-      retryPolicy: getRetryPolicy(record),
-    });
+    await session.outbox.enqueueCommand(
+      requestRoutes.takeRequest,
+      input,
+      getEnqueueOptions(record),
+    );
     openCase();
   });
 

@@ -1,27 +1,22 @@
 import { requestRoutes } from '@tele/contract/requests';
-import { filterEntriesByRoute, outboxTable } from '../../../sync/outbox/entry';
 import type { UserSession } from '../../../sync/user-session';
-import { buildDraftRestoration } from '../../requests/draft/send-draft';
-import { getRetryPolicy } from '../../requests/retry-policy';
-import { getRequestStream } from '../../requests/tables';
+import { buildDraftRestoration } from '../../requests/draft/restore-draft';
+import { findQueuedRequest } from '../../requests/draft/send-draft';
+import { getEnqueueOptions } from '../../requests/enqueue-options';
 
 /**
  * Turns a queued alert back into a draft. An attempt may have reached the server with its response
  * lost, so a cancellation takes its place in the outbox; a 404 then discards that silently.
  */
-export async function withdrawAlert(session: UserSession, requestId: string): Promise<void> {
-  const entry = filterEntriesByRoute(
-    session.store.listRows(outboxTable),
-    requestRoutes.createRequest,
-  ).find(({ input }) => input.request.id === requestId);
-  await session.outbox.enqueueCommand(
+export function withdrawAlert(session: UserSession, requestId: string): Promise<void> {
+  const entry = findQueuedRequest(session.store, requestId);
+  return session.outbox.enqueueCommand(
     requestRoutes.cancelRequest,
     { requestId },
     {
-      stream: getRequestStream(requestId),
+      ...getEnqueueOptions({ id: requestId, urgency: 'urgent' }),
       isBackground: true,
-      retryPolicy: getRetryPolicy({ urgency: 'urgent' }),
-      relatedChanges: entry && buildDraftRestoration(session, { ...entry, lastError: undefined }),
+      relatedChanges: entry && buildDraftRestoration(session, entry),
     },
   );
 }

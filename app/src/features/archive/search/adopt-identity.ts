@@ -1,4 +1,3 @@
-import { patientRoutes, type PatientIdentity } from '@tele/contract/patients';
 import { useFormikContext } from 'formik';
 import { useEffect } from 'react';
 import type { SlotProps } from '../../../runtime/feature';
@@ -6,6 +5,7 @@ import { useRow, useSession } from '../../../sync/hooks';
 import { defineMemoryTable, deleteRow, putRow } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
 import { convertPatientToForm, type PatientFormValues } from '../../patients/patient-form';
+import { sendPatientCorrection, type PatientCorrection } from '../../patients/send-correction';
 import { draftTable } from '../../requests/tables';
 
 /** By draft id. The draft's form stays mounted under the import screen, with its own values. */
@@ -13,16 +13,14 @@ const adoptedIdentityTable = defineMemoryTable<PatientFormValues>('adoptedIdenti
 
 /** Replaces the provisional identity of a draft, or corrects that of a sent request. */
 export function adoptIdentity(
-  { store, outbox }: UserSession,
+  session: UserSession,
   requestId: string,
-  correction: { patientId: string; identity: PatientIdentity },
+  correction: PatientCorrection,
 ): Promise<void> {
+  const { store } = session;
   const { patientId, identity } = correction;
   const draft = store.getRow(draftTable, requestId);
-  if (!draft) {
-    const stream = `patient/${patientId}`;
-    return outbox.enqueueCommand(patientRoutes.correctPatient, correction, { stream });
-  }
+  if (!draft) return sendPatientCorrection(session, correction);
   const patient = convertPatientToForm({ ...identity, id: patientId, isProvisional: false });
   return store.write([
     putRow(draftTable, requestId, { ...draft, patient }),

@@ -12,24 +12,13 @@ import { conversationTable, messageTable, openConversationTable } from '../table
 import { listExcessMessages } from './limits';
 
 /** Applies new messages to their conversations, then deletes what exceeds the cache's limits. */
-export const maintainMessageCache: SessionService = ({ store, userId }) => {
-  function updateCache(): void {
-    store
-      .write(() => [
-        ...listAdvancedConversations(store, userId).map((row) =>
-          putRow(conversationTable, row.id, row),
-        ),
-        ...listExcessMessages(store).map(({ id }) => deleteRow(messageTable, id)),
-      ])
-      // The next change or start repeats the update.
-      .catch(() => undefined);
-  }
-  const subscriptions = [messageTable, conversationTable, openConversationTable].map((table) =>
-    store.subscribe(table, updateCache),
-  );
-  updateCache();
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-};
+export const maintainMessageCache: SessionService = ({ store, userId }) =>
+  store.addTrigger([messageTable, conversationTable, openConversationTable], () => [
+    ...listAdvancedConversations(store, userId).map((row) =>
+      putRow(conversationTable, row.id, row),
+    ),
+    ...listExcessMessages(store).map(({ id }) => deleteRow(messageTable, id)),
+  ]);
 
 /** A conversation's record is exact up to its `lastMessage`, and is not resent for later ones. */
 function listAdvancedConversations(store: LocalStore, userId: string): Conversation[] {

@@ -12,8 +12,8 @@ import { ConfirmDialog } from '../../../ui/Dialog';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { listGroupChoices, useExpertGroups } from '../../directory/expert-groups';
+import { getEnqueueOptions } from '../enqueue-options';
 import { requestStrings } from '../strings';
-import { getRequestStream } from '../tables';
 import { caseStrings } from './strings';
 
 interface Props {
@@ -21,19 +21,20 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function CloseDialog({ record: { id: requestId, status }, onDismiss }: Props): ReactElement {
+export function CloseDialog({ record, onDismiss }: Props): ReactElement {
+  const { id: requestId, status } = record;
   const { outbox } = useSession();
   const strings = useStrings(caseStrings);
   const [reason, setReason] = useState('');
   const needsReason = isCloseReasonRequired(status);
-  const stream = getRequestStream(requestId);
+  const options = getEnqueueOptions(record);
   return (
     <ConfirmDialog
       title={strings.menu.close}
       confirmLabel={strings.close}
       isConfirmDisabled={needsReason && reason.trim() === ''}
       onConfirm={() =>
-        outbox.enqueueCommand(requestRoutes.closeRequest, { requestId, reason }, { stream })
+        outbox.enqueueCommand(requestRoutes.closeRequest, { requestId, reason }, options)
       }
       onDismiss={onDismiss}
     >
@@ -58,13 +59,13 @@ export function RedirectDialog({ record, onDismiss }: Props): ReactElement {
   const [targetGroupId, setTargetGroupId] = useState('');
   const [reason, setReason] = useState('');
   const input = { requestId: record.id, targetGroupId, reason };
-  const stream = getRequestStream(record.id);
+  const options = getEnqueueOptions(record);
   return (
     <ConfirmDialog
       title={strings.menu.redirect}
       confirmLabel={strings.redirect}
       isConfirmDisabled={targetGroupId === ''}
-      onConfirm={() => outbox.enqueueCommand(requestRoutes.redirectRequest, input, { stream })}
+      onConfirm={() => outbox.enqueueCommand(requestRoutes.redirectRequest, input, options)}
       onDismiss={onDismiss}
     >
       <ChoiceField
@@ -85,10 +86,10 @@ export function RedirectDialog({ record, onDismiss }: Props): ReactElement {
   );
 }
 
-export function CancelDialog({ record: { id: requestId }, onDismiss }: Props): ReactElement {
+export function CancelDialog({ record, onDismiss }: Props): ReactElement {
   const { outbox } = useSession();
   const strings = useStrings(caseStrings);
-  const stream = getRequestStream(requestId);
+  const options = getEnqueueOptions(record);
   return (
     <ConfirmDialog
       title={strings.cancelTitle}
@@ -96,7 +97,7 @@ export function CancelDialog({ record: { id: requestId }, onDismiss }: Props): R
       dismissLabel={strings.keepRequest}
       isDestructive
       onConfirm={() =>
-        outbox.enqueueCommand(requestRoutes.cancelRequest, { requestId }, { stream })
+        outbox.enqueueCommand(requestRoutes.cancelRequest, { requestId: record.id }, options)
       }
       onDismiss={onDismiss}
     />

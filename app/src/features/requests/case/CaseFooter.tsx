@@ -14,8 +14,7 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { isAwaitingOpinion } from '../list/request-summary';
-import { getRetryPolicy } from '../retry-policy';
-import { getRequestStream } from '../tables';
+import { getEnqueueOptions } from '../enqueue-options';
 import { CloseDialog } from './CaseDialogs';
 import { NextCaseButton } from './NextCaseButton';
 import { createEmptyReplyDraft, replyDraftTable, saveReplyDraft } from './reply-drafts';
@@ -35,10 +34,11 @@ export function CaseFooter(caseData: CaseData): ReactElement {
   );
   const taking = useAsyncAction(() => {
     const input = { requestId: request.id, previousExpertId: record?.assignedExpert?.id ?? null };
-    return session.outbox.enqueueCommand(requestRoutes.takeRequest, input, {
-      stream: getRequestStream(request.id),
-      retryPolicy: getRetryPolicy(request),
-    });
+    return session.outbox.enqueueCommand(
+      requestRoutes.takeRequest,
+      input,
+      getEnqueueOptions(request),
+    );
   });
   const hasQueuedOpinion = useIdsWithQueuedOpinion().includes(request.id);
   if (replyDraft) return <ReplyComposer caseData={caseData} initialDraft={replyDraft} />;

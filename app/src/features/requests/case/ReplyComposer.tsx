@@ -50,7 +50,7 @@ export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
   const autosave = useAutosave(draft, (values) => saveReplyDraft(session, requestId, values));
   const sending = useAsyncAction((values: ReplyDraft) =>
     autosave.finishWith(() =>
-      sendReply(session, requestId, newReplySchema.parse({ ...values, id: replyId })),
+      sendReply(session, caseData.request, newReplySchema.parse({ ...values, id: replyId })),
     ),
   );
   const discardDraft = (): Promise<void> =>

@@ -1,10 +1,11 @@
+import type { CommandInput } from '@tele/contract/api';
 import { requestRoutes, type NewReply, type ReplyKind } from '@tele/contract/requests';
+import type { OutboxEntry } from '../../../sync/outbox/entry';
 import { defineLocalTable, deleteRow, putRow } from '../../../sync/tables';
 import type { UserSession } from '../../../sync/user-session';
 import { discardSelection } from '../../attachments/remove-attachments';
-import { readSelection } from '../../attachments/selections';
-import { getRetryPolicy } from '../retry-policy';
-import { getRequestStream, requestTable } from '../tables';
+import { buildSelection, readSelection } from '../../attachments/selections';
+import { getEnqueueOptions, type RequestReference } from '../enqueue-options';
 
 export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'>;
 
@@ -33,18 +34,17 @@ export function discardReplyDraft(session: UserSession, requestId: string): Prom
 /** Replaces the draft, its attachments and its key images with an outbox entry, in one write. */
 export function sendReply(
   { outbox, store }: UserSession,
-  requestId: string,
+  request: RequestReference,
   reply: NewReply,
 ): Promise<void> {
-  const record = store.getRow(requestTable, requestId);
+  const requestId = request.id;
   const keyImages = store.getRow(pinnedKeyImageTable, requestId) ?? [];
   const { attachments, deletions } = readSelection(store, requestId);
   return outbox.enqueueCommand(
     requestRoutes.addReply,
     { requestId, reply: { ...reply, keyImages }, attachments },
     {
-      stream: getRequestStream(requestId),
-      retryPolicy: record && getRetryPolicy(record),
+      ...getEnqueueOptions(request),
       relatedChanges: [
         deleteRow(replyDraftTable, requestId),
         deleteRow(pinnedKeyImageTable, requestId),
@@ -52,4 +52,18 @@ export function sendReply(
       ],
     },
   );
+}
+
+/** Turns a refused reply back into the draft, with its attachments and its key images. */
+export function restoreReplyDraft(
+  { outbox }: UserSession,
+  { id, input }: OutboxEntry<CommandInput<typeof requestRoutes.addReply>>,
+): Promise<void> {
+  const { requestId, attachments = [] } = input;
+  const { kind, text, conclusion, keyImages } = input.reply;
+  return outbox.removeEntry(id, [
+    putRow(replyDraftTable, requestId, { kind, text, conclusion }),
+    ...(keyImages.length > 0 ? [putRow(pinnedKeyImageTable, requestId, keyImages)] : []),
+    ...attachments.map((attachment) => buildSelection(requestId, attachment)),
+  ]);
 }

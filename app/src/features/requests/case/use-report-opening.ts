@@ -2,8 +2,7 @@ import { requestRoutes, type RequestRecord } from '@tele/contract/requests';
 import { useEffect } from 'react';
 import { useIsOnScreen } from '../../../runtime/visibility';
 import { useSession } from '../../../sync/hooks';
-import { getRetryPolicy } from '../retry-policy';
-import { getRequestStream } from '../tables';
+import { getEnqueueOptions } from '../enqueue-options';
 
 /** Reports each version that the user has had on screen. Nothing else makes a request received. */
 export function useReportOpening(record: RequestRecord | undefined): void {
@@ -15,12 +14,7 @@ export function useReportOpening(record: RequestRecord | undefined): void {
 
   useEffect(() => {
     if (!isOnScreen || requestId === undefined || version === undefined) return;
-    const options = {
-      stream: getRequestStream(requestId),
-      isBackground: true,
-      // The user cannot see a background entry to retry it, so it never fails.
-      retryPolicy: { ...getRetryPolicy({ urgency }), maxAttempts: undefined },
-    };
+    const options = { ...getEnqueueOptions({ id: requestId, urgency }), isBackground: true };
     // A full disk must not prevent reading the case. The next opening reports again.
     outbox
       .enqueueCommand(requestRoutes.openRequest, { requestId, version }, options)
