@@ -31,13 +31,25 @@ export async function signInOnPage(
   identifier: string,
   password = SAMPLE_PASSWORD,
 ) {
-  // Selected by autocomplete hint, so that it works in either language.
+  await submitCredentials(page, identifier, password);
+  await submitSignInCode(page, region, identifier);
+}
+
+/** Fields are selected by autocomplete hint, so that it works in either language. */
+export async function submitCredentials(page: Page, identifier: string, password: string) {
   await page.locator('[autocomplete=username]').fill(identifier);
   await page.locator('[autocomplete=current-password]').fill(password);
   await page.keyboard.press('Enter');
-  const codeField = page.locator('[autocomplete=one-time-code]');
-  await codeField.waitFor();
-  await codeField.fill(findSignInCode(region.inbox.messages, getSampleEmail(identifier)));
+  await page.locator('[autocomplete=one-time-code]').waitFor();
+}
+
+export async function submitSignInCode(
+  page: Page,
+  region: Pick<TestRegion, 'inbox'>,
+  identifier: string,
+) {
+  const code = findSignInCode(region.inbox.messages, getSampleEmail(identifier));
+  await page.locator('[autocomplete=one-time-code]').fill(code);
   await page.keyboard.press('Enter');
   await page.getByRole('tab', { includeHidden: true }).first().waitFor({ state: 'attached' });
 }

@@ -1,0 +1,68 @@
+import { chooseOption, findButton, findField, findText } from '../../support/app-page';
+import { findRoom, MEDIA_PERMISSIONS } from '../../support/call-page';
+import { findViewer } from '../../viewer/viewer-page';
+import { goBack, openTab, type TourContext } from './tour';
+
+/** The emergency doctor and the neurologist on call. */
+export async function tourStroke({ openApp, inspectScreen }: TourContext) {
+  const doctor = await openApp('emergency', MEDIA_PERMISSIONS);
+  const expert = await openApp('neurologist', MEDIA_PERMISSIONS);
+
+  await inspectScreen('sent requests', findButton(doctor, /G\. R\. 1948/));
+  await findButton(doctor, 'Stroke alert').click();
+  await inspectScreen('stroke form', findField(doctor, 'NIHSS (0–42)'));
+  await chooseOption(doctor, 'Identity unknown? Tap the estimated age', '≈ 70');
+  await chooseOption(doctor, 'Witnessed onset, how long ago?', '30 min');
+  await chooseOption(doctor, 'On anticoagulant', 'Unknown');
+  await findField(doctor, 'NIHSS (0–42)').fill('14');
+  await doctor.context().setOffline(true);
+  await findButton(doctor, 'Send').click();
+  await inspectScreen('undelivered alert', doctor.getByRole('alertdialog'));
+  await doctor.context().setOffline(false);
+  await inspectScreen('alert progress', doctor.getByRole('list', { name: 'Alerted experts' }));
+  await inspectScreen('incoming alert', expert.getByRole('alertdialog'));
+  await findButton(expert, 'Open').click();
+  await inspectScreen('untaken stroke case', findButton(expert, 'Take'));
+  await findButton(expert, 'Take').click();
+
+  await findButton(doctor, 'Start video').click();
+  await inspectScreen('incoming call', findButton(expert, 'Accept'));
+  await findButton(expert, 'Voice only').click();
+  await findButton(doctor, 'Stop camera').click();
+  await inspectScreen('call', findRoom(expert).getByText('Dr Karim Haddad'));
+  await findButton(doctor, 'Hang up').click();
+
+  await findButton(doctor, 'Correct identity').click();
+  await inspectScreen('identity correction', findButton(doctor, 'Save correction'));
+  await goBack(doctor, 2);
+  await findButton(doctor, /G\. R\. 1948/).click();
+  await findButton(doctor, 'Add info').click();
+  await inspectScreen('added information', findField(doctor, 'Information to add'));
+  await findButton(doctor, 'Archive import').click();
+  await findButton(doctor, 'Search').click();
+  await inspectScreen('archive studies', findButton(doctor, /Brain MRI/));
+  await findButton(doctor, /Brain MRI/).click();
+  await inspectScreen('archive series', doctor.getByRole('checkbox').first());
+
+  await goBack(expert);
+  await inspectScreen('received requests', findButton(expert, /G\. R\. 1948/));
+  await findButton(expert, /G\. R\. 1948/).click();
+  await inspectScreen('stroke case', findButton(expert, /^Head/));
+  await findButton(expert, /^Head/).click();
+  await inspectScreen('viewer', findText(findViewer(expert), /^\d+ \/ \d+$/));
+  await goBack(expert, 2);
+
+  await openTab(expert, 'Messages');
+  await inspectScreen('conversations', findButton(expert, /Stroke network/));
+  await findButton(expert, /Stroke network/).click();
+  await inspectScreen('conversation', findText(expert, /^The case review/));
+  await findButton(expert, /4 members/).click();
+  await inspectScreen('members', findButton(expert, 'Leave group'));
+  await findButton(expert, 'Add members').click();
+  await inspectScreen('adding members', findField(expert, 'Search the directory'));
+  await goBack(expert, 3);
+  await findButton(expert, 'New message').click();
+  await inspectScreen('directory', findButton(expert, 'New group'));
+  await findButton(expert, 'New group').click();
+  await inspectScreen('new group', findButton(expert, 'Next'));
+}
