@@ -7,6 +7,7 @@ import { AppProviders } from '../src/shell/AppProviders';
 import { createApiClient } from '../src/sync/api-client';
 import { InactiveTabScreen } from './InactiveTabScreen';
 import { claimActiveTab } from './active-tab';
+import { listenToKeyboard } from './keyboard';
 import './page.css';
 
 function setDocumentLanguage(language: string): void {
@@ -36,6 +37,7 @@ export function mountPasswordLinkPage(device: Device): void {
 export function mountApp(device: Device, namespace: string): void {
   const root = createPageRoot();
   let onStopped = (): void => {};
+  listenToKeyboard();
 
   function renderInactiveTab(onActivate: () => void): void {
     root.render(

@@ -17,3 +17,15 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* Inside the control, because rows run edge to edge and would clip a ring around them. */
+:focus-visible {
+  outline-offset: -2px;
+}
+
+/* A translucent layer, which suits every button colour in both themes. */
+@media (hover: hover) {
+  :is([role='button'], [role='radio'], [role='tab']):hover:not([aria-disabled='true']) {
+    background-image: linear-gradient(rgb(128 140 160 / 12%) 0 0);
+  }
+}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, PixelRatio, Pressable } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
+import type { Shortcut } from './shortcuts';
 import { Text } from './Text';
 import { createStylesHook, useColors } from './theme';
 import { radii, sizes, spacing, type ColorName } from './tokens';
 
-type Variant = 'primary' | 'secondary' | 'plain' | 'danger';
+/** A `tile` has its icon above its label, so that four fit across a phone. */
+type Variant = 'primary' | 'secondary' | 'plain' | 'danger' | 'tile';
 
 interface Props {
   label: string;
@@ -16,13 +18,16 @@ interface Props {
   isPending?: boolean;
   /** Share the width of a `Row` with its siblings. */
   isFlexible?: boolean;
+  shortcut?: Shortcut;
 }
 
+const MIN_TILE_WIDTH = 72;
 const LABEL_COLORS: Record<Variant, ColorName> = {
   primary: 'onAccent',
   secondary: 'accent',
   plain: 'accent',
   danger: 'onDanger',
+  tile: 'accent',
 };
 
 export function Button(props: Props): ReactElement {
@@ -35,6 +40,7 @@ export function Button(props: Props): ReactElement {
       role="button"
       aria-label={label}
       aria-busy={isPending}
+      aria-keyshortcuts={props.shortcut}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
       style={({ pressed }) => [
@@ -47,7 +53,7 @@ export function Button(props: Props): ReactElement {
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isPending && <Icon icon={icon} color={labelColor} />}
-      <Text variant="strong" color={labelColor} isCentered>
+      <Text variant={variant === 'tile' ? 'caption' : 'strong'} color={labelColor} isCentered>
         {label}
       </Text>
     </Pressable>
@@ -70,6 +76,16 @@ const useStyles = createStylesHook((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   plain: { paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.danger },
+  tile: {
+    flexDirection: 'column',
+    flexGrow: 1,
+    flexBasis: MIN_TILE_WIDTH * PixelRatio.getFontScale(),
+    alignSelf: 'stretch',
+    justifyContent: 'flex-start',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.accentSurface,
+  },
   flexible: { flexGrow: 1 },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },

@@ -21,7 +21,7 @@ export interface ChoiceFieldProps<Value extends ChoiceValue> extends FieldProps 
   choices: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  layout?: 'chips' | 'grid' | 'list';
+  layout?: 'chips' | 'twoColumns' | 'fourColumns' | 'list';
 }
 
 /** Turns `{ F: 'Female' }` into `[{ value: 'F', label: 'Female' }]`. */
@@ -53,7 +53,8 @@ export function ChoiceField<Value extends ChoiceValue>(
               onPress={() => onChange(choice.value)}
               style={({ pressed }) => [
                 styles.option,
-                layout === 'grid' && styles.halfWidth,
+                layout === 'twoColumns' && styles.halfWidth,
+                layout === 'fourColumns' && styles.quarterWidth,
                 fieldProps.error !== undefined && styles.invalid,
                 pressed && styles.pressed,
                 isSelected && (isList ? styles.selectedRow : styles.selectedChip),
@@ -101,6 +102,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   halfWidth: { flexBasis: '40%' },
+  quarterWidth: { flexBasis: '20%', paddingHorizontal: spacing.xxs },
   label: { flexGrow: 1 },
   invalid: { borderColor: colors.danger },
   pressed: { backgroundColor: colors.pressed },

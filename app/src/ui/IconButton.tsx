@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
+import type { Shortcut } from './shortcuts';
 import { createStylesHook } from './theme';
 import { radii, sizes, type ColorName } from './tokens';
 
@@ -11,6 +12,7 @@ interface Props {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
+  shortcut?: Shortcut;
 }
 
 export function IconButton({
@@ -19,12 +21,14 @@ export function IconButton({
   onPress,
   color = 'accent',
   isDisabled,
+  shortcut,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-keyshortcuts={shortcut}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, (pressed || isDisabled) && styles.dimmed]}

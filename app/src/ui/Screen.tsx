@@ -7,6 +7,7 @@ import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/language';
 import { IconButton } from './IconButton';
 import { ScrollArea } from './ScrollAnchor';
+import { shortcuts } from './shortcuts';
 import { Text } from './Text';
 import { createStylesHook, useIsDeskWidth } from './theme';
 import { sizes, spacing } from './tokens';
@@ -42,7 +43,14 @@ export function Screen(props: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <View style={styles.header}>
           <View style={[styles.column, styles.titleRow]}>
-            {onBack && <IconButton label={strings.back} icon={ArrowLeft} onPress={onBack} />}
+            {onBack && (
+              <IconButton
+                label={strings.back}
+                icon={ArrowLeft}
+                shortcut={shortcuts.back}
+                onPress={onBack}
+              />
+            )}
             <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>

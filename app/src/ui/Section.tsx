@@ -31,9 +31,11 @@ export function Section({ title, action, children }: Props): ReactElement {
 export function Detail({
   label,
   value,
+  isProminent,
 }: {
   label: string;
   value: string | null | undefined;
+  isProminent?: boolean;
 }): ReactNode {
   const styles = useStyles();
   if (!value) return null;
@@ -42,7 +44,9 @@ export function Detail({
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text selectable>{value}</Text>
+      <Text variant={isProminent ? 'title' : 'body'} selectable>
+        {value}
+      </Text>
     </Column>
   );
 }

@@ -125,5 +125,5 @@ const useStyles = createStylesHook((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  textArea: { minHeight: 2.5 * sizes.touchTarget, textAlignVertical: 'top' },
+  textArea: { minHeight: 2 * sizes.touchTarget, textAlignVertical: 'top' },
 }));

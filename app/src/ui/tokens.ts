@@ -9,7 +9,7 @@ export const sizes = {
   header: 56,
   dialogWidth: 460,
   listPaneWidth: 400,
-  contentWidth: 760,
+  contentWidth: 800,
   deskBreakpoint: 900,
 } as const;
 

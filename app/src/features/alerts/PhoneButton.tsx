@@ -2,6 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useStrings } from '../../i18n/language';
+import { formatPhoneNumber } from '../../i18n/phone-number';
 import { useAsyncAction } from '../../runtime/use-async-action';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -23,7 +24,7 @@ export function PhoneButton({ contact, variant = 'secondary' }: Props): ReactNod
   return (
     <>
       <Button
-        label={`${strings.call(name)}\n${groupFrenchDigits(phone)}`}
+        label={`${strings.call(name)}\n${formatPhoneNumber(phone)}`}
         icon={Phone}
         variant={variant}
         onPress={() => dialling.run(phone)}
@@ -31,9 +32,4 @@ export function PhoneButton({ contact, variant = 'secondary' }: Props): ReactNod
       <Banner tone="danger" message={dialling.errorMessage && strings.cannotDial} />
     </>
   );
-}
-
-/** Any other number stays as it was entered. */
-function groupFrenchDigits(phone: string): string {
-  return phone.replace(/^(\+33)(\d)(\d\d)(\d\d)(\d\d)(\d\d)$/, '$1 $2 $3 $4 $5 $6');
 }

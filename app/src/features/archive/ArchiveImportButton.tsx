@@ -19,8 +19,7 @@ export function ArchiveImportButton({
     <Button
       label={strings.archiveImport}
       icon={Layers}
-      variant="secondary"
-      isFlexible
+      variant="tile"
       // Nobody should have to type an identity only to learn that there is no archive.
       onPress={archiveLinked ? () => runWithPatient(openScreen) : openScreen}
     />

@@ -11,6 +11,7 @@ import { useOutboxEntries } from '../../sync/hooks';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
+import { shortcuts } from '../../ui/shortcuts';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
@@ -59,6 +60,7 @@ export function SeriesRow({
         {isReady ? (
           <Pressable
             role="button"
+            aria-keyshortcuts={shortcuts.openImages}
             onPress={() => navigation.navigate('Viewer', { attachmentId: attachment.id })}
             style={({ pressed }) => [styles.summary, styles.button, pressed && styles.pressed]}
           >

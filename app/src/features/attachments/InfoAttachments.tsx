@@ -28,7 +28,7 @@ export function InfoAttachments({
   return (
     <>
       <AttachmentList attachments={attachments} />
-      <AttachmentPicker requestId={request.id} patient={request.patient} isCompact />
+      <AttachmentPicker requestId={request.id} patient={request.patient} />
     </>
   );
 }

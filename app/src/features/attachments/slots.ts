@@ -4,7 +4,7 @@ import type { Patient } from '@tele/contract/patients';
 declare module '../../runtime/feature' {
   interface SlotProps {
     /**
-     * A secondary, flexible `Button` of the attachments picker. `requestId` is a draft's id, or
+     * A tile `Button` of the attachments picker. `requestId` is a draft's id, or
      * that of the request whose Add info is being written.
      */
     attachmentSource: {

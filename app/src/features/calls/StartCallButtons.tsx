@@ -5,32 +5,55 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/language';
 import type { SlotProps } from '../../runtime/feature';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import type { CaseData } from '../requests/case/use-case';
 import { useActiveCall } from './active-calls';
 import { useCallLauncher } from './context';
 import { callStrings } from './strings';
 
-export function CaseCallButton({ request, record, role }: SlotProps['caseAction']): ReactNode {
+export function CaseCallButton(caseData: CaseData): ReactNode {
   const strings = useStrings(callStrings);
+  const call = useCaseCall(caseData);
+  if (!call || call.isOngoing) return null;
+  return <IconButton label={strings.startVideo} icon={Video} onPress={call.enterCall} />;
+}
+
+export function OngoingCallBanner(caseData: CaseData): ReactNode {
+  const strings = useStrings(callStrings);
+  const call = useCaseCall(caseData);
+  if (!call?.isOngoing) return null;
+  return (
+    <Banner
+      tone="success"
+      icon={Video}
+      message={strings.ongoing}
+      action={{ label: strings.joinCall, onPress: call.enterCall }}
+    />
+  );
+}
+
+/** Undefined when the user can neither start nor join a call about this case. */
+function useCaseCall({
+  request,
+  record,
+  role,
+}: CaseData): { isOngoing: boolean; enterCall: () => void } | undefined {
   const { isInCall, openCall } = useCallLauncher();
   const callId = useActiveCall(request.id)?.id;
   // A portal's requester does not use the app.
-  if (isInCall || !record || isFinalStatus(record.status) || record.source === 'portal')
-    return null;
+  if (isInCall || !record || isFinalStatus(record.status) || record.source === 'portal') {
+    return undefined;
+  }
 
   const expertName = record.assignedExpert?.displayName ?? record.targetGroupName;
   const title = role === 'requester' ? expertName : record.requester.displayName;
   const subject = { type: 'request', id: request.id } as const;
-  return (
-    <Button
-      label={callId ? strings.joinCall : strings.startVideo}
-      icon={Video}
-      variant="secondary"
-      isFlexible
-      onPress={() => openCall({ subject, kind: 'video', title, callId })}
-    />
-  );
+  return {
+    isOngoing: callId !== undefined,
+    enterCall: () => openCall({ subject, kind: 'video', title, callId }),
+  };
 }
 
 export function ConversationCallButtons({

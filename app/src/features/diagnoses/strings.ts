@@ -11,7 +11,7 @@ export const diagnosisStrings = defineStrings({
     citation: WHO_CITATION,
   },
   fr: {
-    placeholder: 'Rechercher par code ou par mots',
+    placeholder: 'Code ou mots-clés',
     partialList:
       'Liste partielle : cette version ne contient que les diagnostics les plus courants.',
     noMatch: 'Aucun code ne correspond. Essayez d’autres mots.',

@@ -12,7 +12,7 @@ import { convertToFormikErrors } from '../../ui/form';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { convertPatientToForm, parsePatientForm } from './patient-form';
+import { clearProvisionalIdentity, convertPatientToForm, parsePatientForm } from './patient-form';
 import { PatientBand } from './PatientBand';
 import { PatientFields } from './PatientFields';
 import { sendPatientCorrection } from './send-correction';
@@ -45,7 +45,7 @@ function CorrectionForm({ patient }: { patient: Patient }): ReactElement {
     navigation.goBack();
   });
   const form = useFormik({
-    initialValues: { patient: convertPatientToForm(patient) },
+    initialValues: { patient: clearProvisionalIdentity(convertPatientToForm(patient)) },
     validate: (values) =>
       convertToFormikErrors(parsePatientForm(values.patient, feed.getServerTime()).errors),
     onSubmit(values) {

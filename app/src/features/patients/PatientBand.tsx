@@ -41,7 +41,7 @@ export function usePatientTraitsFormatter(): (patient: DisplayedPatient) => stri
     const age = isProvisional
       ? strings.estimatedAge(currentYear - parseISO(birthDate).getFullYear())
       : formatBirthDate(birthDate);
-    return [age, strings.sexes[sex], localId].filter(Boolean).join(' · ');
+    return [age, sex !== 'U' && strings.sexes[sex], localId].filter(Boolean).join(' · ');
   };
 }
 
@@ -58,15 +58,15 @@ export function PatientBand({ patient, action }: Props): ReactElement {
   return (
     <Row style={styles.band}>
       <Column gap="xxs" isFlexible>
+        <Text variant="heading" selectable>
+          {formatPatientName(patient)}
+        </Text>
         <Row canWrap>
-          <Text variant="heading" selectable>
-            {formatPatientName(patient)}
+          <Text variant="caption" selectable>
+            {formatTraits(patient)}
           </Text>
           {patient.isProvisional && <Badge tone="warning" label={strings.provisional} />}
         </Row>
-        <Text variant="caption" selectable>
-          {formatTraits(patient)}
-        </Text>
       </Column>
       {action}
     </Row>

@@ -26,6 +26,12 @@ export function convertPatientToForm(patient: Patient): PatientFormValues {
   return { ...patient, birthDate, localId: patient.localId ?? '' };
 }
 
+/** Empties the invented name and birth date, so that neither is saved as the real one. */
+export function clearProvisionalIdentity(form: PatientFormValues): PatientFormValues {
+  if (!form.isProvisional) return form;
+  return { ...form, lastName: '', firstName: '', birthDate: '', isProvisional: false };
+}
+
 export function parsePatientForm(form: PatientFormValues, now: Date): ParsedForm<Patient> {
   const { date: birthDate, error: dateError } = parseTypedDate(form.birthDate, now);
   const result = patientSchema.safeParse({

@@ -5,11 +5,12 @@ import { Slot } from '../../runtime/Slot';
 import { Button } from '../../ui/Button';
 import { ChoiceField, listChoices } from '../../ui/ChoiceField';
 import { ConfirmDialog } from '../../ui/Dialog';
+import { Row } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
-import { Detail, Section } from '../../ui/Section';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useAuth } from '../auth/context';
-import { directoryStrings } from '../directory/strings';
+import { ContactIdentity } from '../directory/ContactIdentity';
 import { useExpertGroups } from '../directory/expert-groups';
 import { profileStrings } from './strings';
 import { useProfile } from './use-profile';
@@ -18,20 +19,32 @@ export function ProfileScreen(): ReactElement {
   const auth = useAuth();
   const profile = useProfile();
   const strings = useStrings(profileStrings);
-  const { professions } = useStrings(directoryStrings);
   const { setting, changeSetting } = useLanguageState();
   const groups = useExpertGroups().filter((group) => profile.groupIds.includes(group.id));
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
-    <Screen title={strings.title}>
-      <Section title={profile.displayName}>
-        <Detail label={strings.profession} value={professions[profile.profession]} />
-        <Detail label={strings.establishment} value={profile.establishment.name} />
-        <Detail
-          label={strings.groups}
-          value={groups.map((group) => group.name).join('\n') || strings.noGroups}
+    <Screen
+      title={strings.title}
+      headerActions={
+        <Button
+          label={strings.signOut}
+          icon={LogOut}
+          variant="plain"
+          onPress={() => setIsConfirmingSignOut(true)}
         />
+      }
+    >
+      <Section>
+        <Row gap="md">
+          <ContactIdentity
+            contact={{
+              ...profile,
+              establishmentName: profile.establishment.name,
+              groupNames: groups.map((group) => group.name),
+            }}
+          />
+        </Row>
       </Section>
       <Slot name="profileTopSection" props={{ profile }} />
       <Slot name="profileSection" props={{ profile }} />
@@ -42,14 +55,6 @@ export function ProfileScreen(): ReactElement {
           choices={listChoices({ device: strings.deviceLanguage, en: 'English', fr: 'Français' })}
           value={setting}
           onChange={changeSetting}
-        />
-      </Section>
-      <Section>
-        <Button
-          label={strings.signOut}
-          icon={LogOut}
-          variant="secondary"
-          onPress={() => setIsConfirmingSignOut(true)}
         />
       </Section>
       {isConfirmingSignOut && (

@@ -3,10 +3,6 @@ import { defineStrings } from '../../i18n/strings';
 export const profileStrings = defineStrings({
   en: {
     title: 'Profile',
-    profession: 'Profession',
-    establishment: 'Establishment',
-    groups: 'Expert groups',
-    noGroups: 'None',
     language: 'Language',
     deviceLanguage: 'Automatic',
     signOut: 'Sign out',
@@ -16,10 +12,6 @@ export const profileStrings = defineStrings({
   },
   fr: {
     title: 'Profil',
-    profession: 'Profession',
-    establishment: 'Établissement',
-    groups: 'Équipes d’experts',
-    noGroups: 'Aucune',
     language: 'Langue',
     deviceLanguage: 'Automatique',
     signOut: 'Se déconnecter',

@@ -20,7 +20,7 @@ declare module '../../runtime/feature' {
     caseSection: CaseData;
     /** An `IconButton` in the header of a case. */
     caseHeaderAction: CaseData;
-    /** A `Button` among the main actions of a case. */
+    /** A secondary `Button` before the main actions of a case. */
     caseAction: CaseData;
     /** Controls under the text of the reply being written. */
     replyComposerTool: CaseData & { draft: ReplyDraft; onChange: (draft: ReplyDraft) => void };

@@ -34,8 +34,7 @@ export function RoundImagesSource({
       <Button
         label={strings.roundImages}
         icon={BedDouble}
-        variant="secondary"
-        isFlexible
+        variant="tile"
         onPress={() => runWithPatient(setPatient)}
       />
       {patient && (

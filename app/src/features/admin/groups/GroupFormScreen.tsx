@@ -71,7 +71,7 @@ function GroupFormFields({ groupId }: { groupId: string }): ReactElement {
       <FormChoiceField
         name="specialty"
         label={strings.specialty}
-        layout="grid"
+        layout="twoColumns"
         choices={listChoices(types)}
       />
       <FormTextField

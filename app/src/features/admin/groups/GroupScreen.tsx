@@ -7,6 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
+import { formatPhoneNumber } from '../../../i18n/phone-number';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
 import { usePagedRouteQuery, useRouteMutation } from '../../../sync/route-queries';
 import { Banner } from '../../../ui/Banner';
@@ -106,7 +107,7 @@ function GroupDetails({ group }: { group: ExpertGroup }): ReactElement {
     <Section>
       <DetailGrid>
         <Detail label={strings.specialty} value={types[group.specialty]} />
-        <Detail label={strings.phone} value={group.phone} />
+        <Detail label={strings.phone} value={group.phone && formatPhoneNumber(group.phone)} />
         <Detail label={strings.backup} value={backupGroup?.name ?? strings.noBackup} />
       </DetailGrid>
       <Text role="heading" aria-level={2} variant="heading">

@@ -2,6 +2,7 @@ import { adminRoutes, type ManagedUser } from '@tele/contract/admin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
+import { formatPhoneNumber } from '../../../i18n/phone-number';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
 import { useRouteQuery } from '../../../sync/route-queries';
 import { Banner } from '../../../ui/Banner';
@@ -62,7 +63,7 @@ function UserDetails({ user }: { user: ManagedUser }): ReactElement {
       <Detail label={strings.groups} value={groups.map(({ name }) => name).join('\n')} />
       <Detail label={strings.identifier} value={user.identifier} />
       <Detail label={strings.email} value={user.email} />
-      <Detail label={strings.phone} value={user.phone} />
+      <Detail label={strings.phone} value={user.phone && formatPhoneNumber(user.phone)} />
       <Detail
         label={strings.secondFactor}
         value={user.hasAuthenticator ? strings.authenticator : strings.deliveredCode}

@@ -18,7 +18,7 @@ export const undeliveredStrings = defineStrings({
   },
   fr: {
     title: 'NON TRANSMISE',
-    callNow: 'N’attendez pas cette alerte. Téléphonez à l’équipe maintenant.',
+    callNow: 'Ne comptez pas sur cette alerte. Téléphonez à l’équipe maintenant.',
     stillRetrying:
       'Tant qu’elle est ouverte, l’application réessaie et enverra l’alerte dès que possible.',
     noPhoneNumber:

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../runtime/navigation';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { Column } from '../../../ui/Layout';
+import { shortcuts } from '../../../ui/shortcuts';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { radii } from '../../../ui/tokens';
@@ -34,6 +35,7 @@ export function PhotoTile({ photo, name, onRemove }: Props): ReactElement {
       <Pressable
         role="button"
         aria-label={name}
+        aria-keyshortcuts={shortcuts.openImages}
         onPress={() => navigation.navigate('Photo', { attachmentId: photo.id })}
         style={({ pressed }) => pressed && styles.pressed}
       >

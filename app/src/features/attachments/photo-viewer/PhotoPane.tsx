@@ -10,6 +10,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Layout';
+import { shortcuts } from '../../../ui/shortcuts';
 import { Text } from '../../../ui/Text';
 import { getUploadState, type KnownAttachment } from '../known-attachments';
 import { attachmentStrings } from '../strings';
@@ -39,6 +40,7 @@ export function PhotoPane({ photos, initialIndex }: Props): ReactNode {
         <IconButton
           label={strings.previous}
           icon={ChevronLeft}
+          shortcut={shortcuts.previousPhoto}
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
@@ -53,6 +55,7 @@ export function PhotoPane({ photos, initialIndex }: Props): ReactNode {
         <IconButton
           label={strings.next}
           icon={ChevronRight}
+          shortcut={shortcuts.nextPhoto}
           isDisabled={index === photos.length - 1}
           onPress={() => setIndex(index + 1)}
         />

@@ -11,6 +11,7 @@ import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation'
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
+import { shortcuts } from '../../../ui/shortcuts';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, DarkThemeProvider } from '../../../ui/theme';
 import { sizes, spacing } from '../../../ui/tokens';
@@ -43,7 +44,12 @@ export function PhotoScreen({ route }: ScreenProps<'Photo'>): ReactElement {
       <StatusBar barStyle="light-content" />
       <SafeAreaView style={styles.screen}>
         <Row style={styles.header}>
-          <IconButton label={strings.back} icon={ArrowLeft} onPress={() => navigation.goBack()} />
+          <IconButton
+            label={strings.back}
+            icon={ArrowLeft}
+            shortcut={shortcuts.back}
+            onPress={() => navigation.goBack()}
+          />
           <Text role="heading" variant="title" style={styles.title}>
             {strings.title}
           </Text>

@@ -3,7 +3,6 @@ import type { Patient } from '@tele/contract/patients';
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useDevice } from '../../../device/context';
 import type { PickedFile } from '../../../device/file-picker';
 import { useStrings } from '../../../i18n/language';
@@ -28,11 +27,9 @@ interface Props {
   patient: Patient | undefined;
   /** Saves the form, since the screens that the picker opens read it from the store. */
   saveForm?: () => Promise<void>;
-  /** One scrolling line, to leave room above the keyboard. */
-  isCompact?: boolean;
 }
 
-export function AttachmentPicker({ requestId, patient, saveForm, isCompact }: Props): ReactElement {
+export function AttachmentPicker({ requestId, patient, saveForm }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { filePicker } = useDevice();
   const strings = useStrings(attachmentStrings);
@@ -49,34 +46,23 @@ export function AttachmentPicker({ requestId, patient, saveForm, isCompact }: Pr
     setFiles(await filePicker.pickFiles({ types: ['pdf', 'jpeg'], isMultiple: true }));
   }
 
-  const sources = (
-    <Row canWrap={!isCompact}>
-      <Button
-        label={strings.camera}
-        icon={Camera}
-        variant="secondary"
-        isFlexible
-        onPress={() => opening.run(() => navigation.navigate('Camera', { requestId }))}
-      />
-      <Slot name="attachmentSource" props={{ requestId, runWithPatient: opening.run }} />
-      <Button
-        label={strings.file}
-        icon={Paperclip}
-        variant="secondary"
-        isFlexible
-        onPress={() => opening.run(pickFiles)}
-      />
-    </Row>
-  );
   return (
     <>
-      {isCompact ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {sources}
-        </ScrollView>
-      ) : (
-        sources
-      )}
+      <Row canWrap>
+        <Button
+          label={strings.camera}
+          icon={Camera}
+          variant="tile"
+          onPress={() => opening.run(() => navigation.navigate('Camera', { requestId }))}
+        />
+        <Slot name="attachmentSource" props={{ requestId, runWithPatient: opening.run }} />
+        <Button
+          label={strings.file}
+          icon={Paperclip}
+          variant="tile"
+          onPress={() => opening.run(pickFiles)}
+        />
+      </Row>
       {wasPressed && !patient && <Banner tone="warning" message={strings.completePatient} />}
       <Banner tone="danger" message={opening.errorMessage} />
       {patient && files.length > 0 && (

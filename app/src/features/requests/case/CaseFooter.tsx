@@ -12,6 +12,7 @@ import { useRow, useSession } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Layout';
+import { shortcuts } from '../../../ui/shortcuts';
 import { Text } from '../../../ui/Text';
 import { isAwaitingOpinion } from '../list/request-summary';
 import { getEnqueueOptions } from '../enqueue-options';
@@ -53,13 +54,18 @@ export function CaseFooter(caseData: CaseData): ReactElement {
         </Text>
       )}
       <Row canWrap>
+        <Slot name="caseAction" props={caseData} />
         {!isFinished && role === 'requester' && (
-          <Button label={strings.addInfo} isFlexible onPress={() => composing.run('info')} />
+          <Button
+            label={strings.addInfo}
+            shortcut={shortcuts.reply}
+            isFlexible
+            onPress={() => composing.run('info')}
+          />
         )}
         {!isFinished && role === 'expert' && record && (
           <ExpertActions record={record} onTake={taking.run} onCompose={composing.run} />
         )}
-        <Slot name="caseAction" props={caseData} />
         {role === 'expert' && record && (hasQueuedOpinion || !isAwaitingOpinion(record.status)) && (
           <NextCaseButton />
         )}
@@ -89,7 +95,19 @@ function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): React
       />
     );
   }
-  const isAnswered = record.status === 'answered';
+  if (record.status === 'answered') {
+    return (
+      <>
+        <Button
+          label={strings.close}
+          variant="secondary"
+          isFlexible
+          onPress={() => setIsClosing(true)}
+        />
+        {isClosing && <CloseDialog record={record} onDismiss={() => setIsClosing(false)} />}
+      </>
+    );
+  }
   return (
     <>
       <Button
@@ -100,20 +118,12 @@ function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): React
       />
       <Button
         label={strings.reply}
-        variant={owner && !isAnswered ? 'primary' : 'secondary'}
+        variant={owner ? 'primary' : 'secondary'}
+        shortcut={shortcuts.reply}
         isFlexible
         onPress={() => onCompose('opinion')}
       />
       {!owner && <Button label={strings.take} isFlexible onPress={onTake} />}
-      {isAnswered && (
-        <Button
-          label={strings.close}
-          variant="secondary"
-          isFlexible
-          onPress={() => setIsClosing(true)}
-        />
-      )}
-      {isClosing && <CloseDialog record={record} onDismiss={() => setIsClosing(false)} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Badge } from '../../../ui/Badge';
 import { Banner } from '../../../ui/Banner';
 import { Row } from '../../../ui/Layout';
 import { Detail, DetailGrid, Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
 import { useExpertGroups } from '../../directory/expert-groups';
 import { DermSummary } from '../dermatology/DermSummary';
 import { RequestBadges } from '../RequestBadges';
@@ -14,10 +15,10 @@ import { StrokeSummary } from '../stroke/StrokeSummary';
 import { caseStrings } from './strings';
 import type { CaseData } from './use-case';
 
-export function CaseOverview({ request, record }: CaseData): ReactElement {
+export function CaseOverview({ request, record, role }: CaseData): ReactElement {
   const strings = { ...useStrings(requestStrings), ...useStrings(caseStrings) };
-  const targetGroup = useExpertGroups().find((group) => group.id === request.targetGroupId);
   const { diagnosis, stroke, derm } = request;
+  const counterpart = role === 'expert' ? record?.requester : record?.assignedExpert;
   return (
     <Section>
       <Row canWrap testID="case-status">
@@ -26,6 +27,11 @@ export function CaseOverview({ request, record }: CaseData): ReactElement {
           isUrgent={request.urgency === 'urgent'}
         />
         {record?.source === 'portal' && <Badge label={strings.fromPortal} />}
+        {counterpart && (
+          <Text variant="caption" color="muted">
+            {counterpart.displayName}
+          </Text>
+        )}
       </Row>
       {record && <IdentityCorrectionNotice record={record} />}
       <Detail label={strings.closeReason} value={record?.closeReason} />
@@ -37,6 +43,16 @@ export function CaseOverview({ request, record }: CaseData): ReactElement {
         label={strings.diagnosis}
         value={diagnosis && `${diagnosis.code} ${diagnosis.title}`}
       />
+    </Section>
+  );
+}
+
+/** Who asked whom, and with what consent. It stands below the clinical content. */
+export function CaseRouting({ request, record }: CaseData): ReactElement {
+  const strings = { ...useStrings(requestStrings), ...useStrings(caseStrings) };
+  const targetGroup = useExpertGroups().find((group) => group.id === request.targetGroupId);
+  return (
+    <Section title={strings.request}>
       <DetailGrid>
         <Detail
           label={strings.requester}

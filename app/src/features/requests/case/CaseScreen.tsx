@@ -12,7 +12,7 @@ import { requestStrings } from '../strings';
 import { CaseFooter } from './CaseFooter';
 import { CaseMenu } from './CaseMenu';
 import { CaseNotices } from './CaseNotices';
-import { CaseOverview } from './CaseOverview';
+import { CaseOverview, CaseRouting } from './CaseOverview';
 import { MissingCase } from './MissingCase';
 import { Replies } from './Replies';
 import { Timeline } from './Timeline';
@@ -71,6 +71,7 @@ export function CaseScreen({
       <CaseOverview {...caseData} />
       <Slot name="caseSection" props={caseData} />
       <Replies {...caseData} />
+      <CaseRouting {...caseData} />
       {record && <Timeline events={record.timeline} />}
     </Screen>
   );

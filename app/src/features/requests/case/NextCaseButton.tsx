@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { useRows, useSession } from '../../../sync/hooks';
 import { Button } from '../../../ui/Button';
+import { shortcuts } from '../../../ui/shortcuts';
 import { isInExpertQueue, sortSummaries, summarizeRecord } from '../list/request-summary';
 import { requestTable } from '../tables';
 import { useRequestNavigation } from '../use-request-navigation';
@@ -28,6 +29,7 @@ export function NextCaseButton(): ReactNode {
     <Button
       label={strings.nextCase(queue.length)}
       icon={ArrowRight}
+      shortcut={shortcuts.nextCase}
       isFlexible
       onPress={() => showRequest(nextRequest.id)}
     />

@@ -16,6 +16,7 @@ import { listChoices } from '../../../ui/ChoiceField';
 import { ConfirmDialog } from '../../../ui/Dialog';
 import { convertToFormikErrors, FormChoiceField, FormTextField } from '../../../ui/form';
 import { Row } from '../../../ui/Layout';
+import { shortcuts } from '../../../ui/shortcuts';
 import { requestStrings } from '../strings';
 import { discardReplyDraft, saveReplyDraft, sendReply, type ReplyDraft } from './reply-drafts';
 import { caseStrings } from './strings';
@@ -74,6 +75,7 @@ export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
         <FormChoiceField
           name="conclusion"
           label={strings.conclusion}
+          layout="fourColumns"
           choices={listChoices(strings.conclusions)}
         />
       )}
@@ -89,6 +91,7 @@ export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
         />
         <Button
           label={strings.send}
+          shortcut={shortcuts.send}
           isFlexible
           isPending={sending.isPending}
           onPress={() => void form.submitForm()}

@@ -75,7 +75,7 @@ function RoutingChoices(): ReactElement {
     <>
       <ChoiceField
         label={strings.type}
-        layout="grid"
+        layout="twoColumns"
         choices={listChoices(strings.types)}
         value={draft.type}
         onChange={changeType}

@@ -1,5 +1,4 @@
 import type { Mailbox } from '@tele/contract/requests';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
@@ -70,13 +69,13 @@ export function RequestListPane({
       hasOwnScrolling
       headerActions={
         <>
-          <Slot name="requestListHeaderAction" props={{}} />
           <IconButton
             label={strings.refresh}
             icon={RefreshCw}
             isDisabled={refresh.isPending}
             onPress={refresh.run}
           />
+          <Slot name="requestListHeaderAction" props={{}} />
         </>
       }
       pinned={
@@ -89,7 +88,7 @@ export function RequestListPane({
       footer={
         <Row canWrap>
           <Slot name="requestListAction" props={{}} />
-          <Button label={newRequest} icon={Plus} isFlexible onPress={startDraft} />
+          <Button label={newRequest} isFlexible onPress={startDraft} />
         </Row>
       }
     >

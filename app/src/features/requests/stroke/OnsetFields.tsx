@@ -68,6 +68,7 @@ export function OnsetFields(): ReactElement {
           <ChoiceField
             label={strings.onsetQuestions[kind]}
             error={kindError && strings.onsetRequired}
+            layout="fourColumns"
             choices={listOnsetChoices(kind)}
             value={findSelectedChoice(kind)}
             onChange={(choice) => chooseOnset(kind, choice)}

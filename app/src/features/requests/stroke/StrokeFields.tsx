@@ -48,6 +48,7 @@ export function OptionalStrokeFields(): ReactElement {
       <FormChoiceField
         name="stroke.deficitSide"
         label={strings.deficitSide}
+        layout="twoColumns"
         choices={listChoices(strings.deficitSides)}
       />
       <FormTextField

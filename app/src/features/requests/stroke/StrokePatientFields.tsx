@@ -6,7 +6,11 @@ import { useSession } from '../../../sync/hooks';
 import { Button } from '../../../ui/Button';
 import { ChoiceField, listChoices } from '../../../ui/ChoiceField';
 import { FormChoiceField } from '../../../ui/form';
-import { parsePatientForm, type PatientFormValues } from '../../patients/patient-form';
+import {
+  clearProvisionalIdentity,
+  parsePatientForm,
+  type PatientFormValues,
+} from '../../patients/patient-form';
 import { PatientBand } from '../../patients/PatientBand';
 import { PatientFields } from '../../patients/PatientFields';
 import { patientStrings } from '../../patients/strings';
@@ -44,13 +48,7 @@ export function StrokePatientFields(): ReactElement {
   }
 
   function clearIdentity(): void {
-    void setFieldValue('patient', {
-      ...form,
-      lastName: '',
-      firstName: '',
-      birthDate: '',
-      isProvisional: false,
-    });
+    void setFieldValue('patient', clearProvisionalIdentity(form));
   }
 
   if (patient?.isProvisional) {
@@ -71,6 +69,7 @@ export function StrokePatientFields(): ReactElement {
       {isBlank && (
         <ChoiceField
           label={strings.estimatedAge}
+          layout="fourColumns"
           choices={AGE_CHOICES}
           value={undefined}
           onChange={fillProvisionalIdentity}

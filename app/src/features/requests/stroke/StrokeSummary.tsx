@@ -14,14 +14,15 @@ export function StrokeSummary({ stroke }: { stroke: StrokeDetails }): ReactEleme
   const { deficitSide, bloodPressure, glucose, nihssScores } = stroke;
   return (
     <DetailGrid>
-      <Detail label={strings.onsetKinds[stroke.onsetKind]} value={formatDateTime(stroke.onsetAt)} />
-      <Detail label={strings.nihss} value={String(stroke.nihss)} />
+      <Detail label={strings.nihss} value={String(stroke.nihss)} isProminent />
       <Detail
         label={strings.anticoagulant}
         value={strings.anticoagulantStatuses[stroke.anticoagulant]}
+        isProminent
       />
       <Detail label={strings.drug} value={stroke.anticoagulantDrug} />
       <Detail label={strings.lastDose} value={stroke.lastDose} />
+      <Detail label={strings.onsetKinds[stroke.onsetKind]} value={formatDateTime(stroke.onsetAt)} />
       <Detail
         label={strings.deficitSide}
         value={deficitSide && strings.deficitSides[deficitSide]}
