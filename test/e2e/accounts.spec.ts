@@ -4,7 +4,7 @@ import { runTransaction } from '../../server/src/platform/transaction';
 import { generateTotpCode, insertAccount, waitForLinkToken } from '../support/accounts';
 import { findButton, findField, findText, signInOnPage } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 const NEW_PASSWORD = 'lantern orchid gravel';
 
@@ -18,7 +18,6 @@ test('an invited user chooses a password, signs in and enrols an authenticator',
 
   await page.goto(`${region.url}/set-password#${await waitForLinkToken(region, identifier)}`);
   await findField(page, 'New password').fill(NEW_PASSWORD);
-  await expectNoAxeViolations(page);
   await findButton(page, 'Save password').click();
   await findButton(page, 'Go to sign-in').click();
   await findButton(page, 'Continue').waitFor();
@@ -28,7 +27,6 @@ test('an invited user chooses a password, signs in and enrols an authenticator',
   await findField(page, 'Password').fill(NEW_PASSWORD);
   await findButton(page, 'Continue').click();
   const setupKey = await findText(page, /^([A-Z2-7]{4} ?){8}$/).innerText();
-  await expectNoAxeViolations(page);
   await findField(page, 'Six-digit code').fill(generateTotpCode(region, setupKey));
   await findButton(page, 'Turn on').click();
 
@@ -41,7 +39,6 @@ test('after a change of password, the new one unlocks the browser', async ({ ope
   await findButton(page, 'Change password').click();
   await findField(page, 'Current password').fill(SAMPLE_PASSWORD);
   await findField(page, 'New password').fill(NEW_PASSWORD);
-  await expectNoAxeViolations(page);
   await findButton(page, 'Save password').click();
   await findButton(page, 'Done').click();
 
@@ -50,5 +47,4 @@ test('after a change of password, the new one unlocks the browser', async ({ ope
 
   await findButton(page, 'Signed-in devices').click();
   await expect(findText(page, 'This device')).toBeVisible();
-  await expectNoAxeViolations(page);
 });

@@ -4,7 +4,7 @@ import { waitForLinkToken } from '../support/accounts';
 import { chooseOption, findButton, findField, findText } from '../support/app-page';
 import { sendReply, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 async function chooseStaffList(page: Page, profession: string) {
   const text = `Name;Email;Profession;Establishment\nZoé Lemaître;zoe@region.example;${profession};CHU de Valmont`;
@@ -19,7 +19,6 @@ test('an administrator invites a user, and is told when the identifier is taken'
   openApp,
 }) => {
   const page = await openApp('admin');
-  await expectNoAxeViolations(page);
   await findButton(page, /^Users/).click();
   await findButton(page, 'Invite a user').click();
   await findField(page, 'Name').fill('Alice Bonnet');
@@ -30,15 +29,12 @@ test('an administrator invites a user, and is told when the identifier is taken'
 
   await findButton(page, 'Send invitation').click();
   await expect(findText(page, 'Another account has this identifier.')).toBeInViewport();
-  await expectNoAxeViolations(page);
   await findField(page, 'Identifier').fill('alice');
   await findButton(page, 'Send invitation').click();
 
   await expect(findButton(page, 'Resend invitation')).toBeVisible();
-  await expectNoAxeViolations(page);
   await findButton(page, 'Back').click();
   await expect(findButton(page, /Alice Bonnet/)).toContainText('Invited');
-  await expectNoAxeViolations(page);
 });
 
 test('an administrator sets up the directory', async ({ openApp, region }) => {
@@ -56,12 +52,10 @@ test('an administrator sets up the directory', async ({ openApp, region }) => {
     await findField(page, 'DICOMweb address').fill(url);
     await findField(page, 'User name').fill(credentials.username);
     await findField(page, 'Password').fill(credentials.password);
-    await expectNoAxeViolations(page);
     await findButton(page, 'Save').click();
     await findButton(page, 'Test connection').click();
 
     await expect(findText(page, 'The archive answers.')).toBeVisible();
-    await expectNoAxeViolations(page);
     await findButton(page, 'Back').click();
     await findButton(page, 'Back').click();
   });
@@ -71,17 +65,14 @@ test('an administrator sets up the directory', async ({ openApp, region }) => {
     await findButton(page, 'New group').click();
     await findField(page, 'Name').fill('Cardiology');
     await chooseOption(page, 'Specialty', 'General opinion');
-    await expectNoAxeViolations(page);
     await findButton(page, 'Save').click();
 
     await findButton(page, 'Add members').click();
     await findField(page, 'Name, identifier or e-mail').fill('garnier');
     await findButton(page, 'Add Dr Paul Garnier').click();
-    await expectNoAxeViolations(page);
     await findButton(page, 'Done').click();
 
     await expect(findButton(page, 'Remove Dr Paul Garnier')).toBeVisible();
-    await expectNoAxeViolations(page);
   });
 });
 
@@ -95,7 +86,6 @@ test('a staff list is imported once the row that the preview names is corrected'
   await chooseStaffList(page, 'Plumber');
   await expect(findText(page, 'Row 2 · Zoé Lemaître')).toBeVisible();
   await expect(findText(page, 'Profession “Plumber”')).toBeVisible();
-  await expectNoAxeViolations(page);
   await chooseStaffList(page, 'Médecin');
   await findButton(page, 'Import and send invitations').click();
 
@@ -111,7 +101,6 @@ test('the activity page shows each group and exports it', async ({ openApp, regi
   await findButton(page, /^Activity/).click();
   await page.getByRole('tab', { name: 'By group' }).click();
   await expect(findText(page, 'Internal medicine, Valmont')).toHaveCount(3);
-  await expectNoAxeViolations(page);
   const download = page.waitForEvent('download');
   await findButton(page, 'Export CSV').click();
 

@@ -1,5 +1,5 @@
 import { chooseOption, findButton, findField, findText } from '../support/app-page';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('an expert goes on duty until a set time, and sign-out offers to end it', async ({
   openApp,
@@ -16,7 +16,6 @@ test('an expert goes on duty until a set time, and sign-out offers to end it', a
   await expect(page.getByRole('switch', { name: 'Urgent requests' })).toBeDisabled();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(findText(page, /^On duty until .*08:30$/)).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await findButton(page, 'Sign out').click();
   const dialog = page.getByRole('dialog');

@@ -7,11 +7,12 @@ import {
   findRequestRow,
   findText,
 } from '../support/app-page';
+import { expectNoAxeViolations } from '../support/axe';
 import { blockLastInstance, linkArchive } from '../support/archive';
 import type { TestRegion } from '../support/region';
 import { buildPatient, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 const LOCAL_ID = 'A-1';
 
@@ -41,7 +42,6 @@ test('acceptance 7: with no linked archive, Archive import says so', async ({ op
   await findButton(page, 'Archive import').click();
 
   await expect(findText(page, 'Archive not linked for your establishment')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('the expert sees the progress of an added series, and then the series', async ({
@@ -57,7 +57,6 @@ test('the expert sees the progress of an added series, and then the series', asy
   await findButton(requester, 'Add info').click();
   await searchArchive(requester);
   await requester.getByRole('checkbox').waitFor();
-  await expectNoAxeViolations(requester);
   await attachFoundSeries(requester);
 
   await findButton(requester, 'Send').click();

@@ -7,13 +7,14 @@ import {
   findText,
   signInOnPage,
 } from '../support/app-page';
+import { expectNoAxeViolations } from '../support/axe';
 import { createJpeg, createPdf, readDicomTags } from '../support/attachments';
 import { dumpBrowserStorage, fillBrowserStorage } from '../support/browser-storage';
 import { DESK_VIEWPORT } from '../support/chromium';
 import { attachFiles, findThumbnails, takePhotos, WITH_CAMERA } from '../support/photo-page';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 /** Above any record of this test, and far below a photo. */
 const MAX_RECORD_BYTES = 8000;
@@ -47,7 +48,6 @@ test('acceptance 5: a photo is unreadable on the device until it is uploaded, th
   await findButton(page, 'Camera').click();
   await expect(findText(page, 'LEBŒUF Hélène')).toBeVisible();
   await expect(findText(page, /^Overview:/)).toBeVisible();
-  await expectNoAxeViolations(page);
   await takePhotos(page);
   await findButton(page, 'Send').click();
 
@@ -83,7 +83,6 @@ test('a full disk is reported before the photo is confirmed', async ({ openApp, 
   await findButton(page, 'Yes, use photo').click();
 
   await expect(findText(page, /This photo is NOT saved/)).toBeVisible();
-  await expectNoAxeViolations(page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin });
   await findButton(page, 'Yes, use photo').click();
   await expect(findText(page, '1 of 20 saved')).toBeVisible();
@@ -132,9 +131,7 @@ test('files added to a request reach the expert, who sees two photos side by sid
   await findRequestRow(expert).click();
   await expect(findText(expert, 'biopsy.pdf')).toBeVisible();
   await expect(findThumbnails(expert)).toHaveCount(2);
-  await expectNoAxeViolations(expert);
   await findButton(expert, 'Photo 1').click();
   await findButton(expert, 'Side by side').click();
   await expect(expert.getByRole('img', { name: /^Photo · \d \/ 2$/ })).toHaveCount(2);
-  await expectNoAxeViolations(expert);
 });

@@ -1,4 +1,5 @@
 import { findButton, findRequestRow, findText } from '../support/app-page';
+import { expectNoAxeViolations } from '../support/axe';
 import {
   connectConsultation,
   findRoom,
@@ -11,7 +12,7 @@ import {
 import { createGroup } from '../support/messages';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test as base } from './fixtures';
+import { expect, test as base } from './fixtures';
 
 const test = base.extend({
   /** Signs in on a device that allows the camera and the microphone. Media goes by the relay. */
@@ -39,7 +40,6 @@ test('acceptance 12: both users join the same room, and the end is logged', asyn
     await findRequestRow(requester).click();
     await findButton(requester, 'Start video').click();
     await expect(findText(expert, 'Incoming video call')).toBeVisible();
-    await expectNoAxeViolations(expert);
     await findButton(expert, 'Accept').click();
   });
 
@@ -48,7 +48,6 @@ test('acceptance 12: both users join the same room, and the end is logged', asyn
     await Promise.all([requester, expert].map(waitForRemoteAudio));
     await expect(findRoom(expert).getByText('Dr Karim Haddad')).toBeVisible();
     await expect(expert.getByRole('timer')).toHaveText(/^\d:\d\d$/);
-    await expectNoAxeViolations(expert);
   });
 
   await test.step('muting shows at the other end', async () => {

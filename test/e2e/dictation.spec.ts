@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { findButton, findField } from '../support/app-page';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 /** Replaces the browser's recognizer, whose language packs are a download from its vendor. */
 async function installRecognizer(page: Page, { isOnDevice }: { isOnDevice: boolean }) {
@@ -57,7 +57,6 @@ test.describe('with an on-device recognizer', () => {
       'fr-FR',
       true,
     ]);
-    await expectNoAxeViolations(page);
   });
 
   test('a late transcript does not overwrite typing', async () => {

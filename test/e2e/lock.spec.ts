@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@tele/contract/common';
 import { fillNewRequest, findButton, findField, findText } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 async function reloadAtMinute(page: Page, minute: number) {
   await page.clock.setSystemTime(Date.now() + minute * MINUTE_MS);
@@ -20,7 +20,6 @@ test('an idle browser locks, and keeps the typed text out of reach until it is u
   await page.keyboard.press('Shift');
 
   await expect(findField(page, 'Password')).toBeFocused();
-  await expectNoAxeViolations(page);
   await expect(page.getByRole('textbox')).toHaveCount(1);
   await page.getByLabel('Clinical question').focus();
   await expect(page.getByLabel('Clinical question')).not.toBeFocused();

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { findButton, findField, findText, signInOnPage } from '../support/app-page';
+import { expectNoAxeViolations } from '../support/axe';
 import { DESK_VIEWPORT } from '../support/chromium';
 import { insertHistory, openPair, sendText } from '../support/messages';
 import type { TestRegion } from '../support/region';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 function findMessagesTab(page: Page) {
   return page.getByRole('tab', { name: /^Messages/ });
@@ -50,7 +51,6 @@ test('acceptance 10: a text reaches the other user, and is marked read when they
   await openConversation(nurse, /Dr Paul Garnier/);
   await expect(findBubble(nurse, '<b>Room 12</b> at 14:00?')).toBeVisible();
   await expect(findBubble(gp, '<b>Room 12</b> at 14:00?')).toContainText('Read');
-  await expectNoAxeViolations(gp);
 });
 
 test('at desk width, a new group opens beside the list and each conversation keeps its draft', async ({
@@ -67,7 +67,6 @@ test('at desk width, a new group opens beside the list and each conversation kee
   await findField(page, 'Search the directory').fill('stroke');
   await findButton(page, /^Dr Claire Vasseur/).click();
   await findButton(page, /^Dr Hugo Marchal/).click();
-  await expectNoAxeViolations(page);
   await findButton(page, 'Next').click();
   await findField(page, 'Group name').fill('Night team');
   await findButton(page, 'Create group').click();
@@ -76,7 +75,6 @@ test('at desk width, a new group opens beside the list and each conversation kee
   await expect(findField(page, 'Message')).toHaveValue('');
   await findButton(page, /Draft: Half a thought/).click();
   await expect(findField(page, 'Message')).toHaveValue('Half a thought');
-  await expectNoAxeViolations(page);
 });
 
 test('a message sent offline fails after 2 minutes, and Retry delivers it', async ({

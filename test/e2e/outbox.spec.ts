@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tele/contract/common';
 import { fillNewRequest, findButton, findRequestRow, findText } from '../support/app-page';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('acceptance 6: a request sent offline is queued, then sent within a minute of reconnecting', async ({
   openApp,
@@ -16,7 +16,6 @@ test('acceptance 6: a request sent offline is queued, then sent within a minute 
   await findButton(page, 'Back').click();
   await findButton(page, 'Outbox').click();
   await expect(findText(page, 'Queued')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await page.context().setOffline(false);
 

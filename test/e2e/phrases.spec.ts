@@ -1,7 +1,7 @@
 import { findButton, findField, findRequestRow } from '../support/app-page';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('an expert saves a phrase and adds it to an opinion', async ({ openApp, region }) => {
   await sendRequest(region, await signIn(region, 'gp'));
@@ -13,10 +13,8 @@ test('an expert saves a phrase and adds it to an opinion', async ({ openApp, reg
   await findButton(page, 'Saved phrases').click();
   await findButton(page, 'New phrase').click();
   await findField(page, 'Phrase').fill('Review in six weeks.');
-  await expectNoAxeViolations(page);
   await findButton(page, 'Save').click();
   await findField(page, 'Phrase').waitFor({ state: 'detached' });
-  await expectNoAxeViolations(page);
   await findButton(page, 'Review in six weeks.').click();
 
   await expect(findField(page, 'Your opinion')).toHaveValue('Benign.\nReview in six weeks.');

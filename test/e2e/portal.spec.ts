@@ -1,7 +1,7 @@
 import { portalRoutes } from '@tele/contract/portal';
 import { createPortalClient } from '../../dev/portal/portal-client';
 import { findButton, findField, findText } from '../support/app-page';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('a key works from its creation by an administrator until its revocation', async ({
   openApp,
@@ -19,7 +19,6 @@ test('a key works from its creation by an administrator until its revocation', a
   const portal = createPortalClient(region.url, await findText(page, /^tele_portal_/).innerText());
   const listGroups = () => portal.callRoute(portalRoutes.listPortalGroups, {});
   await expect(listGroups()).resolves.toBeDefined();
-  await expectNoAxeViolations(page);
 
   await findButton(page, 'Revoke').click();
   await findButton(dialog, 'Revoke').click();

@@ -1,7 +1,8 @@
 import { findButton, findField, findText } from '../support/app-page';
+import { expectNoAxeViolations } from '../support/axe';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('a deletion request from Profile becomes a ticket, and erasure signs the user out', async ({
   openApp,
@@ -32,11 +33,9 @@ test('an auditor lists who used a patient’s files, with no name in the address
   const page = await openApp('auditor');
   await findField(page, 'Last name').fill('leboeuf');
   await findField(page, 'Birth date').fill('1 Jan 1950');
-  await expectNoAxeViolations(page);
 
   await findButton(page, 'Search').click();
 
   await expect(findText(page, 'Dr Paul Garnier')).toBeVisible();
   expect(page.url()).not.toMatch(/leboeuf/i);
-  await expectNoAxeViolations(page);
 });

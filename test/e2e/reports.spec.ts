@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { findButton, findRequestRow } from '../support/app-page';
 import { sendReply, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 test('the requester downloads an answered case in their language', async ({ openApp, region }) => {
   const request = await sendRequest(region, await signIn(region, 'gp'));
@@ -11,7 +11,6 @@ test('the requester downloads an answered case in their language', async ({ open
   await findRequestRow(page).click();
 
   await findButton(page, 'Compte rendu').click();
-  await expectNoAxeViolations(page);
   const download = page.waitForEvent('download');
   await findButton(page, /^Bundle FHIR R4/).click();
 

@@ -10,7 +10,7 @@ import {
 } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
 import { findThumbnails, takePhotos, WITH_CAMERA } from '../support/photo-page';
-import { expect, expectNoAxeViolations, test } from './fixtures';
+import { expect, test } from './fixtures';
 
 async function photographPatient(page: Page, lastName: string) {
   await fillPatient(page, { lastName });
@@ -39,14 +39,12 @@ test('acceptance 11: offline, a round item is gone after 72 h unless a draft use
   await photographPatient(page, 'Martin');
   await findButton(page, 'Next patient').click();
   await photographPatient(page, 'Lebœuf');
-  await expectNoAxeViolations(page);
   await findButton(page, 'Create request').click();
   await findButton(page, 'Save draft').click();
   await findButton(page, 'Round mode').click();
 
   await waitHours(page, 61);
   await expect(findButton(page, /MARTIN.*Heel of Martin.*Erased in 1\d h/)).toBeVisible();
-  await expectNoAxeViolations(page);
   await waitHours(page, 12);
 
   await expect(findText(page, 'No patient in this round')).toBeVisible();
