@@ -53,6 +53,7 @@ test.each([
   ['all name the column "email": Email, Courriel', `${HEADER},Courriel\n`],
   ['Row 3 has an unbalanced quotation mark', `${FILE}"${ROW}\n${ROW}`],
   ['has more than 20000 rows', HEADER + '\nx'.repeat(MAX_STAFF_ROW_COUNT + 1)],
+  ['Row 2 has a cell of more than 4000 characters', `${HEADER}\n${'x'.repeat(4001)}`],
 ])('refuses a file with the message "%s"', (message, content) => {
   expect(() => readContent(content)).toThrow(message);
 });

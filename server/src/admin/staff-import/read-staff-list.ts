@@ -29,6 +29,9 @@ interface Header {
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in this many characters at the start of the file. */
 const HEADER_SEARCH_LENGTH = 16_384;
+/** A spreadsheet can export all of its rows, empty ones included. */
+const MAX_ROW_NUMBER = 2 ** 20;
+const MAX_CELL_LENGTH = 4000;
 const ENCODING_BY_BYTE_ORDER_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
 export function readStaffList(file: Buffer): StaffList {
@@ -87,15 +90,13 @@ function readRows(text: string, header: Header): StaffRow[] {
     delimiter: header.delimiter,
     step({ data: values, errors }) {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER) throw createTooManyRowsError();
       if (rowNumber <= header.rowNumber || values.every((value) => value.trim() === '')) return;
       if (errors.length > 0) {
         const message = `Row ${rowNumber} has an unbalanced quotation mark`;
         throw new ApiError(400, 'staffQuoteUnbalanced', message, { rowNumber: String(rowNumber) });
       }
-      if (rows.length === MAX_STAFF_ROW_COUNT) {
-        const message = `The file has more than ${MAX_STAFF_ROW_COUNT} rows`;
-        throw new ApiError(400, 'staffListTooLong', message);
-      }
+      if (rows.length === MAX_STAFF_ROW_COUNT) throw createTooManyRowsError();
       rows.push(buildRow(rowNumber, values, header));
     },
   });
@@ -106,8 +107,18 @@ function buildRow(rowNumber: number, values: string[], { columns }: Header): Sta
   const cells: StaffRow['cells'] = {};
   for (const [index, column] of columns.entries()) {
     const value = values[index]?.trim();
-    if (column && value) cells[column] = value;
+    if (!column || !value) continue;
+    if (value.length > MAX_CELL_LENGTH) {
+      const message = `Row ${rowNumber} has a cell of more than ${MAX_CELL_LENGTH} characters`;
+      throw new ApiError(400, 'staffCellTooLong', message, { rowNumber: String(rowNumber) });
+    }
+    cells[column] = value;
   }
   const hasExtraCells = values.slice(columns.length).some((value) => value.trim() !== '');
   return { rowNumber, cells, hasExtraCells };
+}
+
+function createTooManyRowsError(): ApiError {
+  const message = `The file has more than ${MAX_STAFF_ROW_COUNT} rows`;
+  return new ApiError(400, 'staffListTooLong', message);
 }

@@ -5,6 +5,8 @@ import { createValidationError } from '../errors';
 import { auditRefusal } from './refusal-audit';
 
 const MAX_REPORTED_ISSUES = 50;
+const OVERLOAD_CODES = ['rateLimited', 'serverBusy'];
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
 export async function sendErrorResponse(
   context: ServerContext,
@@ -16,6 +18,9 @@ export async function sendErrorResponse(
   const logFailure = (err: unknown): void => request.log.error({ err }, 'request failed');
   if (apiError.status === 500) logFailure(error);
   await auditRefusal(context, request, apiError.status).catch(logFailure);
+  if (OVERLOAD_CODES.includes(apiError.code) && !reply.hasHeader('retry-after')) {
+    reply.header('retry-after', DEFAULT_RETRY_AFTER_SECONDS);
+  }
   return reply.status(apiError.status).type('application/json').send(apiError.toBody());
 }
 
