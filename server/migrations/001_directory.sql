@@ -23,6 +23,7 @@ create table users (
   on_duty_until timestamptz,
   disabled_at timestamptz
 );
+create index on users (on_duty_until) where on_duty_until is not null;
 
 create table expert_groups (
   id uuid primary key default gen_random_uuid(),

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { once } from 'es-toolkit/function';
 import { PROJECT_DIRECTORY } from '../../scripts/shipped-modules';
 import type { MediaStore } from '../../server/src/platform/storage/media-store';
 import { createStorageServices, storageSettingsSchema } from '../../server/src/production/storage';
@@ -13,12 +14,12 @@ type Settings = Record<string, string>;
 
 export type ProductionRegion = Awaited<ReturnType<typeof startProductionRegion>>;
 
-export function buildProduction() {
+export const buildProduction = once(() => {
   execFileSync('npm', ['run', '-s', 'build'], {
     cwd: PROJECT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-}
+});
 
 export function buildStorageSettings({ settings }: Awaited<ReturnType<typeof startSeaweedFs>>) {
   return {
