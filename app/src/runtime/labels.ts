@@ -24,7 +24,7 @@ export function useErrorCodeFormatter(): (code: string, details?: Details) => st
   const findLabel = useLabels('errors');
   const commonLabels = commonErrorLabels[useLanguage()];
   return (code, details) =>
-    findLabel(code, details) ?? (commonLabels as Details)[code] ?? commonLabels.unexpected;
+    findLabel(code, details) ?? (commonLabels as Details)[code] ?? commonLabels.unknownCode;
 }
 
 /** Returns a function that words any thrown value for the user. */

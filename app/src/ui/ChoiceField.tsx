@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { PixelRatio, Pressable, View } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -102,7 +102,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   halfWidth: { flexBasis: '40%' },
-  quarterWidth: { flexBasis: '20%', paddingHorizontal: spacing.xxs },
+  // Large text gets fewer columns, instead of broken words.
+  quarterWidth: { flexBasis: `${20 * PixelRatio.getFontScale()}%`, paddingHorizontal: spacing.xxs },
   label: { flexGrow: 1 },
   invalid: { borderColor: colors.danger },
   pressed: { backgroundColor: colors.pressed },

@@ -119,7 +119,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: sizes.touchTarget,
     maxHeight: 5 * sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     fontSize: typography.body.fontSize,
     color: colors.text,
     outlineWidth: 0,

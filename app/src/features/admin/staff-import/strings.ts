@@ -116,6 +116,7 @@ export const staffImportErrorLabels = defineStrings({
       `These columns mean the same thing: ${headers}. Keep one.`,
     staffQuoteUnbalanced: ({ rowNumber }: Details) =>
       `Row ${rowNumber} has a quotation mark that is misplaced or not closed.`,
+    staffCellTooLong: ({ rowNumber }: Details) => `Row ${rowNumber} has a cell that is too long.`,
     staffRowInvalid: ({ rowNumber }: Details) =>
       `Row ${rowNumber} is no longer valid, so nothing was imported. Choose the file again.`,
     extraCells:
@@ -143,6 +144,7 @@ export const staffImportErrorLabels = defineStrings({
       `Ces colonnes font double emploi : ${headers}. Gardez-en une.`,
     staffQuoteUnbalanced: ({ rowNumber }) =>
       `La ligne ${rowNumber} contient un guillemet mal placé ou non fermé.`,
+    staffCellTooLong: ({ rowNumber }) => `La ligne ${rowNumber} contient une cellule trop longue.`,
     staffRowInvalid: ({ rowNumber }) =>
       `La ligne ${rowNumber} n’est plus valide : rien n’a été importé. Choisissez à nouveau le fichier.`,
     extraCells:

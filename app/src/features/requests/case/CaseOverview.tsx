@@ -18,7 +18,6 @@ import type { CaseData } from './use-case';
 export function CaseOverview({ request, record, role }: CaseData): ReactElement {
   const strings = { ...useStrings(requestStrings), ...useStrings(caseStrings) };
   const { diagnosis, stroke, derm } = request;
-  const counterpart = role === 'expert' ? record?.requester : record?.assignedExpert;
   return (
     <Section>
       <Row canWrap testID="case-status">
@@ -27,9 +26,9 @@ export function CaseOverview({ request, record, role }: CaseData): ReactElement 
           isUrgent={request.urgency === 'urgent'}
         />
         {record?.source === 'portal' && <Badge label={strings.fromPortal} />}
-        {counterpart && (
+        {record && role === 'expert' && (
           <Text variant="caption" color="muted">
-            {counterpart.displayName}
+            {strings.sentBy(record.requester.displayName)}
           </Text>
         )}
       </Row>

@@ -49,7 +49,14 @@ export const RequestRow = memo(function RequestRow({
           <Text variant="label">{types[summary.type]}</Text>
           {summary.counterpartName && ` · ${summary.counterpartName}`}
         </Text>
-        <RequestBadges status={summary.status} isUrgent={summary.isUrgent} />
+        <Row canWrap>
+          <RequestBadges status={summary.status} isUrgent={summary.isUrgent} />
+          {summary.ownerName !== undefined && (
+            <Text variant="caption" color="muted">
+              {summary.ownerName}
+            </Text>
+          )}
+        </Row>
       </Column>
     </PressableRow>
   );

@@ -22,6 +22,8 @@ export interface RequestSummary {
   patient: Omit<PatientIdentity, 'sex'>;
   /** The group of a sent request, or the requester of a received one. */
   counterpartName?: string;
+  /** The expert who has taken it, unless that is the user. */
+  ownerName?: string;
   createdAt: string;
   updatedAt: string;
 }
@@ -66,6 +68,7 @@ export function summarizeRecord(record: RequestRecord, userId: string): RequestS
     mailbox: isRequester ? 'sent' : 'received',
     isUnread: isInvolved && record.readVersion < record.version,
     counterpartName: isRequester ? record.targetGroupName : requester.establishmentName,
+    ownerName: assignedExpert?.id === userId ? undefined : assignedExpert?.displayName,
   };
 }
 

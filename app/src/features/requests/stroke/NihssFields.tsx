@@ -44,7 +44,7 @@ export function NihssFields(): ReactElement {
   function formatScore(item: NihssItem, score: NihssScore): string {
     return score === 'untestable'
       ? strings.untestable
-      : `${score} ${strings.items[item].scores[score]}`;
+      : `${score} · ${strings.items[item].scores[score]}`;
   }
   const missingCount = NIHSS_ITEMS.filter((item) => form.nihssScores[item] === undefined).length;
   return (
@@ -61,6 +61,7 @@ export function NihssFields(): ReactElement {
           key={item}
           name={`stroke.nihssScores.${item}`}
           label={`${NIHSS_SCALE[item].code}. ${strings.items[item].name}`}
+          layout="twoColumns"
           choices={listAllowedScores(item).map((value) => ({
             value,
             label: formatScore(item, value),
