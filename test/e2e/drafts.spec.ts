@@ -1,3 +1,4 @@
+import { requestRoutes } from '@tele/contract/requests';
 import {
   fillNewRequest,
   findButton,
@@ -44,6 +45,37 @@ test('a server error keeps the request, and Retry sends it', async ({ openApp })
   await findButton(page, 'Retry').click();
 
   await expect(findText(page, 'Everything has been sent')).toBeVisible();
+});
+
+test('a refused request says why, and reopens as its draft', async ({ openApp }) => {
+  const page = await openApp('gp', { serviceWorkers: 'block' });
+  const json = { code: 'invalidInput', message: 'Invalid input', details: {} };
+  await page.route('**/api/requests', (route) => route.fulfill({ status: 422, json }));
+  await fillNewRequest(page);
+
+  await findButton(page, 'Send').click();
+  await expect(findText(page, 'Not sent.')).toBeVisible();
+  await findButton(page, 'Edit').click();
+
+  await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
+});
+
+test('a reply being typed stays readable when its request is redirected', async ({
+  openApp,
+  region,
+}) => {
+  const { id: requestId } = await sendRequest(region, await signIn(region, 'gp'));
+  const otherDevice = await signIn(region, 'internist');
+  const page = await openApp('internist');
+  await findRequestRow(page).click();
+  await findButton(page, 'Ask question').click();
+  await page.getByRole('textbox').last().fill('Any fever?');
+
+  const input = { requestId, targetGroupId: region.groupIds.derm, reason: '' };
+  await otherDevice.sendCommand(requestRoutes.redirectRequest, input);
+  await findButton(page, 'Show').click();
+
+  await expect(findText(page, 'Any fever?')).toBeVisible();
 });
 
 test('Send on an incomplete form scrolls to the first missing field', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tele/contract/common';
 
 /** Formats as a timer does, such as "2:05" or "1:02:05". It is the same in both languages. */
-export function formatDuration(durationMs: number): string {
+export function formatTimerDuration(durationMs: number): string {
   const elapsedMs = Math.max(0, durationMs);
   const hours = Math.floor(elapsedMs / HOUR_MS);
   const minutes = String(Math.floor((elapsedMs % HOUR_MS) / MINUTE_MS));

@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useIsOnScreen } from './visibility';
 
 const AUTOSAVE_INTERVAL_MS = SECOND_MS;
+/** A closing tab cannot finish a write, so the save must come before the user can close it. */
+const IDLE_SAVE_DELAY_MS = 300;
 
 interface Autosave {
   hasFailed: boolean;
@@ -10,7 +12,7 @@ interface Autosave {
   finishWith: (action: () => Promise<void>) => Promise<void>;
 }
 
-/** Saves `value` after it changes: periodically, when the screen is hidden, and on unmount. */
+/** Saves `value` after it changes: periodically, at a pause, when hidden, and on unmount. */
 export function useAutosave<Value>(value: Value, save: (value: Value) => Promise<void>): Autosave {
   const latest = useRef({ value, save });
   const savedValue = useRef<Value | undefined>(value);
@@ -42,6 +44,11 @@ export function useAutosave<Value>(value: Value, save: (value: Value) => Promise
       saveIfChanged();
     };
   }, [saveIfChanged, isOnScreen]);
+
+  useEffect(() => {
+    const timer = setTimeout(saveIfChanged, IDLE_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [saveIfChanged, value]);
 
   async function finishWith(action: () => Promise<void>): Promise<void> {
     isFinished.current = true;

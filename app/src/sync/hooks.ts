@@ -3,7 +3,7 @@ import type { SharedDocumentType } from '@tele/contract/feed';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { createRequiredContext } from '../runtime/required-context';
 import type { ConnectionStatus } from './connection-machine';
-import { documentTable } from './feed';
+import { cursorTable, documentTable, serverContactTable } from './feed';
 import { filterEntriesByRoute, outboxTable, type OutboxEntry } from './outbox/entry';
 import type { Table } from './tables';
 import type { UserSession } from './user-session';
@@ -25,6 +25,21 @@ export function useRows<Value>(table: Table<Value>): readonly Value[] {
   return useSyncExternalStore(useTableSubscription(table), () => store.listRows(table));
 }
 
+export function useRowIds(table: Table<unknown>): string[] {
+  // Only for its subscription.
+  useRows(table);
+  return useSession().store.listRowIds(table);
+}
+
+/** False from sign-in until the first snapshot, while the cache is empty. */
+export function useHasSynced(): boolean {
+  const { feed } = useSession();
+  return useSyncExternalStore(
+    useTableSubscription(cursorTable),
+    () => feed.getCursor() !== undefined,
+  );
+}
+
 export function useSharedDocument<Value>(type: SharedDocumentType<Value>): Value | undefined {
   return useRow(documentTable, type.name) as Value | undefined;
 }
@@ -44,13 +59,18 @@ export function useConnectionStatus(): ConnectionStatus {
   return useSyncExternalStore(subscribe, () => connection.getStatus());
 }
 
-/** The estimated server time, updated every `intervalMs`. */
+/** The estimated server time, updated every `intervalMs` and when the estimate is corrected. */
 export function useServerTime(intervalMs: number): Date {
-  const { feed } = useSession();
+  const { feed, store } = useSession();
   const [now, setNow] = useState(() => feed.getServerTime());
   useEffect(() => {
-    const timer = setInterval(() => setNow(feed.getServerTime()), intervalMs);
-    return () => clearInterval(timer);
-  }, [feed, intervalMs]);
+    const updateNow = (): void => setNow(feed.getServerTime());
+    const timer = setInterval(updateNow, intervalMs);
+    const unsubscribe = store.subscribe(serverContactTable, updateNow);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [feed, store, intervalMs]);
   return now;
 }

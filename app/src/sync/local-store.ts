@@ -48,10 +48,14 @@ export class LocalStore {
   /** The order is unspecified. */
   listRows<Value>(table: Table<Value>): readonly Value[] {
     if (!this.rowLists.has(table.name)) {
-      const rows = this.tinybase.getRowIds(table.name).map((id) => this.getRow(table, id));
+      const rows = this.listRowIds(table).map((id) => this.getRow(table, id));
       this.rowLists.set(table.name, rows);
     }
     return this.rowLists.get(table.name) as Value[];
+  }
+
+  listRowIds(table: Table<unknown>): string[] {
+    return this.tinybase.getRowIds(table.name);
   }
 
   readBlob(table: Table<unknown>, id: string): Promise<Uint8Array | undefined> {

@@ -3,7 +3,7 @@ import { formatPatientName } from '@tele/contract/patients';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration } from '../../i18n/duration';
+import { formatTimerDuration } from '../../i18n/duration';
 import { useStrings } from '../../i18n/language';
 import { useRow, useServerTime } from '../../sync/hooks';
 import { Button } from '../../ui/Button';
@@ -77,7 +77,9 @@ function CallStatus({ call }: { call: LocalCall }): ReactElement {
     if (ending) return statuses.ended;
     if (snapshot.matches('reconnecting')) return statuses.reconnecting;
     if (!snapshot.matches('connected')) return statuses.connecting;
-    return answeredAt ? formatDuration(now.getTime() - Date.parse(answeredAt)) : statuses.ringing;
+    return answeredAt
+      ? formatTimerDuration(now.getTime() - Date.parse(answeredAt))
+      : statuses.ringing;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { formatDuration } from '../../i18n/duration';
+import { formatTimerDuration } from '../../i18n/duration';
 import { defineStrings } from '../../i18n/strings';
 
 type Details = Record<string, string>;
@@ -12,7 +12,7 @@ export const callTimelineLabels = defineStrings({
       reason === 'connectionLost' ? 'Left the call: connection lost' : 'Left the call',
     'call.ended': ({ outcome, durationMs }: Details): string =>
       outcome === 'finished'
-        ? `Video call ended after ${formatDuration(Number(durationMs))}`
+        ? `Video call ended after ${formatTimerDuration(Number(durationMs))}`
         : 'Missed video call',
   },
   fr: {
@@ -23,7 +23,7 @@ export const callTimelineLabels = defineStrings({
       reason === 'connectionLost' ? 'A quitté l’appel : connexion perdue' : 'A quitté l’appel',
     'call.ended': ({ outcome, durationMs }) =>
       outcome === 'finished'
-        ? `Appel vidéo terminé après ${formatDuration(Number(durationMs))}`
+        ? `Appel vidéo terminé après ${formatTimerDuration(Number(durationMs))}`
         : 'Appel vidéo manqué',
   },
 });

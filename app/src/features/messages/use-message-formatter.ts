@@ -1,6 +1,6 @@
 import type { Professional } from '@tele/contract/directory';
 import type { CallEntry, Message } from '@tele/contract/messages';
-import { formatDuration } from '../../i18n/duration';
+import { formatTimerDuration } from '../../i18n/duration';
 import { useStrings } from '../../i18n/language';
 import { useSession } from '../../sync/hooks';
 import { getParticipantName } from './participants';
@@ -18,7 +18,8 @@ export function useMessageFormatter(): MessageFormatter {
 
   function formatCall({ callKind, outcome, durationMs }: CallEntry, isOwn: boolean): string {
     if (outcome === 'missed' && !isOwn) return strings.missedCalls[callKind];
-    const result = outcome === 'finished' ? formatDuration(durationMs) : strings.outcomes[outcome];
+    const result =
+      outcome === 'finished' ? formatTimerDuration(durationMs) : strings.outcomes[outcome];
     return `${strings.calls[callKind]} · ${result}`;
   }
 
@@ -30,7 +31,7 @@ export function useMessageFormatter(): MessageFormatter {
       case 'text':
         return content.body;
       case 'voice':
-        return `${strings.voiceNote} · ${formatDuration(content.durationMs)}`;
+        return `${strings.voiceNote} · ${formatTimerDuration(content.durationMs)}`;
       case 'call':
         return formatCall(content, senderId === userId);
       case 'membersAdded':

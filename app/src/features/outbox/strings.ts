@@ -13,6 +13,12 @@ export const outboxStrings = defineStrings({
     unsentCount: (count: number) => `${count} ${count === 1 ? 'item' : 'items'} not sent yet`,
     signOutWarning:
       'Unsent work waits on this device, and is sent only when you sign in here again.',
+    orphanedDrafts: {
+      reply: 'You have an unsent reply to a request that has left your list.',
+      message: 'You have an unsent message in a conversation that has left your list.',
+    },
+    unsentText: 'Your unsent text',
+    keep: 'Keep',
     discardTitle: 'Discard this without sending it?',
     states: {
       queued: 'Queued',
@@ -34,6 +40,12 @@ export const outboxStrings = defineStrings({
     unsentCount: (count) => `${count} ${count === 1 ? 'envoi' : 'envois'} en attente`,
     signOutWarning:
       'Les envois en attente restent sur cet appareil et ne partiront qu’à votre prochaine connexion ici.',
+    orphanedDrafts: {
+      reply: 'Vous avez une réponse non envoyée pour une demande qui a quitté votre liste.',
+      message: 'Vous avez un message non envoyé dans une conversation qui a quitté votre liste.',
+    },
+    unsentText: 'Votre texte non envoyé',
+    keep: 'Garder',
     discardTitle: 'Supprimer sans envoyer ?',
     states: {
       queued: 'En attente',

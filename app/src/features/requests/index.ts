@@ -7,6 +7,7 @@ import { requestCommandLabels, requestErrorLabels, requestTimelineLabels } from 
 import { RequestsScreen } from './list/RequestsScreen';
 import { listStrings } from './list/strings';
 import { RequestOutboxContent } from './RequestOutboxContent';
+import { UnsentDraftBanners } from './UnsentDraftBanners';
 
 export const requestsFeature: AppFeature = {
   tabs: {
@@ -18,7 +19,7 @@ export const requestsFeature: AppFeature = {
     },
   },
   screens: { NewRequest: NewRequestScreen, RequestDetail: RequestDetailScreen },
-  slots: { outboxEntryContent: RequestOutboxContent },
+  slots: { outboxEntryContent: RequestOutboxContent, requestListBanner: UnsentDraftBanners },
   sessionServices: [restoreRejectedDrafts],
   labels: {
     errors: requestErrorLabels,

@@ -18,7 +18,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import type { Tone } from '../../../ui/tokens';
 import { useExpertGroups } from '../../directory/expert-groups';
-import { formatDuration } from '../../requests/stroke/format-duration';
+import { formatHoursAndMinutes } from '../../requests/stroke/format-duration';
 import { PhoneButton } from '../PhoneButton';
 import { alertTable } from '../tables';
 import { listExpertProgress, type ExpertProgress } from './expert-progress';
@@ -83,7 +83,7 @@ function WaitingBanners({
     <>
       <Banner
         tone={isOverdue ? 'danger' : 'accent'}
-        message={isOverdue ? strings.overdue(formatDuration(waitingMs)) : strings.waiting}
+        message={isOverdue ? strings.overdue(formatHoursAndMinutes(waitingMs)) : strings.waiting}
       />
       <Banner tone="warning" message={routingNotices.filter(Boolean).join(' ')} />
     </>

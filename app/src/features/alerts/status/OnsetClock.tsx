@@ -11,7 +11,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { formatDuration, formatElapsedTime } from '../../requests/stroke/format-duration';
+import { formatHoursAndMinutes, formatElapsedTime } from '../../requests/stroke/format-duration';
 import { statusStrings } from './strings';
 
 const LATE_ARRIVAL_THRESHOLD_MS = 30 * SECOND_MS;
@@ -43,7 +43,10 @@ export function LateArrivalBanner({ record }: { record: RequestRecord }): ReactN
   return (
     <Banner
       tone="warning"
-      message={strings.arrivedLate(formatDuration(delayMs), formatRecentTime(sentAt, arrival))}
+      message={strings.arrivedLate(
+        formatHoursAndMinutes(delayMs),
+        formatRecentTime(sentAt, arrival),
+      )}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { CommandInput, ErrorBody } from '@tele/contract/api';
+import type { ErrorBody } from '@tele/contract/api';
 import { HOUR_MS, SECOND_MS } from '@tele/contract/common';
 import type { Patient } from '@tele/contract/patients';
 import { requestRoutes } from '@tele/contract/requests';
@@ -9,8 +9,8 @@ import {
   useServerTime,
   useSession,
 } from '../../../sync/hooks';
-import type { OutboxEntry } from '../../../sync/outbox/entry';
 import { parsePatientForm } from '../../patients/patient-form';
+import type { QueuedRequest } from '../../requests/draft/send-draft';
 import { draftTable, requestTable } from '../../requests/tables';
 
 export const CONFIRMATION_TIMEOUT_MS = 10 * SECOND_MS;
@@ -31,9 +31,7 @@ export function useUndeliveredAlerts(): UndeliveredAlert[] {
 }
 
 /** The stroke alerts in the outbox that the server has confirmed neither directly nor by the feed. */
-export function useQueuedAlertEntries(): OutboxEntry<
-  CommandInput<typeof requestRoutes.createRequest>
->[] {
+export function useQueuedAlertEntries(): QueuedRequest[] {
   const records = useRows(requestTable);
   return useOutboxEntries(requestRoutes.createRequest).filter(
     ({ state, input: { request } }) =>

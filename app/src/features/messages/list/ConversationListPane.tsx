@@ -8,9 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
-import { cursorTable } from '../../../sync/feed';
-import { useConnectionStatus, useRow, useServerTime } from '../../../sync/hooks';
-import { SINGLE_ROW_ID } from '../../../sync/tables';
+import { useConnectionStatus, useHasSynced, useServerTime } from '../../../sync/hooks';
 import { Button } from '../../../ui/Button';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
@@ -20,6 +18,7 @@ import { OfflineBanner } from '../../outbox/SyncBanners';
 import { messageStrings } from '../strings';
 import { useShowConversation } from '../use-show-conversation';
 import { ConversationRow } from './ConversationRow';
+import { OrphanedMessageBanners } from './OrphanedMessageBanners';
 import { listStrings } from './strings';
 import { useConversationSummaries } from './use-conversation-summaries';
 
@@ -39,6 +38,7 @@ export function ConversationListPane({ selectedId }: { selectedId?: string }): R
       pinned={
         <>
           <OfflineBanner />
+          <OrphanedMessageBanners />
           <View style={styles.search}>
             <SearchField label={strings.search} value={search} onChangeText={setSearch} />
           </View>
@@ -74,7 +74,7 @@ export function ConversationListPane({ selectedId }: { selectedId?: string }): R
 
 function EmptyList({ isSearching }: { isSearching: boolean }): ReactElement {
   const strings = useStrings(listStrings);
-  const hasSynced = useRow(cursorTable, SINGLE_ROW_ID) !== undefined;
+  const hasSynced = useHasSynced();
   const isOffline = useConnectionStatus() === 'offline';
   if (!hasSynced) {
     return isOffline ? <EmptyState icon={WifiOff} title={strings.notLoaded} /> : <LoadingState />;

@@ -3,7 +3,7 @@ import { MAX_VOICE_NOTE_MS } from '@tele/contract/messages';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactElement } from 'react';
-import { formatDuration } from '../../../i18n/duration';
+import { formatTimerDuration } from '../../../i18n/duration';
 import { useStrings } from '../../../i18n/language';
 import { useServerTime } from '../../../sync/hooks';
 import { Button } from '../../../ui/Button';
@@ -24,7 +24,7 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactElement {
           {strings.recording}
         </Text>
         <Text role="timer" variant="strong">
-          {`${formatDuration(nowMs - startedAtMs)} / ${formatDuration(MAX_VOICE_NOTE_MS)}`}
+          {`${formatTimerDuration(nowMs - startedAtMs)} / ${formatTimerDuration(MAX_VOICE_NOTE_MS)}`}
         </Text>
       </Column>
       <Button label={strings.stop} icon={Square} onPress={onStop} />

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../../i18n/common-strings';
-import { formatDuration } from '../../../i18n/duration';
+import { formatTimerDuration } from '../../../i18n/duration';
 import { useStrings } from '../../../i18n/language';
 import { useErrorFormatter } from '../../../runtime/labels';
 import { IconButton } from '../../../ui/IconButton';
@@ -47,7 +47,7 @@ export function VoiceNoteControls({ note }: { note: PlayableNote }): ReactElemen
           <ActivityIndicator aria-label={loading} color={colors.accent} />
         ) : (
           <Text variant="label">
-            {formatDuration(positionMs > 0 ? positionMs : note.durationMs)}
+            {formatTimerDuration(positionMs > 0 ? positionMs : note.durationMs)}
           </Text>
         )}
       </Row>

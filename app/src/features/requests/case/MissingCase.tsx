@@ -9,9 +9,8 @@ import { putRow } from '../../../sync/tables';
 import { Button } from '../../../ui/Button';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
-import { Detail, Section } from '../../../ui/Section';
-import { requestHistoryTable } from '../tables';
-import { replyDraftTable } from './reply-drafts';
+import { draftTable, requestHistoryTable } from '../tables';
+import { OrphanedReplyBanner, RefusedDraftBanner } from '../UnsentDraftBanners';
 import { caseStrings } from './strings';
 
 /** Asks the server for a request that is not cached: it is old, or no longer accessible. */
@@ -25,7 +24,7 @@ export function MissingCase({
   const { api, store } = useSession();
   const strings = useStrings(caseStrings);
   const common = useStrings(commonStrings);
-  const replyDraft = useRow(replyDraftTable, requestId);
+  const draft = useRow(draftTable, requestId);
   const loading = useAsyncAction(async () => {
     const record = await api.callRoute(requestRoutes.getRequest, { requestId });
     await store.write([putRow(requestHistoryTable, requestId, record)]);
@@ -33,19 +32,25 @@ export function MissingCase({
   const loadRequest = useEffectEvent(() => loading.run());
   useEffect(() => loadRequest(), []);
 
+  if (draft?.rejection) {
+    return (
+      <Screen title={strings.request} onBack={onBack}>
+        <RefusedDraftBanner draft={draft} />
+      </Screen>
+    );
+  }
   return (
-    <Screen title={strings.request} onBack={onBack}>
+    <Screen
+      title={strings.request}
+      onBack={onBack}
+      pinned={<OrphanedReplyBanner requestId={requestId} />}
+    >
       {loading.errorMessage ? (
         <EmptyState icon={FileX} title={loading.errorMessage} description={strings.missingHelp}>
           <Button label={common.retry} variant="secondary" onPress={loading.run} />
         </EmptyState>
       ) : (
         <LoadingState />
-      )}
-      {replyDraft && (
-        <Section>
-          <Detail label={strings.unsentText} value={replyDraft.text} />
-        </Section>
       )}
     </Screen>
   );

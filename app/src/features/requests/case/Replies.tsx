@@ -13,6 +13,7 @@ import { createStylesHook } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
 import { DeliveryStatus } from '../../outbox/DeliveryStatus';
 import { requestStrings } from '../strings';
+import { EditReplyButton } from './EditReplyButton';
 import { caseStrings } from './strings';
 import type { CaseData } from './use-case';
 
@@ -36,7 +37,9 @@ export function Replies({ request, record, role }: CaseData): ReactNode {
     )),
     ...pendingEntries.map((entry) => (
       <ReplyCard key={entry.input.reply.id} requestId={request.id} reply={entry.input.reply}>
-        <DeliveryStatus entry={entry} />
+        <DeliveryStatus entry={entry}>
+          {entry.state === 'rejected' && <EditReplyButton entry={entry} />}
+        </DeliveryStatus>
       </ReplyCard>
     )),
   ];

@@ -8,6 +8,7 @@ import { buildSelection, readSelection } from '../../attachments/selections';
 import { getEnqueueOptions, type RequestReference } from '../enqueue-options';
 
 export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'>;
+export type QueuedReply = OutboxEntry<CommandInput<typeof requestRoutes.addReply>>;
 
 /** By request id. The composer is open for as long as the request has a row here. */
 export const replyDraftTable = defineLocalTable<ReplyDraft>('replyDraft');
@@ -57,7 +58,7 @@ export function sendReply(
 /** Turns a refused reply back into the draft, with its attachments and its key images. */
 export function restoreReplyDraft(
   { outbox }: UserSession,
-  { id, input }: OutboxEntry<CommandInput<typeof requestRoutes.addReply>>,
+  { id, input }: QueuedReply,
 ): Promise<void> {
   const { requestId, attachments = [] } = input;
   const { kind, text, conclusion, keyImages } = input.reply;

@@ -4,7 +4,6 @@ export const caseStrings = defineStrings({
   en: {
     request: 'Request',
     missingHelp: 'A request leaves your list when it is redirected to another group.',
-    unsentText: 'Your unsent text',
     requester: 'From',
     sentBy: (name: string) => `From ${name}`,
     owner: 'Taken by',
@@ -48,7 +47,6 @@ export const caseStrings = defineStrings({
   fr: {
     request: 'Demande',
     missingHelp: 'Une demande quitte votre liste lorsqu’elle est réorientée vers une autre équipe.',
-    unsentText: 'Votre texte non envoyé',
     requester: 'Demandeur',
     sentBy: (name) => `Adressée par ${name}`,
     owner: 'Pris en charge par',

@@ -6,9 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
 import type { AsyncAction } from '../../../runtime/use-async-action';
-import { cursorTable } from '../../../sync/feed';
-import { useConnectionStatus, useRow, useServerTime } from '../../../sync/hooks';
-import { SINGLE_ROW_ID } from '../../../sync/tables';
+import { useConnectionStatus, useHasSynced, useServerTime } from '../../../sync/hooks';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
 import { HistoryLoader } from './HistoryLoader';
 import type { RequestFilter, RequestSummary } from './request-summary';
@@ -57,7 +55,7 @@ export function RequestList({
 
 function EmptyList({ filter }: { filter: RequestFilter }): ReactElement {
   const strings = useStrings(listStrings);
-  const hasSynced = useRow(cursorTable, SINGLE_ROW_ID) !== undefined;
+  const hasSynced = useHasSynced();
   const isOffline = useConnectionStatus() === 'offline';
   if (!hasSynced) {
     return isOffline ? <EmptyState icon={WifiOff} title={strings.notLoaded} /> : <LoadingState />;

@@ -12,7 +12,7 @@ import { Button } from '../../../ui/Button';
 import { ChoiceField, type Choice } from '../../../ui/ChoiceField';
 import { FormTextField, InvalidFieldAnchor, useFieldError } from '../../../ui/form';
 import { Column, Row } from '../../../ui/Layout';
-import { formatDuration } from './format-duration';
+import { formatHoursAndMinutes } from './format-duration';
 import { buildPickedOnset, formatOnsetDate, parseOnset, type OnsetKind } from './onset-form';
 import { strokeStrings } from './strings';
 import type { StrokeFormValues } from './stroke-form';
@@ -55,7 +55,7 @@ export function OnsetFields(): ReactElement {
     return [
       ...QUICK_CHOICE_MINUTES[kind].map((value) => ({
         value,
-        label: formatDuration(value * MINUTE_MS),
+        label: formatHoursAndMinutes(value * MINUTE_MS),
       })),
       { value: 'typed', label: strings.otherTime },
     ];

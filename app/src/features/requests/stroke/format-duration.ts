@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@tele/contract/common';
 // The symbols h, min and s are the same in English and French.
 
 /** Such as "45 min", "2 h" or "1 h 05". */
-export function formatDuration(durationMs: number): string {
+export function formatHoursAndMinutes(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / MINUTE_MS);
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
   if (hours === 0) return `${minutes} min`;
