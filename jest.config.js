@@ -10,13 +10,12 @@ const esmPackageNames = globSync('{,app/}node_modules/{*,@*/*}/package.json', {
   .filter((manifest) => manifest.type === 'module')
   .map((manifest) => manifest.name);
 
-const swcTransformer = [
-  '@swc/jest',
-  {
-    jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } },
-    inputSourceMap: false,
-  },
-];
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+
+function buildTransformer(parser) {
+  const jsc = { target: 'es2022', parser, transform: { react: { runtime: 'automatic' } } };
+  return ['@swc/jest', { jsc, inputSourceMap: false }];
+}
 
 function buildIgnorePatterns(transformedPackageNames) {
   return [`/node_modules/(?!(${transformedPackageNames.join('|')})/)`];
@@ -24,7 +23,7 @@ function buildIgnorePatterns(transformedPackageNames) {
 
 const shared = {
   testEnvironment: 'node',
-  transform: { '\\.(tsx?|m?js)$': swcTransformer },
+  transform: { '\\.(tsx?|m?js)$': buildTransformer() },
   transformIgnorePatterns: buildIgnorePatterns(esmPackageNames),
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/.dev', '<rootDir>/dist'],
 };
@@ -40,11 +39,7 @@ function definePhoneProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     transform: {
-      // Only React Native's Flow sources need Babel, which is slower.
-      '/node_modules/@?react-native/.*\\.js$': [
-        'babel-jest',
-        { configFile: './app/babel.config.cjs' },
-      ],
+      '/node_modules/@?react-native/.*\\.js$': buildTransformer(FLOW_PARSER),
       ...shared.transform,
     },
     transformIgnorePatterns: buildIgnorePatterns([
