@@ -1,7 +1,6 @@
 import type { ExpertGroup } from '@tele/contract/directory';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/connection';
-import { matchAnyId } from '../platform/database/expressions';
 
 export function listExpertGroups(db: Database, now: Date): Promise<ExpertGroup[]> {
   const hasMemberOnDuty = sql<boolean>`exists (
@@ -15,14 +14,4 @@ export function listExpertGroups(db: Database, now: Date): Promise<ExpertGroup[]
     .orderBy('name')
     .orderBy('id')
     .execute();
-}
-
-export async function listGroupMemberIds(db: Database, groupIds: string[]): Promise<string[]> {
-  const members = await db
-    .selectFrom('groupMembers')
-    .select('userId')
-    .distinct()
-    .where('groupId', '=', matchAnyId(groupIds))
-    .execute();
-  return members.map((member) => member.userId);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
-import { listGroupMemberIds } from './expert-groups';
+import { matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 
 export interface Membership {
   groupId: string;
@@ -11,10 +12,23 @@ export interface Membership {
 // member's snapshot was read, so that the new member would never receive it.
 const MEMBERSHIP_LOCK_ID = sql`hashtext('group_members')`;
 
+const blockMembershipChanges = prepareQuery(
+  () => sql`select pg_advisory_xact_lock_shared(${MEMBERSHIP_LOCK_ID})`,
+);
+
+const queryMembers = prepareQuery((db, { groupIds }: { groupIds: string[] }) =>
+  db
+    .selectFrom('groupMembers')
+    .select('userId')
+    .distinct()
+    .where('groupId', '=', matchAnyId(groupIds)),
+);
+
 /** Lists the members of `groupIds`, and blocks membership changes until `work` commits. */
 export async function lockGroupMemberIds(work: UnitOfWork, groupIds: string[]): Promise<string[]> {
-  await sql`select pg_advisory_xact_lock_shared(${MEMBERSHIP_LOCK_ID})`.execute(work.db);
-  return listGroupMemberIds(work.db, groupIds);
+  await blockMembershipChanges(work.db, {});
+  const members = await queryMembers(work.db, { groupIds });
+  return members.map((member) => member.userId);
 }
 
 export async function setUserGroups(

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { UserWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import { prepareQuery } from '../platform/database/prepared-query';
 import type { Tables } from '../platform/database/tables';
 import { createNotFoundError } from '../platform/errors';
 import type { ConversationRow } from './tables';
@@ -39,13 +40,23 @@ export function canReadMessage(db: Database, userId: string): Expression<SqlBool
     .$asScalar();
 }
 
+const lockReadableConversation = prepareQuery(
+  (db, { userId, conversationId }: { userId: string; conversationId: string }) =>
+    db
+      .selectFrom('conversations')
+      .select(['id', 'title', 'memberIds', 'lastPosition', 'lastMessageAt'])
+      .select(['notifiedPosition', 'pushDueAt'])
+      .where('id', '=', conversationId)
+      .where(canReadConversation(userId))
+      .forNoKeyUpdate(),
+);
+
 /** Loads a conversation of which the user is a member, and serialises the commands on it. */
-export function lockConversation(work: UserWork, conversationId: string): Promise<ConversationRow> {
-  return work.db
-    .selectFrom('conversations')
-    .selectAll()
-    .where('id', '=', conversationId)
-    .where(canReadConversation(work.user.id))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError('Conversation'));
+export async function lockConversation(
+  { db, user }: UserWork,
+  conversationId: string,
+): Promise<ConversationRow> {
+  const [conversation] = await lockReadableConversation(db, { userId: user.id, conversationId });
+  if (!conversation) throw createNotFoundError('Conversation');
+  return conversation;
 }

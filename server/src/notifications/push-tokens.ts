@@ -1,7 +1,9 @@
 import type { NotificationCategory } from '@tele/contract/notifications';
+import { sql } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 import { selectActiveSessions } from '../platform/sessions/active-sessions';
 import { acceptsCategory } from './settings';
 import type { PushTokenRow } from './tables';
@@ -27,17 +29,27 @@ export async function deletePushTokens(
     .execute();
 }
 
+interface TokenFilter {
+  userIds: string[];
+  sessionId?: string;
+  category?: NotificationCategory;
+}
+
+const queryActiveTokens = prepareQuery(
+  (db, { userIds, sessionId, category, now }: TokenFilter & { now: Date }) =>
+    selectActiveSessions(db, now)
+      .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
+      .select(['token', 'service', 'sessionId', 'pushTokens.userId', 'pushTokens.language'])
+      .where('pushTokens.userId', '=', matchAnyId(userIds))
+      .where(sql<boolean>`coalesce(sessions.id = ${sessionId}, true)`)
+      .where(acceptsCategory(category, now)),
+);
+
 /** Lists the tokens of active sessions, leaving out the users who have muted `category`. */
 export function listActiveTokens(
   db: Database,
   now: Date,
-  filter: { userIds: string[]; sessionId?: string; category?: NotificationCategory },
+  filter: TokenFilter,
 ): Promise<PushTokenRow[]> {
-  let query = selectActiveSessions(db, now)
-    .innerJoin('pushTokens', 'pushTokens.sessionId', 'sessions.id')
-    .selectAll('pushTokens')
-    .where('pushTokens.userId', '=', matchAnyId(filter.userIds));
-  if (filter.sessionId) query = query.where('sessions.id', '=', filter.sessionId);
-  if (filter.category) query = query.where(acceptsCategory(filter.category, now));
-  return query.execute();
+  return queryActiveTokens(db, { ...filter, now });
 }

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { UnitOfWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 import { JOB_DUE_TOPIC, type JobType } from '../platform/jobs/job';
 import { KIND_POLICIES } from './kinds';
 
@@ -42,18 +43,24 @@ export function buildDelivery({ kind, subjectId, userIds }: Notification, now: D
   return { kind, subjectId, userIds, expiresAt };
 }
 
+const insertPushJob = prepareQuery(
+  (_db, job: { name: string; delivery: Delivery; userIds: string[]; now: Date }) => sql`
+    insert into jobs (type, payload, run_at)
+    select ${job.name}, ${job.delivery}, ${job.now}
+    where exists (select from push_tokens where user_id = ${matchAnyId(job.userIds)})
+    returning id`,
+);
+
 /** Adds a push to every phone of `userIds` to the transaction, in one statement. */
 export async function queueNotification(
   work: UnitOfWork,
   notification: Notification,
 ): Promise<void> {
   const { name } = getPushJobType(notification.kind);
-  const { numAffectedRows } = await sql`
-    insert into jobs (type, payload, run_at)
-    select ${name}, ${buildDelivery(notification, work.now)}, ${work.now}
-    where exists (select from push_tokens where user_id = ${matchAnyId(notification.userIds)})
-  `.execute(work.db);
-  if (numAffectedRows) work.runAfterCommit(() => work.context.bus.publish(JOB_DUE_TOPIC, name));
+  const { db, now } = work;
+  const delivery = buildDelivery(notification, now);
+  const [job] = await insertPushJob(db, { name, delivery, userIds: delivery.userIds, now });
+  if (job) work.runAfterCommit(() => work.context.bus.publish(JOB_DUE_TOPIC, name));
 }
 
 /** Drops the urgent pushes about `subjectId` that are not yet sent, and its jobs of `otherTypes`. */

@@ -9,14 +9,15 @@ import type { UnitOfWork } from '../platform/context';
 import type { Reader } from '../platform/feed/sources';
 
 /** A predicate on `users`. Duty overrides a mute of urgent requests that was set while off duty. */
-export function acceptsCategory(category: NotificationCategory, now: Date): RawBuilder<boolean> {
-  const isUnmuted = sql<boolean>`not exists (
+export function acceptsCategory(
+  category: NotificationCategory | undefined,
+  now: Date,
+): RawBuilder<boolean> {
+  return sql`not exists (
     select from muted_notification_categories as muted
     where muted.user_id = users.id and muted.category = ${category}
+      and (muted.category = 'urgentRequests' and users.on_duty_until > ${now}) is not true
   )`;
-  return category === 'urgentRequests'
-    ? sql`(${isUnmuted} or users.on_duty_until > ${now})`
-    : isUnmuted;
 }
 
 export async function loadOwnSettings({ db, userId }: Reader): Promise<NotificationSettings[]> {

@@ -1,5 +1,6 @@
-import { chunk } from 'es-toolkit/array';
+import { sql } from 'kysely';
 import type { Database } from './database/connection';
+import { prepareQuery } from './database/prepared-query';
 
 export interface AuditEntry {
   /** `<subject>.<past participle>`, such as `request.created`. */
@@ -19,23 +20,30 @@ interface AuditSource {
   deviceAt?: Date | null;
 }
 
-/** Keeps one statement under PostgreSQL's limit of 65,535 parameters. */
-const ROWS_PER_INSERT = 1000;
+interface AuditBatch {
+  userId: string | undefined;
+  at: Date;
+  deviceAt: Date | null | undefined;
+  entriesJson: string;
+}
+
+const insertAuditEvents = prepareQuery(
+  (_db, { userId, at, deviceAt, entriesJson }: AuditBatch) => sql`
+    insert into audit_events
+      (user_id, at, device_at, action, request_id, patient_id, details, is_in_timeline)
+    select ${userId}, ${at}, ${deviceAt}, action, "requestId", "patientId",
+      coalesce(details, '{}'), coalesce("isInTimeline", false)
+    from jsonb_to_recordset(${entriesJson}) as entry (
+      action text, "requestId" uuid, "patientId" uuid, details jsonb, "isInTimeline" boolean
+    )`,
+);
 
 export function recordAuditEvent(source: AuditSource, entry: AuditEntry): Promise<void> {
   return recordAuditEvents(source, [entry]);
 }
 
 export async function recordAuditEvents(source: AuditSource, entries: AuditEntry[]): Promise<void> {
-  const rows = entries.map((entry) => ({
-    ...entry,
-    details: entry.details ?? {},
-    isInTimeline: entry.isInTimeline ?? false,
-    userId: source.user?.id,
-    at: source.now,
-    deviceAt: source.deviceAt,
-  }));
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await source.db.insertInto('auditEvents').values(batch).execute();
-  }
+  const { db, user, now, deviceAt } = source;
+  const entriesJson = JSON.stringify(entries);
+  await insertAuditEvents(db, { userId: user?.id, at: now, deviceAt, entriesJson });
 }

@@ -2,11 +2,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { lockGroupMemberIds } from '../directory/membership';
 import type { UnitOfWork, UserWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
-import type { RequestRow } from './tables';
+import { REQUEST_COLUMNS, type RequestRow } from './tables';
 
 /** The access predicate of the `requests` table. It reads live membership, not token claims. */
-export function canReadRequest(userId: string): Expression<SqlBool> {
+export function canReadRequest(userId: string | Expression<string>): Expression<SqlBool> {
   return sql`(
     requests.requester_id = ${userId} or exists (
       select from group_members
@@ -22,15 +23,21 @@ export async function listParticipantIds(work: UnitOfWork, request: RequestRow):
   return [...new Set([request.requesterId, ...(await lockGroupMemberIds(work, groupIds))])];
 }
 
+const lockReadableRequest = prepareQuery(
+  (db, { userId, requestId }: { userId: string; requestId: string }) =>
+    db
+      .selectFrom('requests')
+      .select(REQUEST_COLUMNS)
+      .where('id', '=', requestId)
+      .where(canReadRequest(userId))
+      .forNoKeyUpdate(),
+);
+
 /** Loads a request that the user may read, and serialises the commands on it. */
-export function lockRequest(work: UserWork, requestId: string): Promise<RequestRow> {
-  return work.db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .where(canReadRequest(work.user.id))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError('Request'));
+export async function lockRequest(work: UserWork, requestId: string): Promise<RequestRow> {
+  const [request] = await lockReadableRequest(work.db, { userId: work.user.id, requestId });
+  if (!request) throw createNotFoundError('Request');
+  return request;
 }
 
 /** It applies no access predicate. */

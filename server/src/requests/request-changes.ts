@@ -1,16 +1,46 @@
 import { ApiError } from '@tele/contract/api';
 import { isFinalStatus, requestRecordType } from '@tele/contract/requests';
-import { sql, type Updateable } from 'kysely';
+import { sql } from 'kysely';
 import { recordAuditEvent, type AuditEntry } from '../platform/audit';
 import type { UnitOfWork, UserWork } from '../platform/context';
-import type { Tables } from '../platform/database/tables';
+import { prepareQuery } from '../platform/database/prepared-query';
 import { listParticipantIds } from './access';
 import type { RequestRow } from './tables';
 
 type TimelineEntry = Pick<AuditEntry, 'action' | 'details'>;
+type RequestChanges = Partial<
+  Pick<
+    RequestRow,
+    'status' | 'targetGroupId' | 'escalationGroupId' | 'assignedExpertId' | 'closeReason'
+  >
+>;
 
 /** Each change sends the whole record to every participant, so its size must stay bounded. */
 const MAX_CHANGES_PER_REQUEST = 500;
+
+/** A user who acted on an outdated copy keeps the unread mark for what they have not seen. */
+const saveRequest = prepareQuery(
+  (_db, request: RequestRow & { userId: string }) => sql`
+    with own_read as (
+      update request_reads set version = version + 1
+      where request_id = ${request.id} and user_id = ${request.userId}
+        and version + 1 = ${request.version}
+    )
+    update requests
+    set status = ${request.status}, target_group_id = ${request.targetGroupId},
+      escalation_group_id = ${request.escalationGroupId},
+      assigned_expert_id = ${request.assignedExpertId}, close_reason = ${request.closeReason},
+      version = ${request.version}, updated_at = ${request.updatedAt}
+    where id = ${request.id}`,
+);
+
+const saveReadVersion = prepareQuery(
+  (_db, read: { requestId: string; userId: string; version: number }) => sql`
+    insert into request_reads (request_id, user_id, version)
+    values (${read.requestId}, ${read.userId}, ${read.version})
+    on conflict (request_id, user_id)
+      do update set version = greatest(request_reads.version, excluded.version)`,
+);
 
 /** Audits `entry`, shows it in the timeline and sends the request to its participants. */
 export async function addTimelineEvent(
@@ -30,24 +60,18 @@ export async function addTimelineEvent(
 export async function updateRequest(
   work: UserWork,
   request: RequestRow,
-  changes: Updateable<Tables['requests']>,
+  changes: RequestChanges,
   entry: TimelineEntry,
 ): Promise<RequestRow> {
   assertWithinChangeLimit(request, changes.status);
-  const updatedRequest = await work.db
-    .updateTable('requests')
-    .set({ ...changes, version: request.version + 1, updatedAt: work.now })
-    .where('id', '=', request.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  // A user who acted on an outdated copy keeps the unread mark for what they have not seen.
-  await work.db
-    .updateTable('requestReads')
-    .set({ version: updatedRequest.version })
-    .where('requestId', '=', request.id)
-    .where('userId', '=', work.user.id)
-    .where('version', '=', request.version)
-    .execute();
+  const updatedRequest = {
+    ...request,
+    ...changes,
+    isFinished: isFinalStatus(changes.status ?? request.status),
+    version: request.version + 1,
+    updatedAt: work.now,
+  };
+  await saveRequest(work.db, { ...updatedRequest, userId: work.user.id });
   await addTimelineEvent(work, updatedRequest, entry);
   return updatedRequest;
 }
@@ -65,14 +89,6 @@ export async function markRequestRead(
   requestId: string,
   version: number,
 ): Promise<void> {
-  await work.db
-    .insertInto('requestReads')
-    .values({ requestId, userId: work.user.id, version })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['requestId', 'userId'])
-        .doUpdateSet({ version: sql`greatest(request_reads.version, excluded.version)` }),
-    )
-    .execute();
+  await saveReadVersion(work.db, { requestId, userId: work.user.id, version });
   work.feed.publishRecord(requestRecordType, requestId, [work.user.id]);
 }

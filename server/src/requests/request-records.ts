@@ -3,7 +3,8 @@ import type { Reply, RequestRecord, TimelineEvent } from '@tele/contract/request
 import { sql, type RawBuilder } from 'kysely';
 import { selectProfessional } from '../directory/professionals';
 import { selectPatient } from '../patients/queries';
-import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { batchQuery } from '../platform/database/batched-query';
+import { formatInstant, passArray } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
@@ -36,44 +37,84 @@ const TIMELINE: RawBuilder<TimelineEvent[]> = sql`(
   from audit_events as event where event.request_id = requests.id and event.is_in_timeline
 )`;
 
-const queryRequestRecords = prepareQuery(
-  (db, { userId, requestIds }: { userId: string; requestIds: string[] }) =>
-    db
-      .selectFrom('requests')
-      .innerJoin('expertGroups', 'expertGroups.id', 'requests.targetGroupId')
-      .leftJoin('requestReads', (join) =>
-        join
-          .onRef('requestReads.requestId', '=', 'requests.id')
-          .on('requestReads.userId', '=', userId),
-      )
-      .select(['requests.id', 'type', 'status', 'urgency', 'source', 'consent', 'targetGroupId'])
-      .select(['question', 'history', 'diagnosis', 'stroke', 'derm', 'closeReason'])
-      .select((eb) => [
-        'requests.version',
-        eb.fn.coalesce('requestReads.version', eb.lit(0)).as('readVersion'),
-        'expertGroups.name as targetGroupName',
-        formatInstant('requests.createdAt').as('createdAt'),
-        formatInstant('requests.updatedAt').as('updatedAt'),
-        selectPatient('requests.patientId').as('patient'),
-        selectProfessional('requests.requesterId').as('requester'),
-        selectProfessional('requests.assignedExpertId')
-          .$castTo<Professional | null>()
-          .as('assignedExpert'),
-        REPLIES.as('replies'),
-        TIMELINE.as('timeline'),
-      ])
-      .where('requests.id', '=', matchAnyId(requestIds))
-      .where(canReadRequest(userId))
-      .orderBy('requests.updatedAt', 'desc')
-      .orderBy('requests.id', 'desc'),
+interface RequestLookup {
+  userId: string;
+  requestIds: string[];
+}
+
+/** Pairs of a user and a request, as two arrays of equal length. */
+interface LookupColumns {
+  userIds: string[];
+  requestIds: string[];
+}
+
+/** For each request, the version read by each user who asks for it and may read it. */
+function selectReaders({ userIds, requestIds }: LookupColumns): RawBuilder<{
+  requestId: string;
+  readVersionsByUserId: Record<string, number>;
+}> {
+  return sql`(
+    select request_id,
+      json_object_agg(user_id, coalesce(request_reads.version, 0)) as read_versions_by_user_id
+    from unnest(${passArray(userIds, 'uuid')}, ${passArray(requestIds, 'uuid')})
+      as lookup (user_id, request_id)
+    left join request_reads using (request_id, user_id)
+    where (
+      select ${canReadRequest(sql`lookup.user_id`)} from requests where id = lookup.request_id
+    )
+    group by request_id
+  )`;
+}
+
+const queryRequestRecords = prepareQuery((db, columns: LookupColumns) =>
+  db
+    .selectFrom(selectReaders(columns).as('readers'))
+    .innerJoin('requests', 'requests.id', 'readers.requestId')
+    .select(['requests.id', 'type', 'status', 'urgency', 'source', 'consent', 'targetGroupId'])
+    .select(['question', 'history', 'diagnosis', 'stroke', 'derm', 'closeReason'])
+    .select([
+      'requests.version',
+      'readVersionsByUserId',
+      sql<string>`(select name from expert_groups where id = target_group_id)`.as(
+        'targetGroupName',
+      ),
+      formatInstant('requests.createdAt').as('createdAt'),
+      formatInstant('requests.updatedAt').as('updatedAt'),
+      selectPatient('requests.patientId').as('patient'),
+      selectProfessional('requests.requesterId').as('requester'),
+      selectProfessional('requests.assignedExpertId')
+        .$castTo<Professional | null>()
+        .as('assignedExpert'),
+      REPLIES.as('replies'),
+      TIMELINE.as('timeline'),
+    ])
+    .orderBy('requests.updatedAt', 'desc')
+    .orderBy('requests.id', 'desc'),
 );
+
+/** The participants of a changed request all ask for it at once, so it is built once for them. */
+const lookUpRequests = batchQuery(async (db, lookups: RequestLookup[]) => {
+  const rows = await queryRequestRecords(db, {
+    userIds: lookups.flatMap(({ userId, requestIds }) => requestIds.map(() => userId)),
+    requestIds: lookups.flatMap(({ requestIds }) => requestIds),
+  });
+  return lookups.map(({ userId, requestIds }): RequestRecord[] => {
+    const requestIdSet = new Set(requestIds);
+    return rows
+      .filter((row) => requestIdSet.has(row.id))
+      .flatMap(({ readVersionsByUserId, ...record }) => {
+        const readVersion = readVersionsByUserId[userId];
+        return readVersion === undefined ? [] : [{ ...record, readVersion }];
+      });
+  });
+});
 
 /** Loads those of `requestIds` that the reader may see, most recently updated first. */
 export function loadRequestRecords(
   { db, userId }: Reader,
   requestIds: string[],
 ): Promise<RequestRecord[]> {
-  return queryRequestRecords(db, { userId, requestIds });
+  return lookUpRequests(db, { userId, requestIds });
 }
 
 export async function loadRequestRecord(reader: Reader, requestId: string): Promise<RequestRecord> {

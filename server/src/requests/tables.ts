@@ -29,6 +29,31 @@ interface RequestsTable extends Pick<RequestRecord, RecordColumn> {
 
 export type RequestRow = Selectable<RequestsTable>;
 
+/** For prepared statements, which cannot select `*`. */
+export const REQUEST_COLUMNS = [
+  'id',
+  'type',
+  'status',
+  'isFinished',
+  'urgency',
+  'source',
+  'consent',
+  'requesterId',
+  'targetGroupId',
+  'escalationGroupId',
+  'assignedExpertId',
+  'patientId',
+  'question',
+  'history',
+  'diagnosis',
+  'stroke',
+  'derm',
+  'closeReason',
+  'version',
+  'createdAt',
+  'updatedAt',
+] as const;
+
 declare module '../platform/database/tables' {
   interface Tables {
     requests: RequestsTable;

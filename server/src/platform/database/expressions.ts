@@ -1,9 +1,16 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
+/** An array parameter. The subquery hides its length, or PostgreSQL would plan every call anew. */
+export function passArray(
+  values: unknown[],
+  type: 'uuid' | 'text' | 'bigint',
+): RawBuilder<unknown> {
+  return sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+}
+
 /** For `where(column, '=', matchAnyId(ids))`. Unlike `in`, it accepts an empty array. */
 export function matchAnyId(ids: string[]): Expression<string> {
-  // The subquery hides the array's length, which would make PostgreSQL plan every call anew.
-  return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
+  return sql<string>`any(${passArray(ids, 'uuid')})`;
 }
 
 /** Formats a timestamptz `column` as `Date.prototype.toISOString` does. */

@@ -2,7 +2,7 @@ import type { FeedCursor } from '@tele/contract/api';
 import { chunk } from 'es-toolkit/array';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
-import { matchAnyId } from '../database/expressions';
+import { matchAnyId, passArray } from '../database/expressions';
 import type { MessageBus } from '../database/message-bus';
 import { prepareQuery } from '../database/prepared-query';
 
@@ -37,8 +37,11 @@ const insertEntries = prepareQuery(
   (_db, { userIds, recordTypes, recordIds, now }: EntryColumns) =>
     sql<FeedCursor & { userId: string }>`
       with pending as (
-        select * from unnest(${userIds}::uuid[], ${recordTypes}::text[], ${recordIds}::text[])
-          as entry (user_id, record_type, record_id)
+        select * from unnest(
+          ${passArray(userIds, 'uuid')},
+          ${passArray(recordTypes, 'text')},
+          ${passArray(recordIds, 'text')}
+        ) as entry (user_id, record_type, record_id)
       ), counters as (
         update feed_counters set sequence = sequence + added.entry_count
         from (select user_id, count(*) as entry_count from pending group by user_id) as added

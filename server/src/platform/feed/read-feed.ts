@@ -3,7 +3,7 @@ import type { FeedChange, FeedPage } from '@tele/contract/feed';
 import { Semaphore } from 'es-toolkit/promise';
 import type { Database } from '../database/connection';
 import { startNewEpoch } from './feed-batch';
-import { MAX_ENTRIES_PER_PAGE, queryFeedTail } from './session-feeds';
+import { MAX_ENTRIES_PER_PAGE, readFeedTail } from './session-feeds';
 import type { Reader, RecordSource } from './sources';
 
 /**
@@ -24,7 +24,7 @@ export async function readFeedPage(
   cursor: FeedCursor | undefined,
 ): Promise<FeedPage | undefined> {
   const afterSequence = cursor?.sequence ?? 0;
-  const [tail] = await queryFeedTail(reader.db, { sessionId, afterSequence, now: reader.now });
+  const tail = await readFeedTail(reader.db, { sessionId, afterSequence, now: reader.now });
   if (!tail) return undefined;
   const { entries, ...latestCursor } = tail;
 

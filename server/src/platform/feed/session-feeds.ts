@@ -1,7 +1,8 @@
 import type { FeedCursor } from '@tele/contract/api';
 import { sql } from 'kysely';
+import { batchQuery } from '../database/batched-query';
 import type { Database } from '../database/connection';
-import { matchAnyId } from '../database/expressions';
+import { matchAnyId, passArray } from '../database/expressions';
 import { prepareQuery } from '../database/prepared-query';
 import { selectActiveSessions } from '../sessions/active-sessions';
 
@@ -12,28 +13,51 @@ interface FeedTail extends FeedCursor {
   entries: { recordType: string; recordId: string }[];
 }
 
-interface FeedTailInput {
+interface FeedPosition {
   sessionId: string;
   afterSequence: number;
   now: Date;
 }
 
-/** Returns the latest cursor with the next entries, or no row when the session has ended. */
-export const queryFeedTail = prepareQuery<FeedTailInput, FeedTail>(
-  (db, { sessionId, afterSequence, now }) => {
-    const entries = sql<FeedTail['entries']>`(
-      select coalesce(json_agg(
-        json_build_object('recordType', record_type, 'recordId', record_id) order by sequence
-      ), '[]')
-      from feed_entries
-      where user_id = users.id and sequence > ${afterSequence}
-        and sequence <= ${afterSequence}::bigint + ${sql.lit(MAX_ENTRIES_PER_PAGE)}
-    )`;
-    return selectActiveSessions(db, now)
+const FEED_TAIL = sql`json_build_object('epoch', epoch, 'sequence', sequence, 'entries', (
+  select coalesce(json_agg(
+    json_build_object('recordType', record_type, 'recordId', record_id) order by sequence
+  ), '[]')
+  from feed_entries
+  where user_id = users.id and sequence > reader.after_sequence
+    and sequence <= reader.after_sequence + ${sql.lit(MAX_ENTRIES_PER_PAGE)}
+))`;
+
+const queryFeedTails = prepareQuery(
+  (db, input: { sessionIds: string[]; afterSequences: number[]; now: Date }) => {
+    const tail = selectActiveSessions(db, input.now)
       .innerJoin('feedCounters', 'feedCounters.userId', 'users.id')
-      .select(['epoch', 'sequence', entries.as('entries')])
-      .where('sessions.id', '=', sessionId);
+      .select(FEED_TAIL.as('tail'))
+      .where('sessions.id', '=', sql<string>`reader.session_id`);
+    return sql<{ tail: FeedTail | null }>`
+      select ${tail} as tail
+      from unnest(${passArray(input.sessionIds, 'uuid')}, ${passArray(input.afterSequences, 'bigint')})
+        with ordinality as reader (session_id, after_sequence, position)
+      order by position`;
   },
+);
+
+/** Returns the latest cursor with the next entries, or null when the session has ended. */
+export const readFeedTail = batchQuery(async (db, positions: FeedPosition[]) => {
+  const rows = await queryFeedTails(db, {
+    sessionIds: positions.map((position) => position.sessionId),
+    afterSequences: positions.map((position) => position.afterSequence),
+    now: new Date(Math.max(...positions.map((position) => position.now.getTime()))),
+  });
+  return rows.map((row) => row.tail);
+});
+
+const querySessionCursors = prepareQuery(
+  (db, { sessionIds, now }: { sessionIds: string[]; now: Date }) =>
+    selectActiveSessions(db, now)
+      .innerJoin('feedCounters', 'feedCounters.userId', 'users.id')
+      .select(['sessions.id', 'epoch', 'sequence'])
+      .where('sessions.id', '=', matchAnyId(sessionIds)),
 );
 
 /** Returns the latest feed cursor of each of `sessionIds` that is still active. */
@@ -42,10 +66,6 @@ export async function readSessionCursors(
   sessionIds: string[],
   now: Date,
 ): Promise<Map<string, FeedCursor>> {
-  const rows = await selectActiveSessions(db, now)
-    .innerJoin('feedCounters', 'feedCounters.userId', 'users.id')
-    .select(['sessions.id', 'epoch', 'sequence'])
-    .where('sessions.id', '=', matchAnyId(sessionIds))
-    .execute();
+  const rows = await querySessionCursors(db, { sessionIds, now });
   return new Map(rows.map(({ id, ...cursor }) => [id, cursor]));
 }

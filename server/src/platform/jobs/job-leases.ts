@@ -1,5 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
+import { prepareQuery } from '../database/prepared-query';
 
 /** The job of a killed process is available to the others after at most this long. */
 export const LEASE_DURATION_MS = 9000;
@@ -32,18 +33,14 @@ export async function listDueJobTypes(db: Database, now: Date): Promise<string[]
   return rows.map((row) => row.type);
 }
 
-export function leaseNextJob(
-  db: Database,
-  type: string,
-  now: Date,
-): Promise<LeasedJob | undefined> {
+const leaseAvailableJob = prepareQuery((db, { type, now }: { type: string; now: Date }) => {
   const nextJobId = db
     .selectFrom('jobs')
     .select('id')
     .where('type', '=', type)
     .where(isAvailable(now))
     .orderBy('runAt')
-    .limit(1)
+    .limit(sql.lit(1))
     .forUpdate()
     .skipLocked();
   return db
@@ -54,8 +51,16 @@ export function leaseNextJob(
       attemptCount: eb('attemptCount', '+', 1),
     }))
     .where('id', '=', nextJobId)
-    .returning(['id', 'leaseId', 'payload', 'attemptCount'])
-    .executeTakeFirst();
+    .returning(['id', 'leaseId', 'payload', 'attemptCount']);
+});
+
+export async function leaseNextJob(
+  db: Database,
+  type: string,
+  now: Date,
+): Promise<LeasedJob | undefined> {
+  const [job] = await leaseAvailableJob(db, { type, now });
+  return job;
 }
 
 /** Returns false when the job was replaced or another server has leased it. */
@@ -68,9 +73,9 @@ export async function renewLease(db: Database, job: LeasedJob): Promise<boolean>
   return numUpdatedRows > 0n;
 }
 
-export async function deleteLeasedJob(db: Database, job: LeasedJob): Promise<void> {
-  await db.deleteFrom('jobs').where(isLeaseHeld(job)).execute();
-}
+export const deleteLeasedJob = prepareQuery((db, job: LeasedJob) =>
+  db.deleteFrom('jobs').where(isLeaseHeld(job)),
+);
 
 export async function rescheduleLeasedJob(
   db: Database,
