@@ -122,7 +122,7 @@ describe('a withdrawn alert that had in fact reached the server', () => {
 
   test('leaves a draft that can be sent', async () => {
     const { store, feed } = app.session;
-    const request = parseDraft(store.listRows(draftTable)[0]!, feed.getServerTime()).value!;
+    const request = parseDraft(store.listRows(draftTable)[0], feed.getServerTime()).value;
 
     await sendDraft(app.session, request);
     await app.waitUntilSynced();

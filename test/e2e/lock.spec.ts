@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@tele/contract/common';
-import { fillNewRequest, findButton, findField, findText } from '../support/app-page';
+import { fillNewRequest, findButton, findField, findText, signInOnPage } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
 import { expect, test } from './fixtures';
 
@@ -50,4 +50,21 @@ test('idle time runs from the last input, embedded pages included, and no reload
 
   await page.reload();
   await expect(findText(page, 'Enter your password to continue')).toBeVisible();
+});
+
+test('the next user of a locked browser does not land on the address of the previous user’s draft', async ({
+  openApp,
+  region,
+}) => {
+  const page = await openApp('gp');
+  await findButton(page, 'New request').click();
+  await page.clock.setSystemTime(Date.now() + 6 * MINUTE_MS);
+  await page.keyboard.press('Shift');
+  await findButton(page, 'Sign in again, or as someone else').click();
+  await findButton(page, 'End session').click();
+
+  await signInOnPage(page, region, 'nurse');
+
+  await expect(findButton(page, 'New request')).toBeVisible();
+  await expect(page).not.toHaveURL(/draftId/);
 });

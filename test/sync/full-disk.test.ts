@@ -56,10 +56,10 @@ test('a stroke alert is sent', async () => {
 });
 
 test('an opinion on a stroke alert is sent', async () => {
-  const { id } = await sendRequest(region, requester, { type: 'stroke' });
+  const { id, urgency } = await sendRequest(region, requester, { type: 'stroke' });
   const { app } = await startAppOnFullDisk('neurologist');
 
-  await sendReply(app.session, app.session.store.getRow(requestTable, id)!, buildReply('opinion'));
+  await sendReply(app.session, { id, urgency }, buildReply('opinion'));
   await app.waitUntilSynced();
 
   expect(await readRequest(requester, id)).toMatchObject({ status: 'answered' });

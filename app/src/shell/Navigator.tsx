@@ -13,6 +13,7 @@ import { useColors, useScheme } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { features } from './features';
 import { TabNavigator } from './TabNavigator';
+import { useIsAddressInherited } from './use-is-address-inherited';
 
 const Stack = createNativeStackNavigator();
 
@@ -41,6 +42,8 @@ const linking = {
 export function Navigator(): ReactElement {
   const { hasAddressBar } = useDevice();
   const theme = useNavigationTheme();
+  // The address can hold the id of the previous user's draft, which a new one must not reuse.
+  const initialState = useIsAddressInherited() ? { routes: [{ name: 'Tabs' }] } : undefined;
   const stack = (
     <Stack.Navigator
       // From iOS 26 a swipe anywhere goes back, which would take over the panning of a photo.
@@ -60,6 +63,7 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer
       theme={theme}
+      initialState={initialState}
       linking={hasAddressBar ? linking : undefined}
       documentTitle={{ enabled: false }}
     >

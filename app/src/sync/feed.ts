@@ -55,16 +55,11 @@ export class Feed {
     return new Date(this.clock.now() + this.getClockOffset());
   }
 
+  /** New changes come before the renewal of the snapshot, which can be slow: one may be an alert. */
   async catchUp(signal?: AbortSignal): Promise<void> {
     let hasMore = true;
-    while (hasMore) {
-      const cursor = this.isSnapshotExpired() ? {} : { ...this.getCursor() };
-      const input = { ...cursor, documentsVersion: this.getDocumentsVersion() };
-      const requestedAtMs = this.clock.now();
-      const update = await this.api.callRoute(feedRoutes.readFeed, input, { signal });
-      await this.applyUpdate(update, requestedAtMs);
-      hasMore = update.page.hasMore;
-    }
+    while (hasMore) ({ hasMore } = await this.loadPage(this.getCursor(), signal));
+    if (this.isSnapshotExpired()) await this.loadPage(undefined, signal);
   }
 
   /** Saves the records and the cursor in one write. Rejects when a page is missing. */
@@ -85,6 +80,15 @@ export class Feed {
   needsCatchUp({ serverTime }: FeedUpdate): boolean {
     const delayMs = this.getServerTime().getTime() - Date.parse(serverTime);
     return delayMs > MAX_UPDATE_DELAY_MS || this.isSnapshotExpired();
+  }
+
+  /** Without `cursor`, the page is a snapshot. */
+  private async loadPage(cursor: FeedCursor | undefined, signal?: AbortSignal): Promise<FeedPage> {
+    const input = { ...cursor, documentsVersion: this.getDocumentsVersion() };
+    const requestedAtMs = this.clock.now();
+    const update = await this.api.callRoute(feedRoutes.readFeed, input, { signal });
+    await this.applyUpdate(update, requestedAtMs);
+    return update.page;
   }
 
   private getClockOffset(): number {

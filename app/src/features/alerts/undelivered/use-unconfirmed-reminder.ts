@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { difference } from 'es-toolkit/array';
+import { useEffect, useRef } from 'react';
 import { useDevice } from '../../../device/context';
 import { useStrings } from '../../../i18n/language';
 import { undeliveredStrings } from './strings';
@@ -8,10 +9,14 @@ import { CONFIRMATION_TIMEOUT_MS, useQueuedAlertEntries } from './undelivered-al
 export function useUnconfirmedReminder(): void {
   const { notifications } = useDevice();
   const { reminderTitle: title, reminderBody: body } = useStrings(undeliveredStrings);
-  const id = useQueuedAlertEntries().at(-1)?.id;
+  const entryIds = useQueuedAlertEntries().map(({ id }) => id);
+  const scheduledIds = useRef<string[]>([]);
+  // There is no cleanup, because an alert is still undelivered when its session ends.
   useEffect(() => {
-    if (id === undefined) return undefined;
-    notifications.scheduleReminder({ id, title, body }, CONFIRMATION_TIMEOUT_MS);
-    return () => notifications.cancelReminder(id);
-  }, [notifications, id, title, body]);
+    for (const id of difference(scheduledIds.current, entryIds)) notifications.cancelReminder(id);
+    for (const id of difference(entryIds, scheduledIds.current)) {
+      notifications.scheduleReminder({ id, title, body }, CONFIRMATION_TIMEOUT_MS);
+    }
+    scheduledIds.current = entryIds;
+  });
 }
