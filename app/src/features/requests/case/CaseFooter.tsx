@@ -64,7 +64,12 @@ export function CaseFooter(caseData: CaseData): ReactElement {
           />
         )}
         {!isFinished && role === 'expert' && record && (
-          <ExpertActions record={record} onTake={taking.run} onCompose={composing.run} />
+          <ExpertActions
+            hasQueuedOpinion={hasQueuedOpinion}
+            record={record}
+            onTake={taking.run}
+            onCompose={composing.run}
+          />
         )}
         {role === 'expert' && record && (hasQueuedOpinion || !isAwaitingOpinion(record.status)) && (
           <NextCaseButton />
@@ -76,11 +81,17 @@ export function CaseFooter(caseData: CaseData): ReactElement {
 
 interface ExpertActionsProps {
   record: RequestRecord;
+  hasQueuedOpinion: boolean;
   onTake: () => void;
   onCompose: (kind: ReplyKind) => void;
 }
 
-function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): ReactElement {
+function ExpertActions({
+  record,
+  hasQueuedOpinion,
+  onTake,
+  onCompose,
+}: ExpertActionsProps): ReactElement {
   const { userId } = useSession();
   const strings = useStrings(caseStrings);
   const [isClosing, setIsClosing] = useState(false);
@@ -118,12 +129,12 @@ function ExpertActions({ record, onTake, onCompose }: ExpertActionsProps): React
       />
       <Button
         label={strings.reply}
-        variant={owner ? 'primary' : 'secondary'}
+        variant={owner && !hasQueuedOpinion ? 'primary' : 'secondary'}
         shortcut={shortcuts.reply}
         isFlexible
         onPress={() => onCompose('opinion')}
       />
-      {!owner && <Button label={strings.take} isFlexible onPress={onTake} />}
+      {!owner && !hasQueuedOpinion && <Button label={strings.take} isFlexible onPress={onTake} />}
     </>
   );
 }
