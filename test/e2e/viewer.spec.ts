@@ -12,7 +12,7 @@ import {
   readCenterGrey,
   waitForAllSlices,
 } from '../viewer/viewer-page';
-import { test as base, expect, expectNoAxeViolations } from './fixtures';
+import { test as base, expect } from './fixtures';
 
 const test = base.extend<{ openInbox: (series: StoredSeries) => Promise<Page> }>({
   async openInbox({ region, openApp }, provide) {
