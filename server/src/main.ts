@@ -6,6 +6,8 @@ import { createServer } from './server';
 
 /** Calls still running after this long are cut. Devices repeat them on another process. */
 const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
+/** The devices of a failed server all connect at once. Past Node's default of 511, TCP backs off. */
+const CONNECTION_BACKLOG = 4096;
 
 const settings = readSettingsOrExit(settingsSchema);
 const shutdown = new AbortController();
@@ -13,7 +15,7 @@ const { http } = await createServer({
   ...createProductionServices(settings),
   shutdownSignal: shutdown.signal,
 });
-await http.listen({ host: settings.HOST, port: settings.PORT });
+await http.listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG });
 
 async function stopServer(): Promise<void> {
   shutdown.abort();

@@ -35,3 +35,8 @@ export function batchQuery<Input, Output>(
     return (await batch.outputs)[index] as Output;
   };
 }
+
+/** The time at which a batch checks expiry. */
+export function getLatestTime(inputs: { now: Date }[]): Date {
+  return new Date(Math.max(...inputs.map((input) => input.now.getTime())));
+}

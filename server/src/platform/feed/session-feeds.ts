@@ -1,6 +1,6 @@
 import type { FeedCursor } from '@tele/contract/api';
 import { sql } from 'kysely';
-import { batchQuery } from '../database/batched-query';
+import { batchQuery, getLatestTime } from '../database/batched-query';
 import type { Database } from '../database/connection';
 import { matchAnyId, passArray } from '../database/expressions';
 import { prepareQuery } from '../database/prepared-query';
@@ -47,7 +47,7 @@ export const readFeedTail = batchQuery(async (db, positions: FeedPosition[]) => 
   const rows = await queryFeedTails(db, {
     sessionIds: positions.map((position) => position.sessionId),
     afterSequences: positions.map((position) => position.afterSequence),
-    now: new Date(Math.max(...positions.map((position) => position.now.getTime()))),
+    now: getLatestTime(positions),
   });
   return rows.map((row) => row.tail);
 });

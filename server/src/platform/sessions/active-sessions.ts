@@ -1,7 +1,9 @@
 import type { Role } from '@tele/contract/directory';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext, UnitOfWork } from '../context';
+import { batchQuery, getLatestTime } from '../database/batched-query';
 import type { Database } from '../database/connection';
+import { matchAnyId } from '../database/expressions';
 import { prepareQuery } from '../database/prepared-query';
 import type { Tables } from '../database/tables';
 import { createUnauthenticatedError } from '../errors';
@@ -27,11 +29,18 @@ export function selectActiveSessions(
     .where('users.disabledAt', 'is', null);
 }
 
-const querySessionUser = prepareQuery((db, { sessionId, now }: { sessionId: string; now: Date }) =>
-  selectActiveSessions(db, now)
-    .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
-    .where('sessions.id', '=', sessionId),
+const querySessionUsers = prepareQuery(
+  (db, { sessionIds, now }: { sessionIds: string[]; now: Date }) =>
+    selectActiveSessions(db, now)
+      .select(['users.id', 'establishmentId', 'roles', 'sessions.id as sessionId', 'deviceId'])
+      .where('sessions.id', '=', matchAnyId(sessionIds)),
 );
+
+const findSessionUser = batchQuery(async (db, lookups: { sessionId: string; now: Date }[]) => {
+  const sessionIds = lookups.map((lookup) => lookup.sessionId);
+  const users = await querySessionUsers(db, { sessionIds, now: getLatestTime(lookups) });
+  return sessionIds.map((sessionId) => users.find((user) => user.sessionId === sessionId));
+});
 
 /** Reads the session on every call, so that a revocation applies before the token expires. */
 export async function authenticateUser(
@@ -48,7 +57,7 @@ export async function loadSessionUser(
   context: ServerContext,
   sessionId: string,
 ): Promise<SessionUser> {
-  const [user] = await querySessionUser(context.db, { sessionId, now: context.clock.now() });
+  const user = await findSessionUser(context.db, { sessionId, now: context.clock.now() });
   if (!user) throw createUnauthenticatedError();
   return user;
 }
