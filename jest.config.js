@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { globSync } from 'tinyglobby';
 
 // On Node 20 jest cannot require an ES module, so packages of that type are transformed as well.
@@ -58,6 +59,8 @@ function definePhoneProject(platform) {
 
 export default {
   testTimeout: 60_000,
+  // Each worker holds up to ten of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 8),
   projects: [
     {
       ...shared,

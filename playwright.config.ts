@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: './test/e2e/build-app.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 8),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -73,7 +73,7 @@ export async function startApnsServer(
     sender,
     async stop() {
       await sender.close();
-      await once(server.close(), 'close');
+      await new Promise((resolve) => server.close(resolve));
     },
   };
 }
