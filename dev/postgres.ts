@@ -13,7 +13,7 @@ function getRoleName(): string {
 }
 
 /** The URL of `databaseName` on the server of DATABASE_URL, or else on the one that psql reaches. */
-export function buildDatabaseUrl(databaseName: string): string {
+function buildDatabaseUrl(databaseName: string): string {
   const { DATABASE_URL, PGHOST, PGPORT = '5432' } = process.env;
   if (DATABASE_URL) {
     const url = new URL(DATABASE_URL);

@@ -3,7 +3,7 @@ import type { CodeEntry, CodeList } from '../../app/src/features/diagnoses/code-
 import { readRelease } from './read-release';
 
 const CORE_LIST_URL = new URL('core-list.tsv', import.meta.url);
-export const GENERATED_LIST_URL = new URL(
+const GENERATED_LIST_URL = new URL(
   '../../app/src/features/diagnoses/icd11.generated.json',
   import.meta.url,
 );

@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
-
 /** A TCP proxy on loopback between one device and the test server, which can inject faults. */
 export async function startNetworkProxy(serverUrl: string) {
   const clients = new Set<Socket>();

@@ -12,8 +12,6 @@ export interface ServerProcessOptions {
   webDirectory?: string;
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** A further server of `region` in its own process. Its stand-ins report to the region's inbox. */
 export async function startServerProcess(region: TestRegion, { poolSize = 4 } = {}) {
   const options: ServerProcessOptions = {

@@ -52,7 +52,7 @@ export function createApiClient(serverUrl: string): ApiClient {
 }
 
 /** An AxiosError holds the request's body and token, so it must not travel further. */
-export function convertHttpError(error: unknown): unknown {
+function convertHttpError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   if (!error.response) return new NetworkError(`No response from the server (${error.code})`);
   const { status } = error.response;

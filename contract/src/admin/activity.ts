@@ -3,7 +3,7 @@ import { defineRoute } from '../api';
 import { calendarDateSchema, DAY_MS, idSchema, languageSchema, type FieldErrors } from '../common';
 import { requestTypeSchema } from '../requests';
 
-export const MAX_ACTIVITY_DAYS = 366;
+const MAX_ACTIVITY_DAYS = 366;
 
 /** Both dates are included, and are read in the IANA zone `timeZone`. */
 const activityPeriodSchema = z.object({

@@ -61,7 +61,6 @@ const manifestStackSchema = z.object({
   /** In display order. */
   frames: z.array(manifestFrameSchema),
 });
-export type ManifestStack = z.infer<typeof manifestStackSchema>;
 
 /** Describes an imported series. It holds no patient identity. */
 export const seriesManifestSchema = seriesLabelSchema.extend({

@@ -14,7 +14,7 @@ export function getOriginalKey(storageKey: string, instanceIndex: number): strin
  * Returns undefined unless the series is ready and still matches the patient of its request.
  * It does not check access.
  */
-export async function loadSeriesStorageKey(
+async function loadSeriesStorageKey(
   db: Database,
   attachmentId: string,
 ): Promise<string | undefined> {

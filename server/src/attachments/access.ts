@@ -33,7 +33,7 @@ export function loadReadableAttachment(
 }
 
 /** The recipients of the attachment's feed rows. Lock its row first. */
-export async function listAttachmentReaderIds(
+async function listAttachmentReaderIds(
   work: UnitOfWork,
   { authorId, requestId }: Pick<AttachmentRow, 'authorId' | 'requestId'>,
 ): Promise<string[]> {

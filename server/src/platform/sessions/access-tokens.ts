@@ -4,7 +4,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Clock } from '../clock';
 import { deriveKey } from '../crypto';
 
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const MAX_VERIFIED_TOKENS = 20_000;
 
 interface SessionClaims {
