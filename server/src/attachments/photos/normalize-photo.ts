@@ -9,6 +9,9 @@ import { createWorkQueue } from '../../platform/work-queue';
 
 const MAX_INPUT_PIXELS = 64_000_000;
 
+// No operation is ever repeated, so libvips's cache would only hold 50 MB of patients' photos.
+sharp.cache(false);
+
 /** sharp shares libuv's four threads with token checks, so photos must never take all of them. */
 const queueEncoding = createWorkQueue('photo', { concurrency: 2, maxPendingCount: 16 });
 
