@@ -29,3 +29,14 @@ textarea {
     background-image: linear-gradient(rgb(128 140 160 / 12%) 0 0);
   }
 }
+
+/*
+ * React Navigation hides an inactive screen with `display: none`. A virtualised list in it then
+ * measures each row as empty, and renders them all. This hides the screen and keeps its layout.
+ */
+@supports (content-visibility: hidden) {
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
+}

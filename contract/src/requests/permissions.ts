@@ -1,4 +1,4 @@
-import { getNextStatus, type RequestAction, type StoredStatus } from './state-machine';
+import { listAllowedActions, type RequestAction, type StoredStatus } from './state-machine';
 
 export type RequestRole = 'requester' | 'expert';
 
@@ -17,7 +17,7 @@ export function isActionAllowedForRole(role: RequestRole, action: RequestAction)
 }
 
 export function listAvailableActions(role: RequestRole, status: StoredStatus): RequestAction[] {
-  return ACTIONS_BY_ROLE[role].filter((action) => getNextStatus(status, action) !== undefined);
+  return ACTIONS_BY_ROLE[role].filter((action) => listAllowedActions(status).includes(action));
 }
 
 export function isCloseReasonRequired(status: StoredStatus): boolean {

@@ -65,6 +65,10 @@ export function getNextStatus(
   return nextSnapshot.value;
 }
 
+export function listAllowedActions(status: StoredStatus): RequestAction[] {
+  return requestMachine.states[status]?.ownEvents as RequestAction[];
+}
+
 export function isFinalStatus(status: RequestStatus): boolean {
   return status === 'closed' || status === 'cancelled';
 }
