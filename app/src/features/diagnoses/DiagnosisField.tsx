@@ -1,6 +1,6 @@
 import type { Diagnosis } from '@tele/contract/requests';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '../../i18n/common-strings';
 import { useLanguage, useStrings } from '../../i18n/language';
@@ -15,7 +15,8 @@ import { Text } from '../../ui/Text';
 import { diagnosisStrings } from './strings';
 import { useDiagnosisIndex } from './use-diagnosis-index';
 
-const MAX_RESULTS = 8;
+/** As many as fit between the field and a phone's keyboard. */
+const MAX_RESULTS = 6;
 
 interface Props {
   label: string;
@@ -70,13 +71,8 @@ function DiagnosisSearch({ label, onChange }: Omit<Props, 'value'>): ReactElemen
           />
         )}
         <View>
-          {results.map((diagnosis, resultIndex) => (
-            <ListRow
-              key={resultIndex}
-              title={diagnosis.title}
-              subtitle={diagnosis.code}
-              onPress={() => onChange(diagnosis)}
-            />
+          {results.map((diagnosis) => (
+            <DiagnosisRow key={diagnosis.code} {...diagnosis} onSelect={onChange} />
           ))}
           {isSearching && results.length === 0 && (
             <Text color="muted">{index ? strings.noMatch : common.loading}</Text>
@@ -91,3 +87,16 @@ function DiagnosisSearch({ label, onChange }: Omit<Props, 'value'>): ReactElemen
     </ScrollAnchor>
   );
 }
+
+const DiagnosisRow = memo(function DiagnosisRow({
+  onSelect,
+  ...diagnosis
+}: Diagnosis & { onSelect: Props['onChange'] }): ReactElement {
+  return (
+    <ListRow
+      title={diagnosis.title}
+      subtitle={diagnosis.code}
+      onPress={() => onSelect(diagnosis)}
+    />
+  );
+});

@@ -1,16 +1,17 @@
 import { foldText, splitFoldedWords, type Language } from '@tele/contract/common';
 import type { Diagnosis } from '@tele/contract/requests';
-import { chunk, uniq } from 'es-toolkit/array';
+import { chunk, minBy, uniq } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 import { distance } from 'fastest-levenshtein';
 import { createStore } from 'tinybase/store';
 import { EXPANSION_BY_ABBREVIATION } from './abbreviations';
 import { ENTITY_URI_PREFIX, type CodeEntry, type CodeList } from './code-list';
 
-const BLOCK_TABLE = 'blocks';
-const TEXT_CELL = 'text';
-/** A row for each code is several times slower to fill and to scan than a row for each block. */
-const ENTRIES_PER_BLOCK = 250;
+const PREFIX_TABLE = 'prefixes';
+const RANKS_CELL = 'ranks';
+/** A row for each word prefix of these lengths fills much faster than a row for each code. */
+const PREFIX_LENGTHS = { min: 2, max: 3 };
+const ITEMS_PER_TASK = 250;
 const MIN_CORRECTABLE_WORD_LENGTH = 4;
 /** Two swapped letters are at distance 2. */
 const MAX_TYPO_DISTANCE = 2;
@@ -31,8 +32,9 @@ function buildSearchLine([, , englishTitle, frenchTitle]: CodeEntry): string {
  * order, so a scan stops as soon as it has enough matches.
  */
 export class DiagnosisIndex {
-  /** Never persisted. Each row holds the searchable text of one block, a line for each entry. */
+  /** Never persisted. Each row lists the ranks of the entries that have a word with its prefix. */
   private readonly store = createStore();
+  private readonly searchLines: string[] = [];
   private readonly vocabularyByLength = new Map<number, Set<string>>();
 
   private constructor(
@@ -40,11 +42,17 @@ export class DiagnosisIndex {
     readonly isPartial: boolean,
   ) {}
 
-  /** Yields after each block, so that typing stays responsive while the index is filled. */
+  /** Yields regularly, so that typing stays responsive while the index is filled. */
   static async build({ entries, coreCodes, isPartial }: CodeList): Promise<DiagnosisIndex> {
     const index = new DiagnosisIndex(rankEntries(entries, new Set(coreCodes)), isPartial);
-    for (const [blockIndex, block] of chunk(index.rankedEntries, ENTRIES_PER_BLOCK).entries()) {
-      index.addBlock(blockIndex, block);
+    const ranksByPrefix = new Map<string, number[]>();
+    for (const batch of chunk(index.rankedEntries, ITEMS_PER_TASK)) {
+      for (const entry of batch) index.addEntry(entry, ranksByPrefix);
+      await delay(0);
+    }
+    for (const batch of chunk([...ranksByPrefix], ITEMS_PER_TASK)) {
+      for (const [prefix, ranks] of batch)
+        index.store.setCell(PREFIX_TABLE, prefix, RANKS_CELL, ranks);
       await delay(0);
     }
     return index;
@@ -66,13 +74,25 @@ export class DiagnosisIndex {
     }));
   }
 
-  private addBlock(blockIndex: number, block: CodeEntry[]): void {
-    const text = block.map(buildSearchLine).join('\n');
-    this.store.setCell(BLOCK_TABLE, String(blockIndex), TEXT_CELL, text);
-    for (const word of text.split(' ')) {
+  private addEntry(entry: CodeEntry, ranksByPrefix: Map<string, number[]>): void {
+    const rank = this.searchLines.length;
+    const line = buildSearchLine(entry);
+    this.searchLines.push(line);
+    for (const word of new Set(line.trim().split(' '))) {
       const words = this.vocabularyByLength.get(word.length) ?? new Set();
       this.vocabularyByLength.set(word.length, words.add(word));
+      for (const prefix of [word.slice(0, PREFIX_LENGTHS.min), word.slice(0, PREFIX_LENGTHS.max)]) {
+        const ranks = ranksByPrefix.get(prefix) ?? [];
+        if (ranks.at(-1) !== rank) ranks.push(rank);
+        ranksByPrefix.set(prefix, ranks);
+      }
     }
+  }
+
+  /** The ranks of the entries that may have a word starting with `word`. */
+  private listCandidateRanks(word: string): number[] {
+    const prefix = word.slice(0, PREFIX_LENGTHS.max);
+    return (this.store.getCell(PREFIX_TABLE, prefix, RANKS_CELL) ?? []) as number[];
   }
 
   private findByCode(prefix: string): CodeEntry[] {
@@ -89,7 +109,7 @@ export class DiagnosisIndex {
   }
 
   private findByWords(words: string[], limit: number): CodeEntry[] {
-    return this.scanBlocks(
+    return this.findBySpellings(
       words.map((word) => [word]),
       limit,
     );
@@ -99,38 +119,45 @@ export class DiagnosisIndex {
     const spellings = words.map((word) =>
       this.findByWords([word], 1).length > 0 ? [word] : this.findSimilarWords(word),
     );
-    return this.scanBlocks(spellings, limit);
+    return this.findBySpellings(spellings, limit);
   }
 
   private findSimilarWords(word: string): string[] {
     if (word.length < MIN_CORRECTABLE_WORD_LENGTH) return [];
     const sortLetters = (text: string): string => [...text].sort().join('');
-    return [word.length - 1, word.length, word.length + 1]
-      .flatMap((length) => [...(this.vocabularyByLength.get(length) ?? [])])
-      .filter((candidate) => {
+    const similarWords: string[] = [];
+    for (const length of [word.length - 1, word.length, word.length + 1]) {
+      for (const candidate of this.vocabularyByLength.get(length) ?? []) {
+        // One typo cannot change both ends of a word, and this test is far cheaper than `distance`.
+        if (candidate[0] !== word[0] && candidate.at(-1) !== word.at(-1)) continue;
         const editCount = distance(word, candidate);
-        return (
-          editCount === 1 ||
-          (editCount === MAX_TYPO_DISTANCE && sortLetters(word) === sortLetters(candidate))
-        );
-      });
+        const isSwap =
+          editCount === MAX_TYPO_DISTANCE && sortLetters(word) === sortLetters(candidate);
+        if (editCount === 1 || isSwap) similarWords.push(candidate);
+      }
+    }
+    return similarWords;
   }
 
   /** Finds the entries that, for each query word, have a word starting with one of its spellings. */
-  private scanBlocks(spellingsByWord: string[][], limit: number): CodeEntry[] {
+  private findBySpellings(spellingsByWord: string[][], limit: number): CodeEntry[] {
     const prefixesByWord = spellingsByWord.map((spellings) => spellings.map((word) => ` ${word}`));
     const isMatch = (text: string): boolean =>
       prefixesByWord.every((prefixes) => prefixes.some((prefix) => text.includes(prefix)));
 
+    const candidateLists = spellingsByWord
+      .filter((spellings) => spellings.every((word) => word.length >= PREFIX_LENGTHS.min))
+      .map((spellings) => spellings.flatMap((word) => this.listCandidateRanks(word)));
+    const shortestList = minBy(candidateLists, (ranks) => ranks.length);
+    const ranks = shortestList
+      ? uniq(shortestList).sort((left, right) => left - right)
+      : this.searchLines.keys();
+
     const matches: CodeEntry[] = [];
-    for (const blockId of this.store.getRowIds(BLOCK_TABLE)) {
+    for (const rank of ranks) {
       if (matches.length >= limit) break;
-      const text = this.store.getCell(BLOCK_TABLE, blockId, TEXT_CELL) as string;
-      if (!isMatch(text)) continue;
-      for (const [lineIndex, line] of text.split('\n').entries()) {
-        const entry = this.rankedEntries[Number(blockId) * ENTRIES_PER_BLOCK + lineIndex];
-        if (entry && isMatch(line)) matches.push(entry);
-      }
+      const entry = this.rankedEntries[rank];
+      if (entry && isMatch(this.searchLines[rank] ?? '')) matches.push(entry);
     }
     return matches;
   }
