@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import { iconSizes, type ColorName } from './tokens';
@@ -13,11 +13,15 @@ interface Props {
 }
 
 /** Decorative: the control or the text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = 'md' }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 'md',
+}: Props): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={iconSizes[size]} />
     </View>
   );
-}
+});

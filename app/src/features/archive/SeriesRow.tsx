@@ -17,6 +17,7 @@ import { createStylesHook } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { attachmentStrings } from '../attachments/strings';
 import { DeliveryStatus } from '../outbox/DeliveryStatus';
+import { useRelayFactory } from '../viewer/relay-factory';
 import { SeriesStatus, UncachedSeriesStatus } from './SeriesStatus';
 import { archiveStrings } from './strings';
 import { useLabelFormatter } from './use-label-formatter';
@@ -29,6 +30,7 @@ export function SeriesRow({
 }: SlotProps['seriesRow']): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const relayFactory = useRelayFactory();
   const strings = { ...useStrings(attachmentStrings), ...useStrings(archiveStrings) };
   const formatLabel = useLabelFormatter();
   const series = useSeriesRecords().find(({ id }) => id === attachment.id);
@@ -61,7 +63,10 @@ export function SeriesRow({
           <Pressable
             role="button"
             aria-keyshortcuts={shortcuts.openImages}
-            onPress={() => navigation.navigate('Viewer', { attachmentId: attachment.id })}
+            onPress={() => {
+              relayFactory.startDownload(attachment.id);
+              navigation.navigate('Viewer', { attachmentId: attachment.id });
+            }}
             style={({ pressed }) => [styles.summary, styles.button, pressed && styles.pressed]}
           >
             {summary}

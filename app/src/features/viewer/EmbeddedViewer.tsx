@@ -7,19 +7,16 @@ import {
 } from '@tele/contract/viewer';
 import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n/language';
 import { EmbeddedPage, type PageConnection } from '../../runtime/EmbeddedPage';
 import { useSession } from '../../sync/hooks';
 import { LoadingState } from '../../ui/EmptyState';
 import { IncompleteSeriesBanner } from '../archive/IncompleteSeriesBanner';
 import { useSeriesRecords } from '../archive/use-series-records';
-import { OpeningRelay } from './opening-relay';
 import type { Presentation } from './presentation';
+import { useRelayFactory } from './relay-factory';
 import { reportViewing } from './report-viewing';
 import { viewerStrings } from './strings';
-
-const CODE_CACHED_KEY = 'isViewerCodeCached';
 
 export interface EmbeddedViewerProps {
   presentation: Presentation;
@@ -35,15 +32,11 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
   const { presentation, settings, onPin, onClose, onConnect, onFailure } = props;
   const session = useSession();
   const strings = useStrings(viewerStrings);
-  const { preferences } = useDevice();
+  const relayFactory = useRelayFactory();
   const isShown = presentation.phase === 'shown';
   // An effect would start the download only after the frame has been created, 10 to 30 ms later.
-  const [relay] = useState(() => {
-    const { attachmentId, keyImage: position } = presentation;
-    // While the user waits for code that is not cached yet, the lossless bytes would delay it.
-    const isPreviewOnly = isShown && !preferences.getValue(CODE_CACHED_KEY);
-    return new OpeningRelay(session.api, { attachmentId, position, isPreviewOnly });
-  });
+  const [relay] = useState(() => relayFactory.takeRelay(presentation));
+  useLayoutEffect(() => relayFactory.registerPage(), [relayFactory]);
   const [page, setPage] = useState<PageConnection<ViewerHostMessage>>();
   const [viewedId, setViewedId] = useState(presentation.attachmentId);
   const viewedSeries = useSeriesRecords().find(({ id }) => id === viewedId);
@@ -54,7 +47,7 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
   useLayoutEffect(() => page?.postMessage(buildPhaseMessage(presentation)), [page, presentation]);
 
   function connectPage(connection: PageConnection<ViewerHostMessage>): void {
-    preferences.setValue(CODE_CACHED_KEY, 'true');
+    relayFactory.markCodeCached();
     setPage(connection);
     onConnect();
   }

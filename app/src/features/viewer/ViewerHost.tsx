@@ -1,7 +1,10 @@
-import { useReducer, type PropsWithChildren, type ReactElement } from 'react';
+import { useReducer, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/context';
+import { useSession } from '../../sync/hooks';
 import { DarkThemeProvider } from '../../ui/theme';
 import { PresentationDispatchProvider, reducePresentation } from './presentation';
+import { RelayFactory, RelayFactoryProvider } from './relay-factory';
 import { ViewerOverlay } from './ViewerOverlay';
 
 /**
@@ -10,19 +13,25 @@ import { ViewerOverlay } from './ViewerOverlay';
  */
 export function ViewerHost({ children }: PropsWithChildren): ReactElement {
   const [presentation, dispatch] = useReducer(reducePresentation, undefined);
+  const { api } = useSession();
+  const { preferences } = useDevice();
+  const [relayFactory] = useState(() => new RelayFactory(api, preferences));
   return (
-    <View style={styles.host}>
-      <PresentationDispatchProvider value={dispatch}>{children}</PresentationDispatchProvider>
-      {presentation && (
-        <DarkThemeProvider>
-          {/* Each case gets a new page, so no page ever holds two patients. */}
-          <ViewerOverlay
-            key={presentation.requestId ?? presentation.attachmentId}
-            presentation={presentation}
-          />
-        </DarkThemeProvider>
-      )}
-    </View>
+    <RelayFactoryProvider value={relayFactory}>
+      {' '}
+      <View style={styles.host}>
+        <PresentationDispatchProvider value={dispatch}>{children}</PresentationDispatchProvider>
+        {presentation && (
+          <DarkThemeProvider>
+            {/* Each case gets a new page, so no page ever holds two patients. */}
+            <ViewerOverlay
+              key={presentation.requestId ?? presentation.attachmentId}
+              presentation={presentation}
+            />
+          </DarkThemeProvider>
+        )}
+      </View>
+    </RelayFactoryProvider>
   );
 }
 

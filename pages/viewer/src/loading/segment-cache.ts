@@ -1,7 +1,7 @@
 import type { Frame, Segment } from './stack';
 
 /** Holds about 450 lossless CT slices of 512². */
-const DEFAULT_BUDGET_BYTES = 96_000_000;
+const DEFAULT_BUDGET_BYTES = 68_000_000;
 
 /** The compressed bytes of every stack, in memory only. Frames are decoded as they are shown. */
 export class SegmentCache {

@@ -1,5 +1,5 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
 import { Slot } from '../../../runtime/Slot';
@@ -37,6 +37,8 @@ export function CaseScreen({
   const { correctIdentity } = useStrings(patientStrings);
   const caseData = useCase(requestId);
   useReportOpening(caseData?.record);
+  // The last sections are rarely in view at first, so they render after the first frame.
+  const hasPainted = useDeferredValue(true, false);
   if (!caseData) return <MissingCase requestId={requestId} onBack={onBack} />;
 
   const { request, record, role } = caseData;
@@ -71,8 +73,8 @@ export function CaseScreen({
       <CaseOverview {...caseData} />
       <Slot name="caseSection" props={caseData} />
       <Replies {...caseData} />
-      <CaseRouting {...caseData} />
-      {record && <Timeline events={record.timeline} />}
+      {hasPainted && <CaseRouting {...caseData} />}
+      {hasPainted && record && <Timeline events={record.timeline} />}
     </Screen>
   );
 }
