@@ -56,6 +56,11 @@ export function SeriesRow({
       </Column>
     </>
   );
+  async function openViewer(): Promise<void> {
+    await relayFactory.startDownload(attachment.id);
+    navigation.navigate('Viewer', { attachmentId: attachment.id });
+  }
+
   return (
     <Column gap="sm">
       <Row>
@@ -63,10 +68,7 @@ export function SeriesRow({
           <Pressable
             role="button"
             aria-keyshortcuts={shortcuts.openImages}
-            onPress={() => {
-              relayFactory.startDownload(attachment.id);
-              navigation.navigate('Viewer', { attachmentId: attachment.id });
-            }}
+            onPress={() => void openViewer()}
             style={({ pressed }) => [styles.summary, styles.button, pressed && styles.pressed]}
           >
             {summary}

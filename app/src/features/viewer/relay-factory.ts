@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import type { Preferences } from '../../device/preferences';
 import { createRequiredContext } from '../../runtime/required-context';
 import type { ApiClient } from '../../sync/api-client';
@@ -16,10 +17,12 @@ export class RelayFactory {
     private readonly preferences: Preferences,
   ) {}
 
-  /** Call just before navigating to the viewer. An existing page fetches for itself. */
-  startDownload(attachmentId: string): void {
-    if (this.pageCount > 0) return;
+  /** Resolves when the requests have left, so that they get the connections that are open. */
+  async startDownload(attachmentId: string): Promise<void> {
+    // An existing page fetches for itself, and code that is not cached needs those connections.
+    if (this.pageCount > 0 || !this.preferences.getValue(CODE_CACHED_KEY)) return;
     this.early = { attachmentId, relay: this.createRelay({ attachmentId, phase: 'shown' }) };
+    await delay(0);
   }
 
   takeRelay(presentation: Presentation): OpeningRelay {

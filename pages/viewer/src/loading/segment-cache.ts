@@ -1,6 +1,6 @@
 import type { Frame, Segment } from './stack';
 
-/** Holds about 450 lossless CT slices of 512². */
+/** Holds about 320 lossless CT slices of 512². */
 const DEFAULT_BUDGET_BYTES = 68_000_000;
 
 /** The compressed bytes of every stack, in memory only. Frames are decoded as they are shown. */
