@@ -1,6 +1,7 @@
 import type { CommandInput, CommandRoute } from '@tele/contract/api';
 import type { SharedDocumentType } from '@tele/contract/feed';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { createRequiredContext } from '../runtime/required-context';
 import type { ConnectionStatus } from './connection-machine';
 import { cursorTable, documentTable, serverContactTable } from './feed';
@@ -46,8 +47,14 @@ export function useSharedDocument<Value>(type: SharedDocumentType<Value>): Value
 
 /** The commands of `route` whose effects are not yet in the store, oldest first. */
 export function useOutboxEntries<R extends CommandRoute>(route: R): OutboxEntry<CommandInput<R>>[] {
-  const entries = useRows(outboxTable);
-  return useMemo(() => filterEntriesByRoute(entries, route), [entries, route]);
+  const { store } = useSession();
+  // The array keeps its identity while other routes' entries change, as they do on each opening.
+  const selectEntries = useShallow((entries: readonly OutboxEntry[]) =>
+    filterEntriesByRoute(entries, route),
+  );
+  return useSyncExternalStore(useTableSubscription(outboxTable), () =>
+    selectEntries(store.listRows(outboxTable)),
+  );
 }
 
 export function useConnectionStatus(): ConnectionStatus {
