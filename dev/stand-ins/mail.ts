@@ -21,6 +21,8 @@ export async function startMailStandIn({
       }, done);
     },
   });
+  // A killed client resets its connection, which would otherwise end this process.
+  smtp.on('error', () => undefined);
   await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
   const smtpUrl = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
   return {
