@@ -14,17 +14,6 @@ export function getOriginalKey(storageKey: string, instanceIndex: number): strin
  * Returns undefined unless the series is ready and still matches the patient of its request.
  * It does not check access.
  */
-async function loadSeriesStorageKey(
-  db: Database,
-  attachmentId: string,
-): Promise<string | undefined> {
-  const row = await selectSeries(db)
-    .select('storageKey')
-    .where('attachmentId', '=', attachmentId)
-    .executeTakeFirst();
-  return row?.storageKey && getSeriesState(row) === 'ready' ? row.storageKey : undefined;
-}
-
 /** Has the conditions of `loadSeriesStorageKey`. */
 export async function loadSeriesManifest(
   db: Database,
