@@ -14,7 +14,6 @@ export function getOriginalKey(storageKey: string, instanceIndex: number): strin
  * Returns undefined unless the series is ready and still matches the patient of its request.
  * It does not check access.
  */
-/** Has the conditions of `loadSeriesStorageKey`. */
 export async function loadSeriesManifest(
   db: Database,
   attachmentId: string,
