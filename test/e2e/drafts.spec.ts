@@ -5,6 +5,7 @@ import {
   findField,
   findRequestRow,
   findText,
+  signInOnPage,
 } from '../support/app-page';
 import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
@@ -109,4 +110,15 @@ test('a birth date typed in Paris reads the same in Martinique', async ({ openAp
   await findRequestRow(expert).click();
 
   await expect(findText(expert, /^1 Jan 1950/)).toBeVisible();
+});
+
+test('a form opened before the first sync gets its default group', async ({ openApp, region }) => {
+  const page = await openApp(undefined, { serviceWorkers: 'block' });
+  await page.route('**/api/feed*', (route) => route.abort());
+  await signInOnPage(page, region, 'gp');
+  await findButton(page, 'New request').click();
+
+  await page.unrouteAll();
+
+  await expect(page.getByRole('radio', { name: /Internal medicine/ })).toBeChecked();
 });

@@ -23,6 +23,7 @@ import { DraftFields } from './DraftFields';
 import { parseDraft, type RequestDraft } from './request-draft';
 import { discardDraft, saveDraft, sendDraft } from './send-draft';
 import { draftStrings } from './strings';
+import { useDefaultGroup } from './use-default-group';
 
 export function DraftForm({ initialDraft }: { initialDraft: RequestDraft }): ReactElement {
   const session = useSession();
@@ -50,6 +51,7 @@ export function DraftForm({ initialDraft }: { initialDraft: RequestDraft }): Rea
     onSubmit: (values) => sending.run(values),
   });
   const draft = form.values;
+  useDefaultGroup(form);
   const autosave = useAutosave(draft, (values) => saveDraft(session, values));
 
   const sending = useAsyncAction(async (values: RequestDraft) => {
