@@ -32,7 +32,10 @@ export const test = base.extend<Fixtures>({
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       const page = await context.newPage();
       await page.goto(region.url);
-      if (identifier) await signInOnPage(page, region, identifier);
+      if (identifier) {
+        // The app opens its socket once the first sync is stored, which a test could outrun.
+        await Promise.all([page.waitForEvent('websocket'), signInOnPage(page, region, identifier)]);
+      }
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
