@@ -17,6 +17,8 @@ export async function startNetworkProxy(serverUrl: string) {
     clients.add(client);
     client.on('error', () => client.destroy());
     upstream.on('error', () => client.destroy());
+    // While a response is being dropped, the pipe no longer passes the server's close on.
+    upstream.on('end', () => client.end());
     client.on('close', () => {
       clients.delete(client);
       upstream.destroy();
