@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { findButton, findField, findText, signInOnPage } from '../support/app-page';
+import { findButton, findField, findText } from '../support/app-page';
 import { expectNoAxeViolations } from '../support/axe';
 import { DESK_VIEWPORT } from '../support/chromium';
 import { insertHistory, openPair, sendText } from '../support/messages';
@@ -82,9 +82,7 @@ test('a message sent offline fails after 2 minutes, and Retry delivers it', asyn
   region,
 }) => {
   await createConversation(region, 1);
-  const page = await openApp();
-  await page.clock.install();
-  await signInOnPage(page, region, 'nurse');
+  const page = await openApp('nurse', { hasFakeClock: true });
   await openConversation(page, /Dr Paul Garnier/);
   await page.context().setOffline(true);
 

@@ -6,7 +6,6 @@ import {
   findField,
   findRequestRow,
   findText,
-  signInOnPage,
 } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
 import { findThumbnails, takePhotos, WITH_CAMERA } from '../support/photo-page';
@@ -29,9 +28,7 @@ test('acceptance 11: offline, a round item is gone after 72 h unless a draft use
   region,
 }) => {
   region.services.sessionLifetimesMs.browser = region.services.sessionLifetimesMs.phone;
-  const page = await openApp(undefined, WITH_CAMERA);
-  await page.clock.install();
-  await signInOnPage(page, region, 'nurse');
+  const page = await openApp('nurse', { ...WITH_CAMERA, hasFakeClock: true });
   await findButton(page, 'Round mode').click();
   await expect(findText(page, 'No patient in this round')).toBeVisible();
   await page.context().setOffline(true);

@@ -86,7 +86,7 @@ test('acceptance 8: opening a stroke request makes it received for the requester
 test('an alert goes in 8 taps from a clock 21 hours fast, and its progress is live', async ({
   openApp,
 }) => {
-  const requester = await openApp('emergency');
+  const requester = await openApp('emergency', { hasFakeClock: true });
   const expert = await openApp('neurologist');
   await requester.clock.setSystemTime(Date.now() + 21 * HOUR_MS);
   await requester.reload();
@@ -129,7 +129,7 @@ test('correcting a provisional identity starts without its invented birth date',
 test('an alert unconfirmed after 10 s says NOT DELIVERED, with the phone number, until it goes', async ({
   openApp,
 }) => {
-  const page = await openApp('emergency');
+  const page = await openApp('emergency', { hasFakeClock: true });
   const stalledRoutes: Route[] = [];
   await page.route('**/api/requests', (route) => stalledRoutes.push(route));
   await sendUnidentifiedAlert(page);
