@@ -17,7 +17,7 @@ beforeAll(async () => {
     from generate_series(0, ${MAX_PATIENT_CANDIDATES})
   `.execute(region.db);
   gp = await signIn(region, 'gp');
-  for (const lastName of ['Martin', 'Ng']) {
+  for (const lastName of ['Martin', 'Ng', 'Andrianampoinimerina', 'Παπαδόπουλος']) {
     const { id } = await sendRequest(region, gp, { patient: buildPatient({ lastName }) });
     await gp.sendCommand(requestRoutes.cancelRequest, { requestId: id });
   }
@@ -33,4 +33,17 @@ test.each([
   const { requests } = await gp.callRoute(requestRoutes.listFinishedRequests, input);
 
   expect(requests.map((request) => request.patient.lastName)).toEqual([search]);
+});
+
+test.each([
+  { search: 'poini', expectedName: 'Andrianampoinimerina' },
+  { search: 'ina', expectedName: 'Andrianampoinimerina' },
+  { search: 'andrianampoinimerina', expectedName: 'Andrianampoinimerina' },
+  { search: 'παδοπ', expectedName: 'Παπαδόπουλος' },
+])('history finds "$search" anywhere in $expectedName', async ({ search, expectedName }) => {
+  const input = { mailbox: 'sent', search };
+
+  const { requests } = await gp.callRoute(requestRoutes.listFinishedRequests, input);
+
+  expect(requests.map((request) => request.patient.lastName)).toEqual([expectedName]);
 });

@@ -2,8 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/connection';
 import { matchAnyId } from '../platform/database/expressions';
 
-/** The trigram index cannot look up a shorter word. */
-const MIN_INDEXED_WORD_LENGTH = 3;
+/** The lengths of the suffixes that `list_word_suffixes` indexes. */
+const MIN_SUFFIX_LENGTH = 3;
+const MAX_SUFFIX_LENGTH = 16;
 export const MAX_PATIENT_CANDIDATES = 2000;
 
 /**
@@ -20,13 +21,25 @@ export async function buildPatientCondition(
     foldedWords.map((word) => sql`search_text like ${`%${word}%`}`),
     sql` and `,
   );
-  if (foldedWords.some((word) => word.length >= MIN_INDEXED_WORD_LENGTH)) {
+  const suffixQuery = buildSuffixQuery(foldedWords);
+  if (suffixQuery !== '') {
     const { rows } = await sql<{ id: string }>`
-      select id from patients where ${matchesWords} limit ${MAX_PATIENT_CANDIDATES + 1}
+      select id from patients
+      where list_word_suffixes(search_text) @@ ${suffixQuery}::tsquery and ${matchesWords}
+      limit ${MAX_PATIENT_CANDIDATES + 1}
     `.execute(db);
     if (rows.length <= MAX_PATIENT_CANDIDATES) {
       return sql`patient_id = ${matchAnyId(rows.map((row) => row.id))}`;
     }
   }
   return sql`(select ${matchesWords} from patients where patients.id = patient_id)`;
+}
+
+/** A tsquery for those of `foldedWords` that the index can look up. It is empty without any. */
+function buildSuffixQuery(foldedWords: string[]): string {
+  return foldedWords
+    .map((word) => [...word])
+    .filter((characters) => characters.length >= MIN_SUFFIX_LENGTH)
+    .map((characters) => `'${characters.slice(0, MAX_SUFFIX_LENGTH).join('')}':*`)
+    .join(' & ');
 }
