@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createFeatures, type ServerServices } from './features';
 import { MIGRATIONS_DIRECTORY } from './paths';
+import { createCommandQueue } from './platform/commands';
 import type { ServerContext } from './platform/context';
 import { connectDatabase } from './platform/database/connection';
 import { connectMessageBus } from './platform/database/message-bus';
@@ -36,6 +37,7 @@ export async function openServerContext(
     bus: await connectMessageBus(db, services.database.url, services.logger),
     accessTokens: await createAccessTokens(services.serverSecret, services.clock),
     concurrencyLimits: createConcurrencyLimits(),
+    queueCommand: createCommandQueue(services.database.poolSize),
     eventHandlers: features.flatMap((feature) => feature.eventHandlers ?? []),
   };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tele/contract/common';
 import * as z from 'zod';
 import { handleJob, scheduleJob } from '../../server/src/platform/jobs/job';
-import { leaseNextJob } from '../../server/src/platform/jobs/job-leases';
+import { leaseDueJobs } from '../../server/src/platform/jobs/job-leases';
 import { JobRunner } from '../../server/src/platform/jobs/job-runner';
 import { runTransaction } from '../../server/src/platform/transaction';
 import { startRegion } from '../support/region';
@@ -70,7 +70,8 @@ test('a job with the same key replaces the earlier one', async () => {
 
 test('a leased job is taken over only when its lease has expired', async () => {
   await scheduleValue(1);
-  const { id } = await leaseNextJob(region.db, jobType.name, new Date(region.clock.now()));
+  const now = new Date(region.clock.now());
+  const [{ id }] = await leaseDueJobs(region.db, { type: jobType.name, maxCount: 1, now });
   await runDueJobs();
   expect(values).toEqual([]);
 

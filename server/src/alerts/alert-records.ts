@@ -1,21 +1,19 @@
 import type { Alert, AlertRecipient } from '@tele/contract/alerts';
 import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connection';
-import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { formatInstant, type IdOperand } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
+import { prepareRecordLoader } from '../platform/feed/record-loader';
 import type { Reader } from '../platform/feed/sources';
 import { canReadRequest } from '../requests/access';
 
-const queryAlertsById = prepareQuery((db, { userId, ids }: { userId: string; ids: string[] }) =>
-  selectAlerts(db, userId, sql`alerts.request_id = ${matchAnyId(ids)}`),
+export const loadAlerts = prepareRecordLoader((db, { userId, recordId }) =>
+  selectAlerts(db, userId, sql`alerts.request_id = ${recordId}`),
 );
+
 const queryAllAlerts = prepareQuery((db, { userId }: { userId: string }) =>
   selectAlerts(db, userId, sql`true`),
 );
-
-export function loadAlerts({ db, userId }: Reader, ids: string[]): Promise<Alert[]> {
-  return queryAlertsById(db, { userId, ids });
-}
 
 export function loadAlertSnapshot({ db, userId }: Reader): Promise<Alert[]> {
   return queryAllAlerts(db, { userId });
@@ -24,9 +22,9 @@ export function loadAlertSnapshot({ db, userId }: Reader): Promise<Alert[]> {
 /** The alerts that the user sent or received, and whose request they may still read. */
 function selectAlerts(
   db: Database,
-  userId: string,
+  userId: IdOperand,
   condition: Expression<SqlBool>,
-): Compilable<Alert> {
+): Compilable<Alert> & Expression<Alert> {
   const recipients = sql<AlertRecipient[]>`(
     select coalesce(json_agg(json_build_object(
       'userId', users.id, 'displayName', users.display_name, 'channel', recipient.channel

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { acceptsCategory } from '../notifications/settings';
 import type { UnitOfWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
+import { prepareQuery } from '../platform/database/prepared-query';
 import type { RequestRow } from '../requests/tables';
 
 interface Expert {
@@ -10,20 +11,26 @@ interface Expert {
   isOnDuty: boolean;
 }
 
+const queryExperts = prepareQuery(
+  (db, input: { groupIds: string[]; requesterId: string; isUrgent: boolean; now: Date }) =>
+    db
+      .selectFrom('groupMembers')
+      .innerJoin('users', 'users.id', 'groupMembers.userId')
+      .select(['userId', 'groupId'])
+      .select(sql<boolean>`(on_duty_until > ${input.now}) is true`.as('isOnDuty'))
+      .where('groupId', '=', matchAnyId(input.groupIds))
+      .where('userId', '<>', input.requesterId)
+      .where('disabledAt', 'is', null)
+      .where(
+        sql<boolean>`(not ${input.isUrgent} or ${acceptsCategory('urgentRequests', input.now)})`,
+      ),
+);
+
 /** The members of the request's groups who can answer it and have not muted it. */
 export function listExperts({ db, now }: UnitOfWork, request: RequestRow): Promise<Expert[]> {
-  const groupIds = [request.targetGroupId, request.escalationGroupId].filter((id) => id !== null);
-  return db
-    .selectFrom('groupMembers')
-    .innerJoin('users', 'users.id', 'groupMembers.userId')
-    .select(['userId', 'groupId', sql<boolean>`(on_duty_until > ${now}) is true`.as('isOnDuty')])
-    .where('groupId', '=', matchAnyId(groupIds))
-    .where('userId', '<>', request.requesterId)
-    .where('disabledAt', 'is', null)
-    .$if(request.urgency === 'urgent', (query) =>
-      query.where(acceptsCategory('urgentRequests', now)),
-    )
-    .execute();
+  const { targetGroupId, escalationGroupId, requesterId, urgency } = request;
+  const groupIds = [targetGroupId, escalationGroupId].filter((id) => id !== null);
+  return queryExperts(db, { groupIds, requesterId, isUrgent: urgency === 'urgent', now });
 }
 
 /**

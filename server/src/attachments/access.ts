@@ -2,6 +2,7 @@ import { seriesRecordType } from '@tele/contract/archive';
 import { attachmentRecordType } from '@tele/contract/attachments';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
+import type { IdOperand } from '../platform/database/expressions';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import { canReadRequest, listParticipantIds, loadRequestRow } from '../requests/access';
@@ -10,7 +11,13 @@ import type { AttachmentRow } from './tables';
 type AttachmentReference = Pick<AttachmentRow, 'id' | 'kind' | 'authorId' | 'requestId'>;
 
 /** The access predicate of `attachments`: that of the request, or the author while staged. */
-export function canReadAttachment({ userId, now }: Omit<Reader, 'db'>): Expression<SqlBool> {
+export function canReadAttachment({
+  userId,
+  now,
+}: {
+  userId: IdOperand;
+  now: Date;
+}): Expression<SqlBool> {
   return sql`(
     case when attachments.request_id is null
       then attachments.author_id = ${userId}

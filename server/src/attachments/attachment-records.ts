@@ -1,34 +1,36 @@
 import type { AttachmentRecord } from '@tele/contract/attachments';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../platform/database/connection';
-import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { formatInstant, type IdOperand } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
+import type { Tables } from '../platform/database/tables';
+import { prepareRecordLoader } from '../platform/feed/record-loader';
 import type { Reader } from '../platform/feed/sources';
 import { canReadAttachment } from './access';
 
-interface QueryInput {
-  userId: string;
-  now: Date;
-  ids: string[];
-}
+export const loadAttachmentRecords = prepareRecordLoader((db, lookup) =>
+  selectReadableRecords(db, lookup).where('id', '=', lookup.recordId),
+);
 
-const queryByIds = prepareRecordQuery(({ ids }) => sql`id = ${matchAnyId(ids)}`);
-const queryByRequestIds = prepareRecordQuery(({ ids }) => sql`request_id = ${matchAnyId(ids)}`);
-const querySnapshot = prepareRecordQuery(({ userId }) => isInAttachmentSnapshot(userId));
+const queryByRequestId = prepareQuery((db, input: Reader & { requestId: string }) =>
+  selectReadableRecords(db, input)
+    .where('requestId', '=', input.requestId)
+    .orderBy('attachments.capturedAt'),
+);
 
-export function loadAttachmentRecords(reader: Reader, ids: string[]): Promise<AttachmentRecord[]> {
-  return queryByIds(reader.db, { ...reader, ids });
-}
+const querySnapshot = prepareQuery((db, reader: Reader) =>
+  selectReadableRecords(db, reader).where(isInAttachmentSnapshot(reader.userId)),
+);
 
 export function loadRequestAttachments(
   reader: Reader,
   requestId: string,
 ): Promise<AttachmentRecord[]> {
-  return queryByRequestIds(reader.db, { ...reader, ids: [requestId] });
+  return queryByRequestId(reader.db, { ...reader, requestId });
 }
 
 export function loadAttachmentSnapshot(reader: Reader): Promise<AttachmentRecord[]> {
-  return querySnapshot(reader.db, { ...reader, ids: [] });
+  return querySnapshot(reader.db, reader);
 }
 
 /** Staged attachments and those of open requests. A finished case loads its own when opened. */
@@ -46,16 +48,13 @@ export function isInAttachmentSnapshot(userId: string): Expression<SqlBool> {
   )`;
 }
 
-function prepareRecordQuery(
-  buildCondition: (input: QueryInput) => Expression<SqlBool>,
-): (db: Database, input: QueryInput) => Promise<AttachmentRecord[]> {
-  return prepareQuery((db, input: QueryInput) =>
-    db
-      .selectFrom('attachments')
-      .select(['id', 'kind', 'requestId', 'roundItemId', 'sourcePatient', 'photoView', 'fileName'])
-      .select(['uploadState', 'sizeBytes', formatInstant('capturedAt').as('capturedAt')])
-      .where(buildCondition(input))
-      .where(canReadAttachment(input))
-      .orderBy('attachments.capturedAt'),
-  );
+function selectReadableRecords(
+  db: Database,
+  reader: { userId: IdOperand; now: Date },
+): SelectQueryBuilder<Tables, 'attachments', AttachmentRecord> {
+  return db
+    .selectFrom('attachments')
+    .select(['id', 'kind', 'requestId', 'roundItemId', 'sourcePatient', 'photoView', 'fileName'])
+    .select(['uploadState', 'sizeBytes', formatInstant('capturedAt').as('capturedAt')])
+    .where(canReadAttachment(reader));
 }

@@ -1,20 +1,21 @@
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { UserWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import type { IdOperand } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import type { Tables } from '../platform/database/tables';
 import { createNotFoundError } from '../platform/errors';
 import type { ConversationRow } from './tables';
 
 /** The access predicate of the `conversations` table. */
-export function canReadConversation(userId: string): Expression<SqlBool> {
+export function canReadConversation(userId: IdOperand): Expression<SqlBool> {
   return sql`${userId} = any(conversations.member_ids)`;
 }
 
 /** The conversations that the user may read, each joined with the user's positions in it. */
 export function selectReadableConversations(
   db: Database,
-  userId: string,
+  userId: IdOperand,
 ): SelectQueryBuilder<Tables, 'conversations' | 'conversationReads', object> {
   return db
     .selectFrom('conversations')
@@ -33,7 +34,7 @@ export const IS_READABLE_MESSAGE: Expression<SqlBool> = sql`(
  * The access predicate of the `messages` table. As a join or an `exists`, it lets the planner find
  * one message by scanning all of the user's conversations.
  */
-export function canReadMessage(db: Database, userId: string): Expression<SqlBool> {
+export function canReadMessage(db: Database, userId: IdOperand): Expression<SqlBool> {
   return selectReadableConversations(db, userId)
     .select(sql.lit(true).as('isReadable'))
     .where(IS_READABLE_MESSAGE)

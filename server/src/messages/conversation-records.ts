@@ -2,11 +2,13 @@ import type { Professional } from '@tele/contract/directory';
 import { MAX_UNREAD_COUNT, type Conversation, type Message } from '@tele/contract/messages';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { selectProfessional } from '../directory/professionals';
+import type { UserWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
-import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { formatInstant, type IdOperand } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import type { Tables } from '../platform/database/tables';
 import { createNotFoundError } from '../platform/errors';
+import { prepareRecordLoader } from '../platform/feed/record-loader';
 import type { Reader } from '../platform/feed/sources';
 import { IS_READABLE_MESSAGE, selectReadableConversations } from './access';
 import { MESSAGE_JSON } from './message-records';
@@ -44,7 +46,7 @@ const READ_BY_OTHERS_POSITION = sql<number>`(
 
 function selectConversationRecords(
   db: Database,
-  userId: string,
+  userId: IdOperand,
 ): SelectQueryBuilder<Tables, 'conversations' | 'conversationReads', Conversation> {
   return selectReadableConversations(db, userId)
     .select(['id', 'title', 'memberIds', 'firstPosition', 'readPosition'])
@@ -57,28 +59,19 @@ function selectConversationRecords(
     ]);
 }
 
-const queryConversations = prepareQuery(
-  (db, { userId, conversationIds }: { userId: string; conversationIds: string[] }) =>
-    selectConversationRecords(db, userId).where('id', '=', matchAnyId(conversationIds)),
+export const loadConversations = prepareRecordLoader((db, { userId, recordId }) =>
+  selectConversationRecords(db, userId).where('id', '=', recordId),
 );
 
 const querySnapshot = prepareQuery((db, { userId }: { userId: string }) =>
   selectConversationRecords(db, userId),
 );
 
-export function loadConversations(
-  { db, userId }: Reader,
-  conversationIds: string[],
-): Promise<Conversation[]> {
-  return queryConversations(db, { userId, conversationIds });
-}
-
 export async function loadConversation(
-  db: Database,
-  userId: string,
+  { db, user, now }: UserWork,
   conversationId: string,
 ): Promise<Conversation> {
-  const [record] = await queryConversations(db, { userId, conversationIds: [conversationId] });
+  const [record] = await loadConversations({ db, userId: user.id, now }, [conversationId]);
   if (!record) throw createNotFoundError('Conversation');
   return record;
 }

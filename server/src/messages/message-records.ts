@@ -1,8 +1,9 @@
 import { MESSAGE_PAGE_SIZE, type Message } from '@tele/contract/messages';
 import { sql, type RawBuilder } from 'kysely';
-import { formatInstant, matchAnyId } from '../platform/database/expressions';
+import { formatInstant } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
+import { prepareRecordLoader } from '../platform/feed/record-loader';
 import type { Reader } from '../platform/feed/sources';
 import { canReadMessage, IS_READABLE_MESSAGE, selectReadableConversations } from './access';
 
@@ -37,12 +38,12 @@ const queryMessagePage = prepareQuery(
       .where('conversations.id', '=', input.conversationId),
 );
 
-const queryMessages = prepareQuery((db, input: { userId: string; messageIds: string[] }) =>
+const loadMessageRows = prepareRecordLoader((db, { userId, recordId }) =>
   db
     .selectFrom('messages')
     .select(MESSAGE_JSON.as('message'))
-    .where('id', '=', matchAnyId(input.messageIds))
-    .where(canReadMessage(db, input.userId)),
+    .where('id', '=', recordId)
+    .where(canReadMessage(db, userId)),
 );
 
 const querySnapshotPages = prepareQuery((db, { userId }: { userId: string }) =>
@@ -62,11 +63,8 @@ export async function listMessages(
   return page;
 }
 
-export async function loadMessages(
-  { db, userId }: Reader,
-  messageIds: string[],
-): Promise<Message[]> {
-  const rows = await queryMessages(db, { userId, messageIds });
+export async function loadMessages(reader: Reader, messageIds: string[]): Promise<Message[]> {
+  const rows = await loadMessageRows(reader, messageIds);
   return rows.map((row) => row.message);
 }
 

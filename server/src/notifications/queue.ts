@@ -9,7 +9,7 @@ import * as z from 'zod';
 import type { UnitOfWork } from '../platform/context';
 import { matchAnyId } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
-import { JOB_DUE_TOPIC, type JobType } from '../platform/jobs/job';
+import type { JobType } from '../platform/jobs/job';
 import { KIND_POLICIES } from './kinds';
 
 export interface Notification extends NotificationPayload {
@@ -60,7 +60,7 @@ export async function queueNotification(
   const { db, now } = work;
   const delivery = buildDelivery(notification, now);
   const [job] = await insertPushJob(db, { name, delivery, userIds: delivery.userIds, now });
-  if (job) work.runAfterCommit(() => work.context.bus.publish(JOB_DUE_TOPIC, name));
+  if (job) work.dueJobTypes.add(name);
 }
 
 /** Drops the urgent pushes about `subjectId` that are not yet sent, and its jobs of `otherTypes`. */

@@ -10,8 +10,29 @@ import {
 } from '@tele/contract/patients';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserWork } from '../platform/context';
+import { prepareQuery } from '../platform/database/prepared-query';
+import type { Tables } from '../platform/database/tables';
 import { createNotFoundError, createValidationError } from '../platform/errors';
 import { emitEvent } from '../platform/transaction';
+
+const insertPatient = prepareQuery((db, row: Tables['patients']) => {
+  const { id, lastName, firstName, birthDate, sex, localId, isProvisional } = row;
+  const { authorId, establishmentId, searchText } = row;
+  const patient = { id, lastName, firstName, birthDate, sex, localId, isProvisional };
+  return db
+    .insertInto('patients')
+    .values({ ...patient, authorId, establishmentId, searchText })
+    .onConflict((conflict) => conflict.doNothing());
+});
+
+const lockPatient = prepareQuery((db, { id, authorId }: { id: string; authorId: string }) =>
+  db
+    .selectFrom('patients')
+    .select(['id', 'lastName', 'firstName', 'birthDate', 'sex', 'localId', 'isProvisional'])
+    .where('id', '=', id)
+    .where('authorId', '=', authorId)
+    .forNoKeyUpdate(),
+);
 
 /**
  * Stores `patient` on first use, and returns the stored record. A known id must be the caller's
@@ -19,16 +40,12 @@ import { emitEvent } from '../platform/transaction';
  */
 export async function ensurePatient(work: UserWork, patient: Patient): Promise<Patient> {
   assertPastBirthDate(patient, work.now);
-  await work.db
-    .insertInto('patients')
-    .values({
-      ...patient,
-      authorId: work.user.id,
-      establishmentId: work.user.establishmentId,
-      searchText: foldText(getPatientSearchText(patient)),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await insertPatient(work.db, {
+    ...patient,
+    authorId: work.user.id,
+    establishmentId: work.user.establishmentId,
+    searchText: foldText(getPatientSearchText(patient)),
+  });
 
   const storedPatient = await lockOwnPatient(work, patient.id);
   const fields = findIdentityMismatches(storedPatient, patient).join(', ');
@@ -66,14 +83,10 @@ export async function correctPatient(
 }
 
 /** The access predicate of patients: only their author uses them outside a request. */
-export function lockOwnPatient(work: UserWork, patientId: string): Promise<Patient> {
-  return work.db
-    .selectFrom('patients')
-    .select(['id', 'lastName', 'firstName', 'birthDate', 'sex', 'localId', 'isProvisional'])
-    .where('id', '=', patientId)
-    .where('authorId', '=', work.user.id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError('Patient'));
+export async function lockOwnPatient(work: UserWork, patientId: string): Promise<Patient> {
+  const [patient] = await lockPatient(work.db, { id: patientId, authorId: work.user.id });
+  if (!patient) throw createNotFoundError('Patient');
+  return patient;
 }
 
 function assertPastBirthDate({ birthDate }: PatientIdentity, now: Date): void {

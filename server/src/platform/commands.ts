@@ -3,6 +3,16 @@ import type { UserWork } from './context';
 import { computeSha256 } from './crypto';
 import { prepareQuery } from './database/prepared-query';
 import type { Tables } from './database/tables';
+import { createWorkQueue, type WorkQueue } from './work-queue';
+
+const POOL_SHARE_OF_COMMANDS = 0.75;
+const MAX_PENDING_COMMANDS = 2000;
+
+/** A backlog of commands leaves connections free for alerts, the feed and jobs. */
+export function createCommandQueue(poolSize: number): WorkQueue {
+  const concurrency = Math.max(1, Math.floor(poolSize * POOL_SHARE_OF_COMMANDS));
+  return createWorkQueue('command', { concurrency, maxPendingCount: MAX_PENDING_COMMANDS });
+}
 
 const insertReceipt = prepareQuery(
   (db, { userId, commandId, inputHash, acceptedAt }: Tables['commandReceipts']) =>

@@ -11,6 +11,7 @@ import type { PushServices } from './push/services';
 import type { AccessTokens } from './sessions/access-tokens';
 import type { SmsServices } from './sms/sms-sender';
 import type { StorageServices } from './storage/services';
+import type { WorkQueue } from './work-queue';
 
 /** The settings and outside services that any feature may use. The entry point supplies them. */
 export interface PlatformServices extends StorageServices, PushServices, SmsServices {
@@ -34,6 +35,7 @@ export interface ServerContext extends PlatformServices {
   bus: MessageBus;
   accessTokens: AccessTokens;
   concurrencyLimits: ConcurrencyLimits;
+  queueCommand: WorkQueue;
   eventHandlers: DomainEventHandlers[];
 }
 
@@ -43,7 +45,7 @@ export interface UnitOfWork {
   db: Database;
   now: Date;
   feed: FeedBatch;
-  /** The job runners are notified once of each of these types, after commit. */
+  /** This process's job runner is notified once of each of these types, after commit. */
   dueJobTypes: Set<string>;
   runAfterCommit(callback: () => void): void;
 }

@@ -26,7 +26,7 @@ export async function runTransaction<Result>(
 
   // NOTIFY inside a transaction serialises all commits.
   feed.notifyServers(context.bus);
-  for (const type of dueJobTypes) context.bus.publish(JOB_DUE_TOPIC, type);
+  for (const type of dueJobTypes) context.bus.publishLocally(JOB_DUE_TOPIC, type);
   for (const callback of commitCallbacks) callback();
   return result;
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createServerBusyError } from './errors';
 
-type WorkQueue = <Result>(performTask: () => Promise<Result>) => Promise<Result>;
+export type WorkQueue = <Result>(performTask: () => Promise<Result>) => Promise<Result>;
 
 /** A full queue answers 503 at once, instead of accepting work that would outlast its caller. */
 export function createWorkQueue(

@@ -2,12 +2,13 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { lockGroupMemberIds } from '../directory/membership';
 import type { UnitOfWork, UserWork } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import type { IdOperand } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
 import { REQUEST_COLUMNS, type RequestRow } from './tables';
 
 /** The access predicate of the `requests` table. It reads live membership, not token claims. */
-export function canReadRequest(userId: string | Expression<string>): Expression<SqlBool> {
+export function canReadRequest(userId: IdOperand): Expression<SqlBool> {
   return sql`(
     requests.requester_id = ${userId} or exists (
       select from group_members
@@ -40,13 +41,15 @@ export async function lockRequest(work: UserWork, requestId: string): Promise<Re
   return request;
 }
 
+const queryRequestRow = prepareQuery((db, { requestId }: { requestId: string }) =>
+  db.selectFrom('requests').select(REQUEST_COLUMNS).where('id', '=', requestId),
+);
+
 /** It applies no access predicate. */
-export function loadRequestRow(db: Database, requestId: string): Promise<RequestRow> {
-  return db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
+export async function loadRequestRow(db: Database, requestId: string): Promise<RequestRow> {
+  const [request] = await queryRequestRow(db, { requestId });
+  if (!request) throw new Error(`requestId ${requestId} does not exist`);
+  return request;
 }
 
 /** Returns null when nobody owns the request, or its owner has left the group or been disabled. */

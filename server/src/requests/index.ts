@@ -19,9 +19,11 @@ export const requestsFeature: ServerFeature = {
     handleUserRoute(requestRoutes.getRequest, ({ reader, input }) =>
       loadRequestRecord(reader, input.requestId),
     ),
-    handleCommand(requestRoutes.createRequest, (work, input) => createRequest(work, input, 'app')),
+    handleCommand(requestRoutes.createRequest, (work, input) => createRequest(work, input, 'app'), {
+      isUrgent: ({ request }) => request.urgency === 'urgent',
+    }),
     handleCommand(requestRoutes.openRequest, openRequest),
-    handleCommand(requestRoutes.takeRequest, takeRequest),
+    handleCommand(requestRoutes.takeRequest, takeRequest, { isUrgent: () => true }),
     handleCommand(requestRoutes.addReply, addReply),
     handleCommand(requestRoutes.redirectRequest, redirectRequest),
     handleCommand(requestRoutes.closeRequest, closeRequest),

@@ -51,11 +51,11 @@ interface LookupColumns {
 /** For each request, the version read by each user who asks for it and may read it. */
 function selectReaders({ userIds, requestIds }: LookupColumns): RawBuilder<{
   requestId: string;
-  readVersionsByUserId: Record<string, number>;
+  readVersions: [userId: string, version: number][];
 }> {
   return sql`(
     select request_id,
-      json_object_agg(user_id, coalesce(request_reads.version, 0)) as read_versions_by_user_id
+      json_agg(json_build_array(user_id, coalesce(request_reads.version, 0))) as read_versions
     from unnest(${passArray(userIds, 'uuid')}, ${passArray(requestIds, 'uuid')})
       as lookup (user_id, request_id)
     left join request_reads using (request_id, user_id)
@@ -74,7 +74,7 @@ const queryRequestRecords = prepareQuery((db, columns: LookupColumns) =>
     .select(['question', 'history', 'diagnosis', 'stroke', 'derm', 'closeReason'])
     .select([
       'requests.version',
-      'readVersionsByUserId',
+      'readVersions',
       sql<string>`(select name from expert_groups where id = target_group_id)`.as(
         'targetGroupName',
       ),
@@ -98,14 +98,17 @@ const lookUpRequests = batchQuery(async (db, lookups: RequestLookup[]) => {
     userIds: lookups.flatMap(({ userId, requestIds }) => requestIds.map(() => userId)),
     requestIds: lookups.flatMap(({ requestIds }) => requestIds),
   });
+  const results = rows.map(({ readVersions, ...record }) => ({
+    readVersionsByUserId: new Map(readVersions),
+    record,
+  }));
   return lookups.map(({ userId, requestIds }): RequestRecord[] => {
     const requestIdSet = new Set(requestIds);
-    return rows
-      .filter((row) => requestIdSet.has(row.id))
-      .flatMap(({ readVersionsByUserId, ...record }) => {
-        const readVersion = readVersionsByUserId[userId];
-        return readVersion === undefined ? [] : [{ ...record, readVersion }];
-      });
+    return results.flatMap(({ readVersionsByUserId, record }) => {
+      const readVersion = readVersionsByUserId.get(userId);
+      const isIncluded = readVersion !== undefined && requestIdSet.has(record.id);
+      return isIncluded ? [{ ...record, readVersion }] : [];
+    });
   });
 });
 

@@ -21,7 +21,7 @@ export async function openPairConversation(
     .where('title', 'is', null)
     .where('memberIds', '=', sql.val(memberIds))
     .executeTakeFirstOrThrow();
-  return loadConversation(work.db, work.user.id, id);
+  return loadConversation(work, id);
 }
 
 export async function createGroupConversation(
@@ -30,7 +30,7 @@ export async function createGroupConversation(
 ): Promise<Conversation> {
   const memberIds = [...new Set([work.user.id, ...input.memberIds])];
   await insertConversationOnce(work, { id: input.conversationId, title: input.title, memberIds });
-  return loadConversation(work.db, work.user.id, input.conversationId);
+  return loadConversation(work, input.conversationId);
 }
 
 /** Does nothing when the id exists, or when the pair already has a conversation. */

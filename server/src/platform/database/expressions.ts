@@ -1,11 +1,19 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
+/** An id, or an SQL expression that gives one. */
+export type IdOperand = string | Expression<string>;
+
 /** An array parameter. The subquery hides its length, or PostgreSQL would plan every call anew. */
 export function passArray(
   values: unknown[],
   type: 'uuid' | 'text' | 'bigint',
 ): RawBuilder<unknown> {
   return sql`(select ${values}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+}
+
+/** A LIMIT parameter, whose value is hidden for the same reason. */
+export function passLimit(rowCount: number): RawBuilder<number> {
+  return sql`(select ${rowCount}::integer)`;
 }
 
 /** For `where(column, '=', matchAnyId(ids))`. Unlike `in`, it accepts an empty array. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as waitForNextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -11,6 +11,8 @@ import { prepareQuery } from './prepared-query';
 export interface MessageBus {
   /** NOTIFY limits `payload` to just under 8,000 bytes. */
   publish(topic: string, payload: string): void;
+  /** Reaches only the listeners of this process. */
+  publishLocally(topic: string, payload: string): void;
   /** Returns a function that unsubscribes. */
   subscribe(topic: string, listener: (payload: string) => void): () => void;
   close(): Promise<void>;
@@ -26,8 +28,8 @@ interface BusMessage {
 
 const CHANNEL = 'message_bus';
 const RECONNECT_DELAY_MS = 1000;
-/** Other processes hear this much later. The listeners of this one are called at once. */
-const BATCH_WINDOW_MS = 3;
+/** Under load, other processes hear up to this much later. Local listeners are called at once. */
+const BATCH_INTERVAL_MS = 25;
 const MAX_NOTIFICATION_BYTES = 7999;
 
 const sendNotifications = prepareQuery(
@@ -55,10 +57,11 @@ export async function connectMessageBus(
 
   /** One statement at a time carries all that is pending, so load does not multiply commits. */
   async function flushNotifications(): Promise<void> {
-    await sleep(BATCH_WINDOW_MS);
+    await waitForNextTurn();
     while (pendingNotifications.length > 0) {
       const notifications = pendingNotifications.splice(0);
       await sendNotifications(db, { notifications }).catch(logFailure);
+      await sleep(BATCH_INTERVAL_MS);
     }
     currentFlush = undefined;
   }
@@ -93,6 +96,9 @@ export async function connectMessageBus(
       }
       pendingNotifications.push(notification);
       currentFlush ??= flushNotifications();
+    },
+    publishLocally(topic, payload) {
+      emitter.emit(topic, payload);
     },
     subscribe(topic, listener) {
       emitter.on(topic, listener);

@@ -11,12 +11,21 @@ import { HeartbeatScheduler } from './heartbeat-scheduler';
 const SOCKETS_PER_BATCH = 20;
 const BATCH_INTERVAL_MS = 10;
 
+/**
+ * A server pauses between deliveries in proportion to its connected users, 40 ms at most, so that
+ * the changes of a large region share their queries and those of a small one do not wait.
+ */
+const USERS_PER_PAUSE_MS = 50;
+const MAX_DELIVERY_PAUSE_MS = 40;
+
 /** A device uses one. The others are half-open after a change of network. */
 const MAX_SOCKETS_PER_SESSION = 4;
 
 /** Routes notifications and heartbeats to the sockets of this process. */
 export class FeedBroadcaster {
   private readonly subscribersByUserId = new Map<string, Set<FeedSubscriber>>();
+  private readonly notifiedUserIds = new Set<string>();
+  private isDelivering = false;
   private readonly heartbeats: HeartbeatScheduler;
   private readonly documentsTimer: NodeJS.Timeout;
 
@@ -61,9 +70,22 @@ export class FeedBroadcaster {
   }
 
   private notifyUsers(userIds: string[]): void {
-    for (const userId of userIds) {
-      this.subscribersByUserId.get(userId)?.forEach((subscriber) => void subscriber.sendChanges());
+    for (const userId of userIds) this.notifiedUserIds.add(userId);
+    if (!this.isDelivering) void this.deliverChanges();
+  }
+
+  private async deliverChanges(): Promise<void> {
+    const { subscribersByUserId, notifiedUserIds } = this;
+    this.isDelivering = true;
+    while (notifiedUserIds.size > 0) {
+      for (const userId of notifiedUserIds) {
+        subscribersByUserId.get(userId)?.forEach((subscriber) => void subscriber.sendChanges());
+      }
+      notifiedUserIds.clear();
+      const pauseMs = Math.floor(subscribersByUserId.size / USERS_PER_PAUSE_MS);
+      if (pauseMs > 0) await sleep(Math.min(pauseMs, MAX_DELIVERY_PAUSE_MS));
     }
+    this.isDelivering = false;
   }
 
   private async broadcastDocuments(): Promise<void> {

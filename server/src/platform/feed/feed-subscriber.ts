@@ -54,8 +54,8 @@ export class FeedSubscriber {
         await this.sendNextPage();
       }
     } catch (err) {
+      // The next heartbeat retries. Closing would make a whole region reconnect after a fault.
       this.context.logger.error({ err }, 'feed delivery failed');
-      this.socket.terminate();
     } finally {
       this.isSending = false;
     }

@@ -11,7 +11,7 @@ const SLOT_COUNT = 25;
  * a lost notification and an expired session.
  */
 export class HeartbeatScheduler {
-  private readonly slotsBySubscriber = new Map<FeedSubscriber, number>();
+  private readonly slots = Array.from({ length: SLOT_COUNT }, () => new Set<FeedSubscriber>());
   private readonly timer: NodeJS.Timeout;
   private addedCount = 0;
   private tickCount = 0;
@@ -25,11 +25,11 @@ export class HeartbeatScheduler {
   }
 
   addSubscriber(subscriber: FeedSubscriber): void {
-    this.slotsBySubscriber.set(subscriber, this.addedCount++ % SLOT_COUNT);
+    this.slots[this.addedCount++ % SLOT_COUNT]?.add(subscriber);
   }
 
   removeSubscriber(subscriber: FeedSubscriber): void {
-    this.slotsBySubscriber.delete(subscriber);
+    for (const slot of this.slots) slot.delete(subscriber);
   }
 
   stop(): void {
@@ -37,9 +37,7 @@ export class HeartbeatScheduler {
   }
 
   private async sendHeartbeats(dueSlot: number): Promise<void> {
-    const subscribers = [...this.slotsBySubscriber]
-      .filter(([, slot]) => slot === dueSlot)
-      .map(([subscriber]) => subscriber);
+    const subscribers = [...(this.slots[dueSlot] ?? [])];
     if (subscribers.length === 0) return;
 
     const sessionIds = subscribers.map((subscriber) => subscriber.user.sessionId);

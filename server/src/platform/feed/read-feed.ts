@@ -1,5 +1,6 @@
 import type { FeedCursor } from '@tele/contract/api';
 import type { FeedChange, FeedPage } from '@tele/contract/feed';
+import { groupBy, uniq } from 'es-toolkit/array';
 import { Semaphore } from 'es-toolkit/promise';
 import type { Database } from '../database/connection';
 import { startNewEpoch } from './feed-batch';
@@ -39,12 +40,11 @@ export async function readFeedPage(
   const hasPrunedEntries = entries.length < lastSequence - cursor.sequence;
   if (hasPrunedEntries) return readSnapshot(reader, sources);
 
+  const entriesByType = groupBy(entries, (entry) => entry.recordType);
   const changesBySource = await Promise.all(
-    sources.map((source) => {
-      const sourceEntries = entries.filter((entry) => entry.recordType === source.type.name);
-      return loadChanges(reader, source, [
-        ...new Set(sourceEntries.map((entry) => entry.recordId)),
-      ]);
+    sources.flatMap((source) => {
+      const ids = entriesByType[source.type.name]?.map((entry) => entry.recordId);
+      return ids ? [loadChanges(reader, source, uniq(ids))] : [];
     }),
   );
   return {
@@ -68,7 +68,6 @@ async function loadChanges(
   source: RecordSource,
   ids: string[],
 ): Promise<FeedChange[]> {
-  if (ids.length === 0) return [];
   const records = await source.loadRecords(reader, ids);
   const recordsById = new Map(records.map((record) => [record.id, record]));
   return ids.map((id) => ({ type: source.type.name, id, record: recordsById.get(id) ?? null }));

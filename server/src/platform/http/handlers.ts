@@ -58,14 +58,21 @@ export function createUserRouteHandler<R extends Route>(
   });
 }
 
-/** Runs `execute` in one transaction, at most once for each command id. */
+/**
+ * Runs `execute` in one transaction, at most once for each command id. Under overload, commands
+ * wait in order of arrival unless `isUrgent`.
+ */
 export function handleCommand<R extends CommandRoute>(
   route: R,
   execute: (work: CommandWork, input: ParsedRouteInput<R>) => Promise<void>,
+  { isUrgent }: { isUrgent?: (input: ParsedRouteInput<R>) => boolean } = {},
 ): RouteHandler {
-  return handleUserRoute<CommandRoute>(route, (call) =>
-    runCommand(route, call, (work) => execute(work, call.input as ParsedRouteInput<R>)),
-  );
+  return handleUserRoute<CommandRoute>(route, (call) => {
+    const input = call.input as ParsedRouteInput<R>;
+    const startCommand = (): Promise<CommandResult> =>
+      runCommand(route, call, (work) => execute(work, input));
+    return isUrgent?.(input) ? startCommand() : call.context.queueCommand(startCommand);
+  });
 }
 
 /** The transaction of `handleCommand`, for a handler that has slow work to do before it. */

@@ -1,5 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection';
+import { passLimit } from '../database/expressions';
 import { prepareQuery } from '../database/prepared-query';
 
 /** The job of a killed process is available to the others after at most this long. */
@@ -33,35 +34,29 @@ export async function listDueJobTypes(db: Database, now: Date): Promise<string[]
   return rows.map((row) => row.type);
 }
 
-const leaseAvailableJob = prepareQuery((db, { type, now }: { type: string; now: Date }) => {
-  const nextJobId = db
-    .selectFrom('jobs')
-    .select('id')
-    .where('type', '=', type)
-    .where(isAvailable(now))
-    .orderBy('runAt')
-    .limit(sql.lit(1))
-    .forUpdate()
-    .skipLocked();
-  return db
-    .updateTable('jobs')
-    .set((eb) => ({
-      leaseId: sql`gen_random_uuid()`,
-      leaseExpiresAt: LEASE_EXPIRY,
-      attemptCount: eb('attemptCount', '+', 1),
-    }))
-    .where('id', '=', nextJobId)
-    .returning(['id', 'leaseId', 'payload', 'attemptCount']);
-});
-
-export async function leaseNextJob(
-  db: Database,
-  type: string,
-  now: Date,
-): Promise<LeasedJob | undefined> {
-  const [job] = await leaseAvailableJob(db, { type, now });
-  return job;
-}
+/** Leases up to `maxCount` due jobs of `type`, the oldest first. */
+export const leaseDueJobs = prepareQuery(
+  (db, { type, maxCount, now }: { type: string; maxCount: number; now: Date }) => {
+    const dueJobIds = db
+      .selectFrom('jobs')
+      .select('id')
+      .where('type', '=', type)
+      .where(isAvailable(now))
+      .orderBy('runAt')
+      .limit(passLimit(maxCount))
+      .forUpdate()
+      .skipLocked();
+    return db
+      .updateTable('jobs')
+      .set((eb) => ({
+        leaseId: sql`gen_random_uuid()`,
+        leaseExpiresAt: LEASE_EXPIRY,
+        attemptCount: eb('attemptCount', '+', 1),
+      }))
+      .where('id', '=', sql<number>`any(array${dueJobIds})`)
+      .returning(['id', 'leaseId', 'payload', 'attemptCount']);
+  },
+);
 
 /** Returns false when the job was replaced or another server has leased it. */
 export async function renewLease(db: Database, job: LeasedJob): Promise<boolean> {

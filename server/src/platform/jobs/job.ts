@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import type { ServerContext, UnitOfWork } from '../context';
+import { prepareQuery } from '../database/prepared-query';
 
 export const JOB_DUE_TOPIC = 'jobs.due';
 
@@ -47,6 +48,21 @@ export function handleRecurringJob(
   return { name, intervalMs, concurrency: 1, runJob };
 }
 
+const upsertJob = prepareQuery(
+  (
+    db,
+    { type, key, payload, runAt }: { type: string; key?: string; payload: object; runAt: Date },
+  ) =>
+    db
+      .insertInto('jobs')
+      .values({ type, key, payload, runAt })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['type', 'key'])
+          .doUpdateSet({ payload, runAt, attemptCount: 0, leaseId: null, leaseExpiresAt: null }),
+      ),
+);
+
 /** Adds a job to the transaction. A job of the same type and `key` is replaced. */
 export async function scheduleJob<Payload extends object>(
   work: UnitOfWork,
@@ -54,14 +70,6 @@ export async function scheduleJob<Payload extends object>(
   payload: Payload,
   { runAt = work.now, key }: { runAt?: Date; key?: string } = {},
 ): Promise<void> {
-  await work.db
-    .insertInto('jobs')
-    .values({ type: type.name, key, payload, runAt })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['type', 'key'])
-        .doUpdateSet({ payload, runAt, attemptCount: 0, leaseId: null, leaseExpiresAt: null }),
-    )
-    .execute();
+  await upsertJob(work.db, { type: type.name, key, payload, runAt });
   if (runAt <= work.now) work.dueJobTypes.add(type.name);
 }

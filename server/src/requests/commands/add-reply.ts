@@ -8,6 +8,7 @@ import {
 } from '@tele/contract/requests';
 import { linkAttachments } from '../../attachments/link-attachments';
 import type { UserWork } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
 import { emitEvent } from '../../platform/transaction';
 import { lockRequest } from '../access';
 import { updateRequest } from '../request-changes';
@@ -25,6 +26,24 @@ const AUDIT_ACTION_BY_KIND: Record<ReplyKind, string> = {
   info: 'info.added',
 };
 
+interface NewReplyRow extends NewReply {
+  keyImagesJson: string;
+  requestId: string;
+  authorId: string;
+  isLate: boolean;
+  createdAt: Date;
+}
+
+const insertReply = prepareQuery((db, row: NewReplyRow) => {
+  const { id, kind, text, conclusion, requestId, authorId, isLate, createdAt } = row;
+  const keyImages = row.keyImagesJson;
+  return db
+    .insertInto('replies')
+    .values({ id, kind, text, conclusion, keyImages, requestId, authorId, isLate, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id');
+});
+
 /**
  * A reply can be written offline, so neither the status nor another owner refuses it: after closing
  * or cancelling it is kept as late, and it never displaces an owner.
@@ -34,32 +53,22 @@ export async function addReply(
   { requestId, reply, attachments }: ReplyInput,
 ): Promise<void> {
   const previousRequest = await lockRequest(work, requestId);
-  const { id, kind, text, conclusion } = reply;
+  const { id, kind } = reply;
   const action = ACTION_BY_REPLY_KIND[kind];
   assertRoleAllows(work, previousRequest, action);
   await linkAttachments(work, previousRequest, attachments);
 
   const isLate = previousRequest.isFinished;
   const authorId = work.user.id;
-  const keyImages = JSON.stringify(reply.keyImages);
-  await work.db
-    .insertInto('replies')
-    .values({
-      id,
-      kind,
-      text,
-      conclusion,
-      keyImages,
-      requestId,
-      authorId,
-      isLate,
-      createdAt: work.now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(
-      () => new ApiError(409, 'duplicateReply', `Reply ${id} already exists`),
-    );
+  const [insertedReply] = await insertReply(work.db, {
+    ...reply,
+    keyImagesJson: JSON.stringify(reply.keyImages),
+    requestId,
+    authorId,
+    isLate,
+    createdAt: work.now,
+  });
+  if (!insertedReply) throw new ApiError(409, 'duplicateReply', `Reply ${id} already exists`);
 
   const becomesOwner = kind !== 'info' && !isLate && previousRequest.assignedExpertId === null;
   const changes = {

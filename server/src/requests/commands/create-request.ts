@@ -9,10 +9,45 @@ import {
 import { linkAttachments } from '../../attachments/link-attachments';
 import { ensurePatient } from '../../patients/commands';
 import type { UserWork } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
 import { createValidationError } from '../../platform/errors';
 import { emitEvent } from '../../platform/transaction';
 import { addTimelineEvent, markRequestRead } from '../request-changes';
+import { REQUEST_COLUMNS } from '../tables';
 import { requireTargetGroup } from './guards';
+
+interface NewRequestRow extends Omit<RequestContent, 'patient'> {
+  source: RequestRecord['source'];
+  requesterId: string;
+  patientId: string;
+  now: Date;
+}
+
+const insertRequest = prepareQuery((db, row: NewRequestRow) =>
+  db
+    .insertInto('requests')
+    .values({
+      id: row.id,
+      type: row.type,
+      status: 'sent',
+      urgency: row.urgency,
+      source: row.source,
+      consent: row.consent,
+      requesterId: row.requesterId,
+      targetGroupId: row.targetGroupId,
+      patientId: row.patientId,
+      question: row.question,
+      history: row.history,
+      diagnosis: row.diagnosis,
+      stroke: row.stroke,
+      derm: row.derm,
+      version: 1,
+      createdAt: row.now,
+      updatedAt: row.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(REQUEST_COLUMNS),
+);
 
 export async function createRequest(
   work: UserWork,
@@ -28,23 +63,14 @@ export async function createRequest(
   }
 
   await ensurePatient(work, patient);
-  const request = await work.db
-    .insertInto('requests')
-    .values({
-      ...content,
-      source,
-      status: 'sent',
-      requesterId: work.user.id,
-      patientId: patient.id,
-      version: 1,
-      createdAt: work.now,
-      updatedAt: work.now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(
-      () => new ApiError(409, 'duplicateRequest', `Request ${content.id} already exists`),
-    );
+  const [request] = await insertRequest(work.db, {
+    ...content,
+    source,
+    requesterId: work.user.id,
+    patientId: patient.id,
+    now: work.now,
+  });
+  if (!request) throw new ApiError(409, 'duplicateRequest', `Request ${content.id} already exists`);
   await linkAttachments(work, request, input.attachments);
   await markRequestRead(work, request.id, request.version);
   await addTimelineEvent(work, request, {

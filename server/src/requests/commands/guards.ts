@@ -8,6 +8,7 @@ import {
   type StoredStatus,
 } from '@tele/contract/requests';
 import type { UserWork } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
 import { createValidationError } from '../../platform/errors';
 import type { RequestRow } from '../tables';
 
@@ -53,13 +54,15 @@ export async function loadDisplayName(work: UserWork, userId: string): Promise<s
   return displayName;
 }
 
-export function requireTargetGroup(
+const queryGroup = prepareQuery((db, { groupId }: { groupId: string }) =>
+  db.selectFrom('expertGroups').select(['name', 'specialty']).where('id', '=', groupId),
+);
+
+export async function requireTargetGroup(
   work: UserWork,
   groupId: string,
 ): Promise<{ name: string; specialty: Specialty }> {
-  return work.db
-    .selectFrom('expertGroups')
-    .select(['name', 'specialty'])
-    .where('id', '=', groupId)
-    .executeTakeFirstOrThrow(() => createValidationError({ targetGroupId: 'unknownGroup' }));
+  const [group] = await queryGroup(work.db, { groupId });
+  if (!group) throw createValidationError({ targetGroupId: 'unknownGroup' });
+  return group;
 }

@@ -1,12 +1,26 @@
 import { getNextStatus, getRequestRole } from '@tele/contract/requests';
 import { recordAuditEvent } from '../../platform/audit';
 import type { UserWork } from '../../platform/context';
+import { prepareQuery } from '../../platform/database/prepared-query';
 import { emitEvent } from '../../platform/transaction';
 import { lockRequest } from '../access';
 import { addTimelineEvent, markRequestRead } from '../request-changes';
 import type { RequestRow } from '../tables';
 
 const OPENED_ACTION = 'request.opened';
+
+const saveStatus = prepareQuery((db, { id, status, updatedAt }: RequestRow) =>
+  db.updateTable('requests').set({ status, updatedAt }).where('id', '=', id),
+);
+
+const queryReads = prepareQuery(
+  (db, { requestId, userId }: { requestId: string; userId: string }) =>
+    db
+      .selectFrom('requestReads')
+      .select('version')
+      .where('requestId', '=', requestId)
+      .where('userId', '=', userId),
+);
 
 /** Audits every opening. The timeline shows only each expert's first, to stay readable. */
 export async function openRequest(
@@ -34,20 +48,12 @@ export async function openRequest(
 async function markReceived(work: UserWork, request: RequestRow): Promise<RequestRow> {
   const status = getNextStatus(request.status, 'open');
   if (!status) return request;
-  return work.db
-    .updateTable('requests')
-    .set({ status, updatedAt: work.now })
-    .where('id', '=', request.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const receivedRequest = { ...request, status, updatedAt: work.now };
+  await saveStatus(work.db, receivedRequest);
+  return receivedRequest;
 }
 
 async function hasOpenedBefore(work: UserWork, requestId: string): Promise<boolean> {
-  const read = await work.db
-    .selectFrom('requestReads')
-    .select('version')
-    .where('requestId', '=', requestId)
-    .where('userId', '=', work.user.id)
-    .executeTakeFirst();
-  return read !== undefined;
+  const reads = await queryReads(work.db, { requestId, userId: work.user.id });
+  return reads.length > 0;
 }
