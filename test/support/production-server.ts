@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'es-toolkit/function';
+import { pick } from 'es-toolkit/object';
+import projectManifest from '../../package.json' with { type: 'json' };
 import { PROJECT_DIRECTORY } from '../../scripts/shipped-modules';
 import type { MediaStore } from '../../server/src/platform/storage/media-store';
 import { createStorageServices, storageSettingsSchema } from '../../server/src/production/storage';
@@ -32,13 +34,13 @@ export function buildStorageSettings({ settings }: Awaited<ReturnType<typeof sta
   };
 }
 
-/** Runs the built server on loopback with `settings` as its whole environment. */
+/** Runs the command of `npm start` on loopback, with no settings but `settings`. */
 export async function startProductionServer(settings: Settings) {
   const port = settings.PORT ?? String(await findFreePort());
   const url = settings.PUBLIC_URL ?? `http://127.0.0.1:${port}`;
-  const program = await startProgram(process.execPath, ['server/dist/main.js'], {
+  const program = await startProgram('sh', ['-c', projectManifest.scripts.start], {
     cwd: PROJECT_DIRECTORY,
-    env: { PGPASSWORD: process.env.PGPASSWORD, ...settings, PORT: port, PUBLIC_URL: url },
+    env: { ...pick(process.env, ['PATH', 'PGPASSWORD']), ...settings, PORT: port, PUBLIC_URL: url },
     isReady: (output) => output.includes('Server listening'),
   });
   return { ...program, url };

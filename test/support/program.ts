@@ -4,7 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { waitUntil } from './wait-until';
 
 const START_TIMEOUT_MS = 50_000;
-const MAX_OUTPUT_LENGTH = 100_000;
+const MAX_OUTPUT_LENGTH = 200_000;
 
 export async function findFreePort() {
   const server = createServer();
@@ -32,9 +32,11 @@ export async function startProgram(
 ) {
   const child = spawn(command, args, options);
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) {
-    stream?.on('data', (chunk) => (output = (output + chunk).slice(-MAX_OUTPUT_LENGTH)));
+  function appendOutput(chunk: Buffer) {
+    output += chunk.toString();
+    if (output.length > MAX_OUTPUT_LENGTH) output = output.slice(-MAX_OUTPUT_LENGTH / 2);
   }
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', appendOutput);
   await once(child, 'spawn');
   const exit = once(child, 'exit');
 
