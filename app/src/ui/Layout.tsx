@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from './tokens';
@@ -9,7 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: Props): ReactElement {
-  return <View {...props} style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]} />;
+  return <View {...props} style={[gapStyles[gap], isFlexible && styles.flexible, style]} />;
 }
 
 export function Row({
@@ -20,6 +21,8 @@ export function Row({
 }: Props & { canWrap?: boolean }): ReactElement {
   return <Column {...props} gap={gap} style={[styles.row, canWrap && styles.wrapping, style]} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

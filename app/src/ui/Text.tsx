@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors } from './theme';
+import { createStylesHook } from './theme';
 import { typography, type ColorName } from './tokens';
 
 /** Android's largest size, and what WCAG asks for. iOS's 3.6 would leave no room for content. */
@@ -19,7 +20,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -28,12 +29,14 @@ export function Text({
         styles.base,
         styles[variant],
         isCentered && styles.centered,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createStylesHook((colors) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   ...typography,

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import {
   StyleSheet,
@@ -31,16 +32,15 @@ export function useColors(): Colors {
   return colorsByScheme[useScheme()];
 }
 
-/** Builds a style sheet for each theme, and returns the hook that selects the current one. */
+/** Returns a hook for the style sheet of the current theme, which is built on first use. */
 export function createStylesHook<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (colors: Colors) => Styles): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(buildStyles(colorsByScheme.light)),
-    dark: StyleSheet.create(buildStyles(colorsByScheme.dark)),
-  };
+  const getSheet = memoize((scheme: Scheme) =>
+    StyleSheet.create(buildStyles(colorsByScheme[scheme])),
+  );
   return function useStyles() {
-    return sheets[useScheme()];
+    return getSheet(useScheme());
   };
 }
 

@@ -1,5 +1,5 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
 import { Slot } from '../../../runtime/Slot';
@@ -16,7 +16,7 @@ import { CaseOverview, CaseRouting } from './CaseOverview';
 import { MissingCase } from './MissingCase';
 import { Replies } from './Replies';
 import { Timeline } from './Timeline';
-import { useCase } from './use-case';
+import { useCase, type CaseData } from './use-case';
 import { useReportOpening } from './use-report-opening';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
@@ -36,9 +36,6 @@ export function CaseScreen({
   const { types } = useStrings(requestStrings);
   const { correctIdentity } = useStrings(patientStrings);
   const caseData = useCase(requestId);
-  useReportOpening(caseData?.record);
-  // The last sections are rarely in view at first, so they render after the first frame.
-  const hasPainted = useDeferredValue(true, false);
   if (!caseData) return <MissingCase requestId={requestId} onBack={onBack} />;
 
   const { request, record, role } = caseData;
@@ -73,8 +70,21 @@ export function CaseScreen({
       <CaseOverview {...caseData} />
       <Slot name="caseSection" props={caseData} />
       <Replies {...caseData} />
-      {hasPainted && <CaseRouting {...caseData} />}
-      {hasPainted && record && <Timeline events={record.timeline} />}
+      <DeferredSections {...caseData} />
     </Screen>
+  );
+}
+
+/** These are rarely in view at first, so they and the report of the opening follow the first frame. */
+function DeferredSections(caseData: CaseData): ReactNode {
+  const { record } = caseData;
+  const hasPainted = useDeferredValue(true, false);
+  useReportOpening(hasPainted ? record : undefined);
+  if (!hasPainted) return null;
+  return (
+    <>
+      <CaseRouting {...caseData} />
+      {record && <Timeline events={record.timeline} />}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { MINUTE_MS } from '@tele/contract/common';
+import { startOfDay } from 'date-fns/startOfDay';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -28,7 +29,7 @@ export function RequestList({
   refresh,
   onSelect,
 }: Props): ReactElement {
-  const now = useServerTime(MINUTE_MS);
+  const today = startOfDay(useServerTime(MINUTE_MS));
   return (
     <FlashList
       key={filter.mailbox}
@@ -37,7 +38,7 @@ export function RequestList({
       renderItem={({ item }) => (
         <RequestRow
           summary={item}
-          now={now}
+          today={today}
           isSelected={item.id === selectedId}
           onPress={onSelect}
         />

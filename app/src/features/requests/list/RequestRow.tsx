@@ -16,7 +16,7 @@ import { listStrings } from './strings';
 
 interface Props {
   summary: RequestSummary;
-  now: Date;
+  today: Date;
   isSelected: boolean;
   onPress: (summary: RequestSummary) => void;
 }
@@ -24,7 +24,7 @@ interface Props {
 /** Summaries are rebuilt when any request changes, so props are compared by value. */
 export const RequestRow = memo(function RequestRow({
   summary,
-  now,
+  today,
   isSelected,
   onPress,
 }: Props): ReactElement {
@@ -42,7 +42,7 @@ export const RequestRow = memo(function RequestRow({
             {formatPatientInitials(summary.patient) || strings.noPatientYet}
           </Text>
           <Text variant="caption" color={isUnread ? 'accent' : 'muted'}>
-            {formatRecentTime(summary.updatedAt, now)}
+            {formatRecentTime(summary.updatedAt, today)}
           </Text>
         </Row>
         <Text variant="caption" color="muted" numberOfLines={1}>
