@@ -62,6 +62,11 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Use a colour of ui/tokens.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: 'On a phone, a string must be inside <Text>.',
+        },
       ],
     },
   },

@@ -20,10 +20,11 @@ beforeAll(async () => {
 afterAll(() => region.stop());
 
 /** A browser displays such a string. A phone drops it. */
-function listStringsOutsideText() {
-  return screen.root
-    .findAll(({ type }) => typeof type === 'string' && type !== 'Text')
-    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+function listStringsOutsideText(nodes = [screen.toJSON()].flat()): string[] {
+  return nodes.flatMap((node) => {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text' ? [] : listStringsOutsideText(node.children ?? []);
+  });
 }
 
 test('every tab and screen of the feature list is visited', () => {

@@ -18,7 +18,6 @@ export function ViewerHost({ children }: PropsWithChildren): ReactElement {
   const [relayFactory] = useState(() => new RelayFactory(api, preferences));
   return (
     <RelayFactoryProvider value={relayFactory}>
-      {' '}
       <View style={styles.host}>
         <PresentationDispatchProvider value={dispatch}>{children}</PresentationDispatchProvider>
         {presentation && (
