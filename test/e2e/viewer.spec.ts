@@ -111,6 +111,19 @@ test('an MR starts in its own window, which a drag changes, and has no HU', asyn
   expect(await readCenterGrey(viewer)).toBeGreaterThan(80);
 });
 
+test('a labelled picture shows until the viewer has loaded', async ({ openInbox }) => {
+  const page = await openInbox(generateNumberedSeries(1));
+  await page.route('**/*.wasm', () => {});
+
+  await openViewer(page);
+
+  const poster = page.getByTestId('viewer-poster');
+  await expect(poster).toHaveText('Preview, not for measuring');
+  await expect(poster.locator('img')).toHaveJSProperty('naturalWidth', 128);
+  await page.unrouteAll();
+  await expect(poster).toBeHidden();
+});
+
 test('a preview says so, and cannot be measured until it is lossless', async ({ openInbox }) => {
   const page = await openInbox(generateNumberedSeries(1));
   const heldRoutes: Route[] = [];

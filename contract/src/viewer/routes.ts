@@ -28,8 +28,11 @@ export const viewerRoutes = {
     method: 'POST',
     path: '/api/viewer/:attachmentId/opening',
     access: 'clinician',
-    input: openingInput,
-    output: seriesOpeningSchema,
+    input: { ...openingInput, hasPoster: z.boolean().default(false) },
+    output: seriesOpeningSchema.extend({
+      /** With `hasPoster`: the preview as a JPEG in a data URL, which needs no decoder. */
+      posterUrl: z.string().optional(),
+    }),
   }),
   readOpeningDetail: defineRoute({
     name: 'readOpeningDetail',

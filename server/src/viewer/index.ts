@@ -5,7 +5,7 @@ import type { ServerFeature } from '../platform/feature';
 import { handleCommand, handleUserRoute } from '../platform/http/handlers';
 import { handleSignedRoute } from '../platform/storage/signed-urls';
 import { assertKeyImagesBelongToRequest } from './key-image-check';
-import { renderKeyImage } from './key-image-picture';
+import { renderDataUrl } from './key-image-picture';
 import { openSeries, readOpeningDetail } from './open-series';
 import { recordSeriesViewing } from './record-viewing';
 import { downloadSegments } from './segments';
@@ -25,10 +25,10 @@ export const viewerFeature: ServerFeature = {
     }),
     handleUserRoute(viewerRoutes.renderKeyImage, async ({ context, reader, user, input }) => {
       const series = await loadReadableSeries(reader, input.keyImage.attachmentId);
-      const jpeg = await renderKeyImage(context, series, input.keyImage, THUMBNAIL_SIDE_PX);
+      const dataUrl = await renderDataUrl(context, series, input.keyImage, THUMBNAIL_SIDE_PX);
       const entry = await buildAttachmentAuditEntry(reader.db, 'series.fetched', series.attachment);
       await recordAuditEvent({ ...reader, user }, entry);
-      return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
+      return { dataUrl };
     }),
     handleCommand(viewerRoutes.recordSeriesViewing, recordSeriesViewing),
   ],

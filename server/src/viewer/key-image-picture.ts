@@ -12,6 +12,8 @@ import type { StorageServices } from '../platform/storage/services';
 import { readFrameSegments } from './segments';
 import { requireFrame, type StoredSeries } from './stored-series';
 
+type FrameView = Omit<KeyImage, 'id' | 'attachmentId'>;
+
 const JPEG_QUALITY = 90;
 const MEASUREMENT_COLOR = '#F2C56B';
 const SCALE_BY_LEVEL: Record<ResolutionLevel, number> = { 0: 0.25, 1: 0.5, 2: 1 };
@@ -20,7 +22,7 @@ const SCALE_BY_LEVEL: Record<ResolutionLevel, number> = { 0: 0.25, 1: 0.5, 2: 1 
 export async function renderKeyImage(
   storage: StorageServices,
   series: StoredSeries,
-  keyImage: KeyImage,
+  keyImage: FrameView,
   longSidePx: number,
 ): Promise<Buffer> {
   const { formatIndex } = requireFrame(series.manifest, keyImage);
@@ -43,6 +45,13 @@ export async function renderKeyImage(
     .composite(measurement ? [{ input: drawMeasurement(measurement, format, size) }] : [])
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
+}
+
+export async function renderDataUrl(
+  ...parameters: Parameters<typeof renderKeyImage>
+): Promise<string> {
+  const jpeg = await renderKeyImage(...parameters);
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
 /** The smallest level that covers `longSidePx`, so that decoding takes a few milliseconds. */

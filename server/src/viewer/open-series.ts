@@ -3,9 +3,14 @@ import { viewerRoutes, type FramePosition, type SeriesOpening } from '@tele/cont
 import { buildAttachmentAuditEntry } from '../attachments/audit-entry';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserRouteCall } from '../platform/http/handlers';
+import type { StorageServices } from '../platform/storage/services';
 import { signUrl } from '../platform/storage/signed-urls';
+import { renderDataUrl } from './key-image-picture';
 import { downloadSegments, readFrameSegments } from './segments';
-import { loadReadableSeries } from './stored-series';
+import { loadReadableSeries, requireFrame, type StoredSeries } from './stored-series';
+
+/** A CT slice at quarter size. */
+const POSTER_SIDE_PX = 128;
 
 /** Every signed URL comes from here, so no slice can be decoded without an audit row. */
 export async function openSeries(
@@ -16,8 +21,9 @@ export async function openSeries(
   const series = await loadReadableSeries(reader, attachmentId);
   const position = input.position ?? getDefaultPosition(series.manifest);
   const entry = await buildAttachmentAuditEntry(reader.db, 'series.fetched', series.attachment);
-  const [previewSegments] = await Promise.all([
+  const [previewSegments, posterUrl] = await Promise.all([
     readFrameSegments(context, series, position, [0]),
+    input.hasPoster ? renderPoster(context, series, position) : undefined,
     recordAuditEvent({ ...reader, user }, entry),
   ]);
   return {
@@ -25,6 +31,7 @@ export async function openSeries(
     segmentsUrl: signUrl(call, viewerRoutes.readSegments, { attachmentId }),
     position,
     preview: Buffer.concat(previewSegments).toString('base64'),
+    posterUrl,
   };
 }
 
@@ -40,6 +47,15 @@ export async function readOpeningDetail(
     { frameIndex, level: 2 },
   ]);
   return { segments: segments.map((segment) => segment.toString('base64')) };
+}
+
+function renderPoster(
+  storage: StorageServices,
+  series: StoredSeries,
+  position: FramePosition,
+): Promise<string> {
+  const { window } = requireFrame(series.manifest, position);
+  return renderDataUrl(storage, series, { ...position, window, measurement: null }, POSTER_SIDE_PX);
 }
 
 function getDefaultPosition({ stacks }: SeriesManifest): FramePosition {

@@ -13,6 +13,7 @@ import { useSession } from '../../sync/hooks';
 import { LoadingState } from '../../ui/EmptyState';
 import { IncompleteSeriesBanner } from '../archive/IncompleteSeriesBanner';
 import { useSeriesRecords } from '../archive/use-series-records';
+import { Poster } from './Poster';
 import type { Presentation } from './presentation';
 import { useRelayFactory } from './relay-factory';
 import { reportViewing } from './report-viewing';
@@ -38,8 +39,10 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
   const [relay] = useState(() => relayFactory.takeRelay(presentation));
   useLayoutEffect(() => relayFactory.registerPage(), [relayFactory]);
   const [page, setPage] = useState<PageConnection<ViewerHostMessage>>();
-  const [viewedId, setViewedId] = useState(presentation.attachmentId);
-  const viewedSeries = useSeriesRecords().find(({ id }) => id === viewedId);
+  const [viewedId, setViewedId] = useState<string>();
+  const [firstId] = useState(presentation.attachmentId);
+  const viewedSeries = useSeriesRecords().find(({ id }) => id === (viewedId ?? firstId));
+  const isAwaitingFirstSlice = viewedId === undefined && presentation.attachmentId === firstId;
 
   const sendSettings = useEffectEvent(() => page?.postMessage({ type: 'configure', settings }));
   const settingsJson = JSON.stringify(settings);
@@ -47,7 +50,6 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
   useLayoutEffect(() => page?.postMessage(buildPhaseMessage(presentation)), [page, presentation]);
 
   function connectPage(connection: PageConnection<ViewerHostMessage>): void {
-    relayFactory.markCodeCached();
     setPage(connection);
     onConnect();
   }
@@ -85,6 +87,7 @@ export function EmbeddedViewer(props: EmbeddedViewerProps): ReactElement {
           <LoadingState />
         </View>
       )}
+      {isShown && isAwaitingFirstSlice && <Poster pendingUrl={relay.posterUrl} />}
     </>
   );
 }

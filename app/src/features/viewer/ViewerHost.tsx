@@ -1,6 +1,5 @@
 import { useReducer, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../device/context';
 import { useSession } from '../../sync/hooks';
 import { DarkThemeProvider } from '../../ui/theme';
 import { PresentationDispatchProvider, reducePresentation } from './presentation';
@@ -14,8 +13,7 @@ import { ViewerOverlay } from './ViewerOverlay';
 export function ViewerHost({ children }: PropsWithChildren): ReactElement {
   const [presentation, dispatch] = useReducer(reducePresentation, undefined);
   const { api } = useSession();
-  const { preferences } = useDevice();
-  const [relayFactory] = useState(() => new RelayFactory(api, preferences));
+  const [relayFactory] = useState(() => new RelayFactory(api));
   return (
     <RelayFactoryProvider value={relayFactory}>
       <View style={styles.host}>

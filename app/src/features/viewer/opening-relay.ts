@@ -16,25 +16,26 @@ interface OpeningRequest {
 interface Prefetch {
   attachmentId: string;
   opening: Promise<SeriesOpening>;
-  detail?: Promise<{ segments: string[] }>;
+  detail: Promise<{ segments: string[] }>;
 }
 
 /** Opens series for the page, which has no session. */
 export class OpeningRelay {
+  /** Undefined after a failure, which `answerRequest` reports if the page ever asks. */
+  readonly posterUrl: Promise<string | undefined>;
   private prefetch?: Prefetch;
 
   /** Starts downloading one slice at once, while the page is still loading. */
   constructor(
     private readonly api: ApiClient,
-    { isPreviewOnly, ...request }: OpeningRequest & { isPreviewOnly?: boolean },
+    { hasPoster, ...request }: OpeningRequest & { hasPoster?: boolean },
   ) {
     // The larger response is requested first, so that it gets a connection that is already open.
-    const detail = isPreviewOnly
-      ? undefined
-      : api.callRoute(viewerRoutes.readOpeningDetail, request).catch(() => ({ segments: [] }));
-    const opening = api.callRoute(viewerRoutes.openSeries, request);
-    // `answerRequest` reports the failure, if the page ever asks.
-    opening.catch(() => undefined);
+    const detail = api
+      .callRoute(viewerRoutes.readOpeningDetail, request)
+      .catch(() => ({ segments: [] }));
+    const opening = api.callRoute(viewerRoutes.openSeries, { ...request, hasPoster });
+    this.posterUrl = opening.then(({ posterUrl }) => posterUrl).catch(() => undefined);
     this.prefetch = { attachmentId: request.attachmentId, opening, detail };
   }
 

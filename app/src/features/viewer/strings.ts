@@ -8,6 +8,7 @@ export const viewerStrings = defineStrings({
     offline: 'Scans need a connection',
     offlineHint: 'They are not stored on this device. This one opens when you are back online.',
     failed: 'The viewer could not be loaded',
+    preview: 'Preview, not for measuring',
     pinLimit: `A reply takes at most ${MAX_KEY_IMAGES_PER_REPLY} key images. Remove one first.`,
     pinned: (count: number) =>
       `${count} key ${count === 1 ? 'image' : 'images'} pinned to your next reply`,
@@ -21,6 +22,7 @@ export const viewerStrings = defineStrings({
     offlineHint:
       'Ils ne sont pas conservés sur cet appareil. Celui-ci s’ouvrira au retour du réseau.',
     failed: 'La visionneuse n’a pas pu être chargée',
+    preview: 'Aperçu, non mesurable',
     pinLimit: `Une réponse accepte ${MAX_KEY_IMAGES_PER_REPLY} images clés au plus. Retirez-en une.`,
     pinned: (count) =>
       `${count} ${count === 1 ? 'image clé épinglée' : 'images clés épinglées'} à votre prochaine réponse`,
