@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
+    // Installing the worker costs each page a second of CPU time. A test that needs it allows it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

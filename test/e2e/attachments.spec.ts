@@ -37,7 +37,11 @@ test('acceptance 5: a photo is unreadable on the device until it is uploaded, th
   openApp,
   region,
 }) => {
-  const page = await openApp('nurse', { ...WITH_CAMERA, timezoneId: 'America/Martinique' });
+  const page = await openApp('nurse', {
+    ...WITH_CAMERA,
+    timezoneId: 'America/Martinique',
+    serviceWorkers: 'allow',
+  });
   const countLargeValues = async () =>
     (await dumpBrowserStorage(page)).values.filter(({ length }) => length > MAX_RECORD_BYTES)
       .length;
@@ -68,7 +72,7 @@ test('acceptance 5: a photo is unreadable on the device until it is uploaded, th
 });
 
 test('a full disk is reported before the photo is confirmed', async ({ openApp, region }) => {
-  const page = await openApp(undefined, { ...WITH_CAMERA, serviceWorkers: 'block' });
+  const page = await openApp(undefined, WITH_CAMERA);
   // Chromium caches an origin's free space, so the quota is set on one that it has not yet used.
   const origin = region.url.replace('127.0.0.1', 'localhost');
   const devTools = await page.context().newCDPSession(page);

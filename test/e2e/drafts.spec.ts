@@ -32,7 +32,7 @@ test('an open draft saves itself, and survives a reload', async ({ openApp }) =>
 });
 
 test('a server error keeps the request, and Retry sends it', async ({ openApp }) => {
-  const page = await openApp('gp', { serviceWorkers: 'block' });
+  const page = await openApp('gp');
   const json = { code: 'serverError', message: 'Internal server error', details: {} };
   await page.route('**/api/requests', (route) => route.fulfill({ status: 500, json }));
   await fillNewRequest(page);
@@ -49,7 +49,7 @@ test('a server error keeps the request, and Retry sends it', async ({ openApp })
 });
 
 test('a refused request says why, and reopens as its draft', async ({ openApp }) => {
-  const page = await openApp('gp', { serviceWorkers: 'block' });
+  const page = await openApp('gp');
   const json = { code: 'invalidInput', message: 'Invalid input', details: {} };
   await page.route('**/api/requests', (route) => route.fulfill({ status: 422, json }));
   await fillNewRequest(page);
@@ -113,7 +113,7 @@ test('a birth date typed in Paris reads the same in Martinique', async ({ openAp
 });
 
 test('a form opened before the first sync gets its default group', async ({ openApp, region }) => {
-  const page = await openApp(undefined, { serviceWorkers: 'block' });
+  const page = await openApp();
   await page.route('**/api/feed*', (route) => route.abort());
   await signInOnPage(page, region, 'gp');
   await findButton(page, 'New request').click();

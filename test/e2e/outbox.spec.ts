@@ -7,7 +7,7 @@ import { expect, test } from './fixtures';
 test('acceptance 6: a request sent offline is queued, then sent within a minute of reconnecting', async ({
   openApp,
 }) => {
-  const page = await openApp('gp');
+  const page = await openApp('gp', { serviceWorkers: 'allow' });
   await expect(findText(page, 'No requests yet')).toBeVisible();
   await page.context().setOffline(true);
   await fillNewRequest(page);
@@ -29,7 +29,7 @@ test('the app starts with no network, from a cache that holds only its code', as
   region,
 }) => {
   await sendRequest(region, await signIn(region, 'gp'));
-  const page = await openApp('gp');
+  const page = await openApp('gp', { serviceWorkers: 'allow' });
   await expect(findRequestRow(page)).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.context().setOffline(true);

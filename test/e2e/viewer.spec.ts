@@ -18,7 +18,7 @@ const test = base.extend<{ openInbox: (series: StoredSeries) => Promise<Page> }>
   async openInbox({ region, openApp }, provide) {
     await provide(async (series) => {
       const [page] = await Promise.all([
-        openApp('internist', { hasTouch: true, serviceWorkers: 'block' }),
+        openApp('internist', { hasTouch: true }),
         attachSeries(region, await signIn(region, 'emergency'), series),
       ]);
       return page;

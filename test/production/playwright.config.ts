@@ -9,4 +9,5 @@ export default defineConfig({
   fullyParallel: false,
   workers: 1,
   timeout: 300_000,
+  use: { ...baseConfig.use, serviceWorkers: 'allow' },
 });

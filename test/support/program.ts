@@ -1,15 +1,27 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { waitUntil } from './wait-until';
 
 const START_TIMEOUT_MS = 50_000;
 const MAX_OUTPUT_LENGTH = 200_000;
 
-export async function findFreePort() {
+/** Below the ephemeral range, so that no other socket is given the port before its program binds it. */
+const PORT_RANGE = { min: 20_000, max: 30_000 };
+const usedPorts = new Set<number>();
+
+export async function findFreePort(): Promise<number> {
+  const port = randomInt(PORT_RANGE.min, PORT_RANGE.max);
+  if (usedPorts.has(port)) return findFreePort();
+  usedPorts.add(port);
   const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
+  try {
+    await once(server.listen(port, '127.0.0.1'), 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(server.close(), 'close');
   return port;
 }
