@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tele/contract/common';
 import { feedRoutes } from '@tele/contract/feed';
 import { requestRoutes } from '@tele/contract/requests';
+import { sql } from 'kysely';
+import { WebSocket } from 'ws';
 import { requestHistoryTable, requestTable } from '../../app/src/features/requests/tables';
 import { putRow } from '../../app/src/sync/tables';
 import { setUserGroups } from '../../server/src/directory/membership';
@@ -43,6 +45,23 @@ test('leaving a group removes its requests from a connected device', async () =>
   await expert.waitUntilSynced();
 
   expect(expert.session.store.listRows(requestTable)).toEqual([]);
+});
+
+test('a delivery that fails in the database is repeated on the same socket', async () => {
+  const socket = new WebSocket(region.url.replace('http', 'ws') + feedRoutes.openFeedSocket.path);
+  const frames: Buffer[] = [];
+  socket.on('message', (frame) => frames.push(frame));
+  socket.on('open', () => socket.send(JSON.stringify({ accessToken: gp.getAccessToken() })));
+  await waitUntil(() => frames.some((frame) => frame.includes('"page"')));
+  await sql`alter table replies rename to missing_replies`.execute(region.db);
+  const { id } = await sendRequest(region, gp);
+  await waitUntil(() => region.logLines.some((line) => line.includes('feed delivery failed')));
+
+  await sql`alter table missing_replies rename to replies`.execute(region.db);
+
+  await waitUntil(() => frames.some((frame) => frame.includes(id)));
+  expect(socket.readyState).toBe(WebSocket.OPEN);
+  socket.close();
 });
 
 test('changes arrive where a proxy blocks WebSocket', async () => {
