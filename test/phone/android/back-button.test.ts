@@ -4,8 +4,12 @@ import { registerCleanup } from '../../support/cleanup';
 import { startRegion, type TestRegion } from '../../support/region';
 import { sendRequest } from '../../support/requests';
 import { signIn } from '../../support/user-client';
-import { pressBackButton, registerOperatingSystem } from '../support/operating-system';
-import { openAttachmentSource, pressButton, startPhoneApp } from '../support/phone-app';
+import {
+  pressBackButton,
+  registerOperatingSystem,
+  setWindowWidth,
+} from '../support/operating-system';
+import { fillField, openAttachmentSource, pressButton, startPhoneApp } from '../support/phone-app';
 
 const stopAfterTest = registerCleanup();
 let region: TestRegion;
@@ -28,6 +32,20 @@ test('it closes the top screen', async () => {
   const { app } = await openOwnCase('newcomer');
   pressBackButton();
   expect(app.listOpenScreens()).toEqual(['Tabs']);
+});
+
+test('it closes a case that stayed open, with its text, when the tablet was rotated', async () => {
+  const { app, requestId } = await openOwnCase('neurologist2');
+  setWindowWidth(1280);
+  app.openScreen('Tabs', { screen: 'Requests', params: { requestId } });
+  await pressButton('Add info');
+  await fillField('Information to add', 'No fever.');
+  setWindowWidth(360);
+  expect(screen.getByDisplayValue('No fever.')).toBeVisible();
+
+  pressBackButton();
+
+  expect(screen.getByText('New request')).toBeVisible();
 });
 
 test('it closes a dialog and keeps the screen under it', async () => {

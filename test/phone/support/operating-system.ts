@@ -31,6 +31,10 @@ export function setAppState(state: AppStateStatus) {
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
 }
 
+export function setWindowWidth(width: number) {
+  act(() => Dimensions.set({ window: { ...WINDOW, width } }));
+}
+
 /** SafeAreaProvider renders nothing until the native side has reported the insets. */
 export function reportSafeArea() {
   const frame = { x: 0, y: 0, width: WINDOW.width, height: WINDOW.height };

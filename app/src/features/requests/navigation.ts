@@ -2,7 +2,7 @@ import type { Mailbox, RequestType } from '@tele/contract/requests';
 
 declare module '../../runtime/navigation' {
   interface TabParams {
-    /** `requestId` is the case shown beside the list at desk width. */
+    /** `requestId` is the case that was opened beside the list at desk width. */
     Requests: { mailbox?: Mailbox; requestId?: string } | undefined;
   }
   interface ScreenParams {

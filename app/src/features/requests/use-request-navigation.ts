@@ -19,7 +19,10 @@ export function useRequestNavigation(): RequestNavigation {
         navigation.navigate('NewRequest', { draftId: generateUuid(), type });
       },
       showRequest(requestId, mailbox) {
-        const params = { ...(mailbox && { mailbox }), ...(isDeskWidth && { requestId }) };
+        const params = {
+          ...(mailbox && { mailbox }),
+          requestId: isDeskWidth ? requestId : undefined,
+        };
         navigation.navigate('Tabs', { screen: 'Requests', params, merge: true }, { pop: true });
         if (!isDeskWidth) navigation.navigate('RequestDetail', { requestId });
       },

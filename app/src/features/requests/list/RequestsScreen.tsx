@@ -26,20 +26,26 @@ export function RequestsScreen({ route, navigation: tab }: TabProps<'Requests'>)
     },
     [navigation, tab, isDeskWidth],
   );
+  const closeCase = (): void => tab.setParams({ requestId: undefined });
 
   return (
     <SplitView
+      onCloseDetail={requestId ? closeCase : undefined}
       list={
         <RequestListPane
           mailbox={mailbox}
-          selectedId={isDeskWidth ? requestId : undefined}
+          selectedId={requestId}
           onMailboxChange={(newMailbox) => tab.setParams({ mailbox: newMailbox })}
           onSelect={selectRequest}
         />
       }
       detail={
         requestId ? (
-          <CaseScreen key={requestId} requestId={requestId} />
+          <CaseScreen
+            key={requestId}
+            requestId={requestId}
+            onBack={isDeskWidth ? undefined : closeCase}
+          />
         ) : (
           <EmptyState icon={FileText} title={strings.selectRequest} />
         )
