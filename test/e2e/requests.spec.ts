@@ -96,10 +96,11 @@ test('an oncodermatology request reaches its team with the chosen diagnosis', as
   await expect(findText(expert, '2C30 Melanoma of skin')).toBeVisible();
 });
 
-test('a request is marked unread until it is opened', async ({ openApp, region }) => {
+test('a request is marked unread and New until it is opened', async ({ openApp, region }) => {
   await sendRequest(region, await signIn(region, 'gp'));
   const expert = await openApp('internist');
   await expect(expert.getByRole('img', { name: 'Unread' })).toBeVisible();
+  await expect(findRequestRow(expert)).toContainText('New');
 
   await findRequestRow(expert).click();
   await findButton(expert, 'Back').click();

@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -31,9 +32,11 @@ const STATUS_APPEARANCE: Record<RequestStatus, { icon: IconComponent; tone: Tone
 export function RequestBadges({
   status,
   isUrgent,
+  isForExpert,
 }: {
   status: RequestStatus;
   isUrgent: boolean;
+  isForExpert: boolean;
 }): ReactElement {
   const strings = useStrings(requestStrings);
   return (
@@ -45,7 +48,11 @@ export function RequestBadges({
           tone={isAwaitingOpinion(status) ? 'danger' : 'neutral'}
         />
       )}
-      <Badge label={strings.statuses[status]} {...STATUS_APPEARANCE[status]} />
+      {isForExpert && status === 'sent' ? (
+        <Badge label={strings.newStatus} icon={Inbox} tone="accent" />
+      ) : (
+        <Badge label={strings.statuses[status]} {...STATUS_APPEARANCE[status]} />
+      )}
     </Row>
   );
 }

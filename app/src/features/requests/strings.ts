@@ -16,6 +16,8 @@ export const requestStrings = defineStrings({
       closed: 'Closed',
       cancelled: 'Cancelled',
     },
+    /** Replaces Sent for the expert. */
+    newStatus: 'New',
     urgency: 'Urgency',
     send: 'Send',
   },
@@ -32,6 +34,7 @@ export const requestStrings = defineStrings({
       closed: 'Clôturée',
       cancelled: 'Annulée',
     },
+    newStatus: 'Nouvelle',
     urgency: 'Urgence',
     send: 'Envoyer',
   },

@@ -24,6 +24,7 @@ export function CaseOverview({ request, record, role }: CaseData): ReactElement 
         <RequestBadges
           status={record?.status ?? 'queued'}
           isUrgent={request.urgency === 'urgent'}
+          isForExpert={role === 'expert'}
         />
         {record?.source === 'portal' && <Badge label={strings.fromPortal} />}
         {record && role === 'expert' && (

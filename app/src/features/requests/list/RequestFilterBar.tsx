@@ -1,3 +1,4 @@
+import type { Mailbox } from '@tele/contract/requests';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,17 +20,22 @@ export type FilterCriteria = Omit<RequestFilter, 'mailbox'>;
 export const NO_CRITERIA: FilterCriteria = { search: '', status: 'all', type: 'all' };
 
 interface Props {
+  mailbox: Mailbox;
   criteria: FilterCriteria;
   onChange: (criteria: FilterCriteria) => void;
 }
 
-export function RequestFilterBar({ criteria, onChange }: Props): ReactElement {
+export function RequestFilterBar({ mailbox, criteria, onChange }: Props): ReactElement {
   const strings = useStrings(listStrings);
   const common = useStrings(commonStrings);
-  const { statuses, types, type: typeLabel } = useStrings(requestStrings);
+  const { statuses, newStatus, types, type: typeLabel } = useStrings(requestStrings);
+  const statusLabels = mailbox === 'received' ? { ...statuses, sent: newStatus } : statuses;
+  const statusChoices = listChoices({ all: strings.all, ...statusLabels }).filter(
+    ({ value }) => mailbox === 'sent' || (value !== 'draft' && value !== 'queued'),
+  );
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const activeLabels = [
-    criteria.status !== 'all' && statuses[criteria.status],
+    criteria.status !== 'all' && statusLabels[criteria.status],
     criteria.type !== 'all' && types[criteria.type],
   ].filter(Boolean);
 
@@ -66,7 +72,7 @@ export function RequestFilterBar({ criteria, onChange }: Props): ReactElement {
         >
           <ChoiceField
             label={strings.status}
-            choices={listChoices({ all: strings.all, ...statuses })}
+            choices={statusChoices}
             value={criteria.status}
             onChange={(status) => onChange({ ...criteria, status })}
           />

@@ -82,7 +82,7 @@ export function RequestListPane({
         <>
           <Slot name="requestListBanner" props={{}} />
           <SegmentedTabs tabs={tabs} value={mailbox} onChange={onMailboxChange} />
-          <RequestFilterBar criteria={criteria} onChange={setCriteria} />
+          <RequestFilterBar mailbox={mailbox} criteria={criteria} onChange={setCriteria} />
         </>
       }
       footer={

@@ -50,7 +50,11 @@ export const RequestRow = memo(function RequestRow({
           {summary.counterpartName && ` · ${summary.counterpartName}`}
         </Text>
         <Row canWrap>
-          <RequestBadges status={summary.status} isUrgent={summary.isUrgent} />
+          <RequestBadges
+            status={summary.status}
+            isUrgent={summary.isUrgent}
+            isForExpert={summary.mailbox === 'received'}
+          />
           {summary.ownerName !== undefined && (
             <Text variant="caption" color="muted">
               {summary.ownerName}
