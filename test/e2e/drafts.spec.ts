@@ -31,6 +31,25 @@ test('an open draft saves itself, and survives a reload', async ({ openApp }) =>
   await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
 });
 
+test('the browser asks before it unloads text that is not saved yet', async ({ openApp }) => {
+  const page = await openApp('gp');
+  await findButton(page, 'New request').click();
+  await findField(page, 'Clinical question').click();
+  const dialogType = page.waitForEvent('dialog').then(async (dialog) => {
+    await dialog.dismiss();
+    return dialog.type();
+  });
+
+  // Both happen in one task, so no timer can save in between.
+  await page.evaluate(() => {
+    document.execCommand('insertText', false, 'Last words');
+    queueMicrotask(() => location.reload());
+  });
+
+  expect(await dialogType).toBe('beforeunload');
+  await expect(findField(page, 'Clinical question')).toHaveValue('Last words');
+});
+
 test('a server error keeps the request, and Retry sends it', async ({ openApp }) => {
   const page = await openApp('gp');
   const json = { code: 'serverError', message: 'Internal server error', details: {} };

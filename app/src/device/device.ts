@@ -34,6 +34,11 @@ export interface Device extends CoreDevice {
   hasAddressBar: boolean;
   /** Opens the app's page in the system settings. A browser has none. */
   openSettings?: () => Promise<void>;
+  /**
+   * A browser asks before it closes the page if `listener` returns true. Returns a function that
+   * unsubscribes.
+   */
+  subscribeToUnload?: (listener: () => boolean) => () => void;
   crashReporter: CrashReporter;
   camera: Camera;
   filePicker: FilePicker;

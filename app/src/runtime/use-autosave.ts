@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@tele/contract/common';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDevice } from '../device/context';
 import { useIsOnScreen } from './visibility';
 
 const AUTOSAVE_INTERVAL_MS = SECOND_MS;
-/** A closing tab cannot finish a write, so the save must come before the user can close it. */
 const IDLE_SAVE_DELAY_MS = 300;
 
 interface Autosave {
@@ -17,8 +17,10 @@ export function useAutosave<Value>(value: Value, save: (value: Value) => Promise
   const latest = useRef({ value, save });
   const savedValue = useRef<Value | undefined>(value);
   const isFinished = useRef(false);
+  const pendingSaveCount = useRef(0);
   const [hasFailed, setHasFailed] = useState(false);
   const isOnScreen = useIsOnScreen();
+  const { subscribeToUnload } = useDevice();
 
   useEffect(() => {
     latest.current = { value, save };
@@ -28,13 +30,17 @@ export function useAutosave<Value>(value: Value, save: (value: Value) => Promise
     const { current } = latest;
     if (isFinished.current || current.value === savedValue.current) return;
     savedValue.current = current.value;
-    current.save(current.value).then(
-      () => setHasFailed(false),
-      () => {
-        savedValue.current = undefined;
-        setHasFailed(true);
-      },
-    );
+    pendingSaveCount.current++;
+    void current
+      .save(current.value)
+      .then(
+        () => setHasFailed(false),
+        () => {
+          savedValue.current = undefined;
+          setHasFailed(true);
+        },
+      )
+      .finally(() => pendingSaveCount.current--);
   }, []);
 
   useEffect(() => {
@@ -49,6 +55,16 @@ export function useAutosave<Value>(value: Value, save: (value: Value) => Promise
     const timer = setTimeout(saveIfChanged, IDLE_SAVE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [saveIfChanged, value]);
+
+  // A closing tab cannot finish a write, so the browser asks first while one is pending.
+  useEffect(
+    () =>
+      subscribeToUnload?.(() => {
+        saveIfChanged();
+        return pendingSaveCount.current > 0;
+      }),
+    [subscribeToUnload, saveIfChanged],
+  );
 
   async function finishWith(action: () => Promise<void>): Promise<void> {
     isFinished.current = true;

@@ -16,6 +16,7 @@ import { createBrowserNetwork } from './network';
 import { createBrowserNotifications } from './notifications';
 import { createBrowserPreferences } from './preferences';
 import { createBrowserScreenPrivacy } from './screen-privacy';
+import { subscribeToUnload } from './unload';
 
 /** `namespace` prefixes everything that the app stores in this origin. */
 export function createBrowserDevice(namespace: string): Device {
@@ -28,6 +29,7 @@ export function createBrowserDevice(namespace: string): Device {
     preferences: createBrowserPreferences(namespace),
     credentialStorage: createBrowserCredentialStorage(namespace),
     databases: createBrowserDatabases(namespace),
+    subscribeToUnload,
     crashReporter: createBrowserCrashReporter(),
     camera: createBrowserCamera(),
     filePicker: createBrowserFilePicker(),
