@@ -34,7 +34,7 @@ export function CaseAttachments({ request, record }: CaseData): ReactNode {
   if (attachments.length === 0 && history.error === undefined) return null;
   return (
     <Section title={strings.attachments}>
-      <AttachmentList attachments={attachments} />
+      <AttachmentList attachments={attachments} isReadOnly={isFinished} />
       <Banner
         tone="warning"
         message={history.errorMessage}

@@ -12,7 +12,7 @@ export const attachmentErrorLabels = defineStrings({
     unsupportedFile: ({ fileName = 'This file' }: Details) =>
       `${fileName} is neither a PDF nor a JPEG.`,
     fileTooLarge: ({ fileName }: Details) => `${fileName} is larger than 25 MB.`,
-    invalidPhoto: 'This photo is damaged. Remove it and take or choose it again.',
+    invalidPhoto: 'This photo is damaged. Take or choose it again.',
     checksumMismatch: 'The upload was damaged on the way. The copy on this device is kept.',
   },
   fr: {
@@ -25,7 +25,7 @@ export const attachmentErrorLabels = defineStrings({
       'Trop d’images en attente. Envoyez ou supprimez des brouillons ou des fiches de tournée.',
     unsupportedFile: ({ fileName = 'Ce fichier' }) => `${fileName} n’est ni un PDF ni un JPEG.`,
     fileTooLarge: ({ fileName }) => `${fileName} dépasse 25 Mo.`,
-    invalidPhoto: 'Cette photo est endommagée. Retirez-la, puis reprenez-la.',
+    invalidPhoto: 'Cette photo est endommagée. Reprenez-la ou choisissez-en une autre.',
     checksumMismatch: 'Le transfert a été altéré. La copie sur cet appareil est conservée.',
   },
 });

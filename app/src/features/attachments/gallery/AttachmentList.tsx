@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../../i18n/language';
 import { Slot } from '../../../runtime/Slot';
 import { useSession } from '../../../sync/hooks';
+import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/Dialog';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
@@ -12,18 +13,41 @@ import { deselectAttachments, discardAttachments } from '../remove-attachments';
 import { attachmentStrings } from '../strings';
 import { FileRow } from './FileRow';
 import { PhotoTile } from './PhotoTile';
+import { ReplaceAttachmentButton } from './ReplaceAttachmentButton';
+
+interface Props {
+  attachments: KnownAttachment[];
+  /** The request has ended, so nothing can be added to it. */
+  isReadOnly?: boolean;
+}
 
 /** An attachment can be removed until the user sends it. */
-export function AttachmentList({ attachments }: { attachments: KnownAttachment[] }): ReactElement {
+export function AttachmentList({ attachments, isReadOnly }: Props): ReactElement {
   const strings = useStrings(attachmentStrings);
   const [attachmentToRemove, setAttachmentToRemove] = useState<KnownAttachment>();
-  const failedEntry = attachments.find(
+  const failedAttachment = attachments.find(
     (attachment) => attachment.uploadEntry && getUploadState(attachment) === 'failed',
-  )?.uploadEntry;
+  );
 
   function createRemoveHandler(attachment: KnownAttachment): (() => void) | undefined {
     const isRemovable = attachment.isSelected || attachment.requestId === null;
     return isRemovable ? () => setAttachmentToRemove(attachment) : undefined;
+  }
+
+  function renderRefusalAction(attachment: KnownAttachment): ReactNode {
+    const { requestId, uploadEntry } = attachment;
+    if (uploadEntry?.state !== 'rejected' || isReadOnly) return null;
+    const onRemove = createRemoveHandler(attachment);
+    if (onRemove) return <Button label={strings.remove} variant="plain" onPress={onRemove} />;
+    return (
+      requestId !== null && (
+        <ReplaceAttachmentButton
+          key={uploadEntry.id}
+          requestId={requestId}
+          uploadEntryId={uploadEntry.id}
+        />
+      )
+    );
   }
 
   const photos = filterByKind(attachments, 'photo');
@@ -60,7 +84,11 @@ export function AttachmentList({ attachments }: { attachments: KnownAttachment[]
       {filterByKind(attachments, 'file').map((file) => (
         <FileRow key={file.id} file={file} onRemove={createRemoveHandler(file)} />
       ))}
-      {failedEntry && <DeliveryStatus entry={failedEntry} />}
+      {failedAttachment?.uploadEntry && (
+        <DeliveryStatus entry={failedAttachment.uploadEntry}>
+          {renderRefusalAction(failedAttachment)}
+        </DeliveryStatus>
+      )}
       {attachmentToRemove && (
         <RemovalDialog
           attachment={attachmentToRemove}
