@@ -153,7 +153,9 @@ test('the expert is told when the requester corrects the identity', async ({ ope
   await findButton(requester, 'Save correction').click();
 
   await expect(findText(expert, 'LEBRUN Hélène')).toBeVisible();
-  await expect(findText(expert, 'Identity corrected (was LEBŒUF Hélène').first()).toBeVisible();
+  await expect(
+    findText(expert, 'Identity corrected (was LEBŒUF Hélène, 1 Jan 1950)').first(),
+  ).toBeVisible();
 });
 
 test('an expert adds to an opinion from the menu of the answered case', async ({

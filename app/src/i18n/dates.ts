@@ -33,7 +33,7 @@ function createDateFormats(locale: typeof enGB): DateFormats {
   };
 }
 
-const DATE_FORMATS: Record<Language, DateFormats> = {
+export const DATE_FORMATS: Record<Language, DateFormats> = {
   en: createDateFormats(enGB),
   fr: createDateFormats(fr),
 };

@@ -1,3 +1,4 @@
+import { DATE_FORMATS } from '../../i18n/dates';
 import { defineStrings } from '../../i18n/strings';
 
 type Details = Record<string, string>;
@@ -34,7 +35,7 @@ export const requestTimelineLabels = defineStrings({
     'request.redirected': ({ groupName, reason }: Details) =>
       `Redirected to ${groupName}${reason ? `: ${reason}` : ''}`,
     'request.patientCorrected': ({ previousName, previousBirthDate }: Details) =>
-      `Identity corrected (was ${previousName}, ${previousBirthDate})`,
+      `Identity corrected (was ${previousName}, ${previousBirthDate && DATE_FORMATS.en.formatDate(previousBirthDate)})`,
     'request.patientIdAdded': 'Patient ID added',
     'request.closed': 'Request closed',
     'request.cancelled': 'Request cancelled',
@@ -50,7 +51,7 @@ export const requestTimelineLabels = defineStrings({
     'request.redirected': ({ groupName, reason }) =>
       `Demande réorientée vers ${groupName}${reason ? ` : ${reason}` : ''}`,
     'request.patientCorrected': ({ previousName, previousBirthDate }) =>
-      `Identité corrigée (auparavant ${previousName}, ${previousBirthDate})`,
+      `Identité corrigée (auparavant ${previousName}, ${previousBirthDate && DATE_FORMATS.fr.formatDate(previousBirthDate)})`,
     'request.patientIdAdded': 'Identifiant du patient ajouté',
     'request.closed': 'Demande clôturée',
     'request.cancelled': 'Demande annulée',

@@ -42,5 +42,6 @@ export function UploadStatus({ attachment }: { attachment: KnownAttachment }): R
 export function UploadProgress({ entry }: { entry: OutboxEntry }): ReactNode {
   const { uploadProgress } = useStrings(attachmentStrings);
   const fraction = useUploadProgress(entry);
-  return fraction !== undefined && <ProgressBar label={uploadProgress} fraction={fraction} />;
+  if (fraction === undefined || entry.state !== 'sending') return null;
+  return <ProgressBar label={uploadProgress} fraction={fraction} />;
 }
