@@ -18,6 +18,7 @@ registerOperatingSystem();
 beforeAll(async () => {
   region = await startRegion();
 });
+afterEach(() => setWindowWidth(360));
 afterAll(() => region.stop());
 
 async function openOwnCase(account: AccountName) {
@@ -46,6 +47,21 @@ test('it closes a case that stayed open, with its text, when the tablet was rota
   pressBackButton();
 
   expect(screen.getByText('New request')).toBeVisible();
+});
+
+test('it returns to the text that was typed in a second view of the same case', async () => {
+  const { app, requestId } = await openOwnCase('internist');
+  setWindowWidth(1280);
+  app.openScreen('Tabs', { screen: 'Requests', params: { requestId } });
+  await pressButton('Add info');
+  await screen.findByLabelText('Information to add');
+  app.openScreen('RequestDetail', { requestId });
+  await fillField('Information to add', 'No fever.');
+
+  pressBackButton();
+
+  expect(app.listOpenScreens()).toEqual(['Tabs']);
+  expect(await screen.findByDisplayValue('No fever.')).toBeVisible();
 });
 
 test('it closes a dialog and keeps the screen under it', async () => {

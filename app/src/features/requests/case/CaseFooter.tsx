@@ -42,7 +42,7 @@ export function CaseFooter(caseData: CaseData): ReactElement {
     );
   });
   const hasQueuedOpinion = useIdsWithQueuedOpinion().includes(request.id);
-  if (replyDraft) return <ReplyComposer caseData={caseData} initialDraft={replyDraft} />;
+  if (replyDraft) return <ReplyComposer caseData={caseData} storedDraft={replyDraft} />;
 
   const isFinished = record !== undefined && isFinalStatus(record.status);
   return (

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { collectFieldErrors } from '@tele/contract/common';
 import { newReplySchema } from '@tele/contract/requests';
 import { FormikProvider, useFormik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/language';
@@ -24,10 +25,10 @@ import type { CaseData } from './use-case';
 
 interface Props {
   caseData: CaseData;
-  initialDraft: ReplyDraft;
+  storedDraft: ReplyDraft;
 }
 
-export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
+export function ReplyComposer({ caseData, storedDraft }: Props): ReactElement {
   const session = useSession();
   const strings = {
     ...useStrings(commonStrings),
@@ -40,7 +41,7 @@ export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
   const requestId = caseData.request.id;
 
   const form = useFormik<ReplyDraft>({
-    initialValues: initialDraft,
+    initialValues: storedDraft,
     validate: (values) =>
       convertToFormikErrors(
         collectFieldErrors(newReplySchema.safeParse({ ...values, id: replyId }).error),
@@ -48,7 +49,20 @@ export function ReplyComposer({ caseData, initialDraft }: Props): ReactElement {
     onSubmit: (values): void => sending.run(values),
   });
   const draft = form.values;
-  const autosave = useAutosave(draft, (values) => saveReplyDraft(session, requestId, values));
+  const autosave = useAutosave(draft, (values) =>
+    saveReplyDraft(session, requestId, { ...values, composerId: replyId }),
+  );
+
+  // An alert can open the same case above this one, where the user goes on typing.
+  const isFocused = useIsFocused();
+  const loadedDraft = useRef(storedDraft);
+  const { setValues } = form;
+  useEffect(() => {
+    if (!isFocused || storedDraft === loadedDraft.current) return;
+    loadedDraft.current = storedDraft;
+    if (storedDraft.composerId !== replyId) void setValues(storedDraft);
+  }, [isFocused, storedDraft, replyId, setValues]);
+
   const sending = useAsyncAction((values: ReplyDraft) =>
     autosave.finishWith(() =>
       sendReply(session, caseData.request, newReplySchema.parse({ ...values, id: replyId })),

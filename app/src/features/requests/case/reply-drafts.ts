@@ -7,7 +7,10 @@ import { discardSelection } from '../../attachments/remove-attachments';
 import { buildSelection, readSelection } from '../../attachments/selections';
 import { getEnqueueOptions, type RequestReference } from '../enqueue-options';
 
-export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'>;
+export type ReplyDraft = Omit<NewReply, 'id' | 'keyImages'> & {
+  /** The composer that saved it last. */
+  composerId?: string;
+};
 export type QueuedReply = OutboxEntry<CommandInput<typeof requestRoutes.addReply>>;
 
 /** By request id. The composer is open for as long as the request has a row here. */
