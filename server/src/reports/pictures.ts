@@ -2,6 +2,7 @@ import type { SeriesLabel, SeriesManifest, Vector } from '@tele/contract/archive
 import type { AttachmentRecord } from '@tele/contract/attachments';
 import type { Reply } from '@tele/contract/requests';
 import { formatLength, formatWindow, type KeyImage } from '@tele/contract/viewer';
+import { clamp } from 'es-toolkit/math';
 import sharp from 'sharp';
 import { loadSeriesManifest } from '../archive/series-store';
 import { loadReadableAttachment } from '../attachments/access';
@@ -9,11 +10,13 @@ import { readAttachmentContent } from '../attachments/attachment-content';
 import type { Reader } from '../platform/feed/sources';
 import type { StorageServices } from '../platform/storage/services';
 import { renderKeyImage } from '../viewer/key-image-picture';
-import { requireFrame } from '../viewer/stored-series';
+import { requireFrameFormat } from '../viewer/stored-series';
 import { joinParts, type ReportLocale } from './locale';
 
 /** 300 dots per inch at the printed size. */
 const LONG_SIDE_PX = 1000;
+/** A PDF reader would draw a smaller slice as visible squares. */
+const MIN_SLICE_SIDE_PX = 512;
 const PHOTO_QUALITY = 85;
 
 export interface Picture {
@@ -84,9 +87,12 @@ async function loadKeyImagePicture(
 ): Promise<Picture> {
   const series = await loadSeriesManifest(reader.db, keyImage.attachmentId);
   if (!series) return { caption: locale.texts.keyImageWithheld };
+  const { rows, columns } = requireFrameFormat(series.manifest, keyImage);
+  // Enlarging a slice adds no detail, and takes ten times as long as encoding it.
+  const longSidePx = clamp(Math.max(rows, columns), MIN_SLICE_SIDE_PX, LONG_SIDE_PX);
   return {
     caption: describeKeyImage(keyImage, series.manifest, locale),
-    jpeg: await renderKeyImage(storage, series, keyImage, LONG_SIDE_PX),
+    jpeg: await renderKeyImage(storage, series, keyImage, longSidePx),
   };
 }
 
@@ -97,14 +103,14 @@ function describeKeyImage(
 ): string {
   const { texts, language } = locale;
   const { stackIndex, frameIndex, window, measurement } = keyImage;
-  const format = manifest.formats[requireFrame(manifest, keyImage).formatIndex];
+  const format = requireFrameFormat(manifest, keyImage);
   const slice = joinParts([
     manifest.stacks[stackIndex]?.label,
     texts.slice(frameIndex + 1),
-    format?.sampleType !== 'rgb8' && formatWindow(window, language),
+    format.sampleType !== 'rgb8' && formatWindow(window, language),
     measurement && formatLength(measurement, language),
-    format?.isLossy && texts.lossy,
-    format?.orientation && describeSides(format.orientation.right, locale),
+    format.isLossy && texts.lossy,
+    format.orientation && describeSides(format.orientation.right, locale),
   ]);
   return `${describeSeries(manifest, locale)}\n${slice}`;
 }

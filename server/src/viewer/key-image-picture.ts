@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { decodeFrame } from '../archive/transcode/htj2k';
 import type { StorageServices } from '../platform/storage/services';
 import { readFrameSegments } from './segments';
-import { requireFrame, type StoredSeries } from './stored-series';
+import { requireFrameFormat, type StoredSeries } from './stored-series';
 
 type FrameView = Omit<KeyImage, 'id' | 'attachmentId'>;
 
@@ -25,10 +25,7 @@ export async function renderKeyImage(
   keyImage: FrameView,
   longSidePx: number,
 ): Promise<Buffer> {
-  const { formatIndex } = requireFrame(series.manifest, keyImage);
-  const format = series.manifest.formats[formatIndex];
-  if (!format) throw new Error(`The manifest has no format ${formatIndex}`);
-
+  const format = requireFrameFormat(series.manifest, keyImage);
   const level = chooseLevel(format, longSidePx);
   const levels = RESOLUTION_LEVELS.slice(0, level + 1);
   const segments = await readFrameSegments(storage, series, keyImage, levels);

@@ -1,4 +1,4 @@
-import type { ManifestFrame, SeriesManifest } from '@tele/contract/archive';
+import type { FrameFormat, ManifestFrame, SeriesManifest } from '@tele/contract/archive';
 import type { FramePosition } from '@tele/contract/viewer';
 import { loadSeriesManifest } from '../archive/series-store';
 import { loadReadableAttachment } from '../attachments/access';
@@ -29,4 +29,11 @@ export function requireFrame(
   const frame = manifest.stacks[stackIndex]?.frames[frameIndex];
   if (frame) return frame;
   throw createValidationError({ frameIndex: `stack ${stackIndex} has no frame ${frameIndex}` });
+}
+
+export function requireFrameFormat(manifest: SeriesManifest, position: FramePosition): FrameFormat {
+  const { formatIndex } = requireFrame(manifest, position);
+  const format = manifest.formats[formatIndex];
+  if (format) return format;
+  throw new Error(`The manifest has no format ${formatIndex}`);
 }

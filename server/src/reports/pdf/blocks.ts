@@ -18,12 +18,14 @@ const PICTURE_HEIGHT = 200;
 const EMPTY_FRAME_HEIGHT = 40;
 /** A taller field may continue on the next page. */
 const MAX_UNBROKEN_FIELD_HEIGHT = 100;
+/** This many characters exceed MAX_UNBROKEN_FIELD_HEIGHT, so the rest need not be measured. */
+const MAX_MEASURED_LENGTH = 1200;
 
 /** A part of the page body, drawn at `document.y`. */
 export interface Block {
   /** The space that must remain for the block to start on the current page. */
   minHeight: number;
-  draw(): void;
+  draw(): Promise<void>;
 }
 
 /** Puts a ruled heading above `block`, so that the heading never ends a page. */
@@ -31,14 +33,14 @@ export function prependHeading(document: PDFKit.PDFDocument, title: string, bloc
   const titleHeight = measureTextHeight(document, title, TEXT_STYLES.heading, CONTENT_WIDTH);
   return {
     minHeight: SECTION_GAP + titleHeight + ROW_GAP + block.minHeight,
-    draw() {
-      drawText(document, title, TEXT_STYLES.heading, { y: document.y + SECTION_GAP });
+    async draw() {
+      await drawText(document, title, TEXT_STYLES.heading, { y: document.y + SECTION_GAP });
       document
         .moveTo(PAGE_MARGIN, document.y)
         .lineTo(PAGE_MARGIN + CONTENT_WIDTH, document.y)
         .stroke(COLORS.divider);
       document.y += ROW_GAP;
-      block.draw();
+      await block.draw();
     },
   };
 }
@@ -48,15 +50,15 @@ export function createFieldBlock(document: PDFKit.PDFDocument, field: Field): Bl
   const valueStyle = field.isEmphasized ? TEXT_STYLES.strong : TEXT_STYLES.body;
   const labelHeight = measureTextHeight(document, label, TEXT_STYLES.label, LABEL_WIDTH);
   const valueHeight =
-    measureTextHeight(document, value, valueStyle, VALUE_BOX.width) +
+    measureTextHeight(document, value.slice(0, MAX_MEASURED_LENGTH), valueStyle, VALUE_BOX.width) +
     (note ? measureTextHeight(document, note, TEXT_STYLES.note, VALUE_BOX.width) : 0);
   return {
     minHeight: Math.min(Math.max(labelHeight, valueHeight), MAX_UNBROKEN_FIELD_HEIGHT),
-    draw() {
+    async draw() {
       const { y } = document;
-      drawText(document, label, TEXT_STYLES.label, { width: LABEL_WIDTH });
-      drawText(document, value, valueStyle, { ...VALUE_BOX, y });
-      if (note) drawText(document, note, TEXT_STYLES.note, VALUE_BOX);
+      await drawText(document, label, TEXT_STYLES.label, { width: LABEL_WIDTH });
+      await drawText(document, value, valueStyle, { ...VALUE_BOX, y });
+      if (note) await drawText(document, note, TEXT_STYLES.note, VALUE_BOX);
       document.y += Math.max(labelHeight - valueHeight, 0) + ROW_GAP;
     },
   };
@@ -71,7 +73,7 @@ export function createPictureRowBlock(document: PDFKit.PDFDocument, pictures: Pi
   const height = captionOffset + Math.max(...captionHeights) + COLUMN_GAP;
   return {
     minHeight: height,
-    draw() {
+    async draw() {
       const { y } = document;
       for (const [index, { jpeg, caption }] of pictures.entries()) {
         const x = PAGE_MARGIN + index * (PICTURE_WIDTH + COLUMN_GAP);
@@ -81,7 +83,7 @@ export function createPictureRowBlock(document: PDFKit.PDFDocument, pictures: Pi
           document.rect(x, y, PICTURE_WIDTH, frameHeight).stroke(COLORS.divider);
         }
         const captionBox = { x, y: y + captionOffset, width: PICTURE_WIDTH };
-        drawText(document, caption, TEXT_STYLES.note, captionBox);
+        await drawText(document, caption, TEXT_STYLES.note, captionBox);
       }
       document.y = y + height;
     },

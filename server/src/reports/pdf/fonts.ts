@@ -12,10 +12,11 @@ const FONT_MODULES = {
 };
 export type FontName = keyof typeof FONT_MODULES;
 
-const readFontFile = memoize((name: FontName) =>
-  readFileSync(createRequire(import.meta.url).resolve(FONT_MODULES[name])),
-);
-const loadFont = memoize((name: FontName) => parseFont(readFontFile(name)) as Font);
+/** Reports share each parsed font, because decoding its tables takes longer than a usual layout. */
+const loadFont = memoize((name: FontName) => {
+  const path = createRequire(import.meta.url).resolve(FONT_MODULES[name]);
+  return parseFont(readFileSync(path)) as Font;
+});
 
 export function hasGlyphs(name: FontName, text: string): boolean {
   const font = loadFont(name);
@@ -24,6 +25,7 @@ export function hasGlyphs(name: FontName, text: string): boolean {
 
 export function registerFonts(document: PDFKit.PDFDocument): void {
   for (const name of Object.keys(FONT_MODULES) as FontName[]) {
-    document.registerFont(name, readFontFile(name));
+    // @ts-expect-error pdfkit accepts a fontkit font, which @types/pdfkit does not declare yet.
+    document.registerFont(name, loadFont(name));
   }
 }

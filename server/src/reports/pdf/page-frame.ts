@@ -28,42 +28,49 @@ export function computePageMargins(
  * Identifies every page, because printed pages get mixed. `continuedTitles` has, for each page, the
  * title of the section that continues from the page before.
  */
-export function drawPageFrames(
+export async function drawPageFrames(
   document: PDFKit.PDFDocument,
   report: CaseReport,
   continuedTitles: (string | undefined)[],
-): void {
+): Promise<void> {
   const { texts } = report.locale;
   for (const [pageIndex, title] of continuedTitles.entries()) {
     document.switchToPage(pageIndex);
     // Text below the bottom margin would start a new page.
     document.page.margins.bottom = 0;
-    drawIdentityBand(document, report);
+    await drawIdentityBand(document, report);
     if (title) {
       const y = document.page.margins.top - CONTINUATION_OFFSET;
-      drawText(document, texts.continued(title), TEXT_STYLES.label, { y });
+      await drawText(document, texts.continued(title), TEXT_STYLES.label, { y });
     }
-    drawFooter(document, report, texts.page(pageIndex + 1, continuedTitles.length));
+    await drawFooter(document, report, texts.page(pageIndex + 1, continuedTitles.length));
   }
 }
 
-function drawIdentityBand(document: PDFKit.PDFDocument, report: CaseReport): void {
+async function drawIdentityBand(document: PDFKit.PDFDocument, report: CaseReport): Promise<void> {
   const { name, traits } = describePatient(report);
   document
     .rect(PAGE_MARGIN, BAND_TOP, CONTENT_WIDTH, measureBandHeight(document, report))
     .fill(COLORS.accentSurface);
-  drawText(document, name, TEXT_STYLES.strong, { ...BAND_TEXT_BOX, y: BAND_TOP + BAND_PADDING });
-  drawText(document, traits, TEXT_STYLES.body, BAND_TEXT_BOX);
+  await drawText(document, name, TEXT_STYLES.strong, {
+    ...BAND_TEXT_BOX,
+    y: BAND_TOP + BAND_PADDING,
+  });
+  await drawText(document, traits, TEXT_STYLES.body, BAND_TEXT_BOX);
 }
 
-function drawFooter(document: PDFKit.PDFDocument, report: CaseReport, pageLabel: string): void {
+async function drawFooter(
+  document: PDFKit.PDFDocument,
+  report: CaseReport,
+  pageLabel: string,
+): Promise<void> {
   const { texts, timeZone, formatInstant } = report.locale;
   const lines = [
     joinParts([pageLabel, texts.title, report.request.id]),
     texts.generated(formatInstant(report.generatedAt), timeZone),
   ];
   const y = document.page.height - FOOTER_HEIGHT;
-  drawText(document, lines.join('\n'), TEXT_STYLES.note, { y });
+  await drawText(document, lines.join('\n'), TEXT_STYLES.note, { y });
 }
 
 function measureBandHeight(document: PDFKit.PDFDocument, report: CaseReport): number {

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { chunk } from 'es-toolkit/array';
 import PDFDocument from 'pdfkit';
 import type { CaseReport } from '../case-report';
@@ -34,30 +33,27 @@ export async function renderPdf(report: CaseReport): Promise<Buffer> {
   document.on('pageAdded', () => continuedTitles.push(continuedTitle));
 
   document.addPage(pageOptions);
-  drawText(document, texts.title, TEXT_STYLES.title);
+  await drawText(document, texts.title, TEXT_STYLES.title);
   for (const section of listSections(report)) {
     const title = texts[section.name];
     continuedTitle = undefined;
-    for (const block of createSectionBlocks(document, title, section)) {
+    for (const content of createSectionBlocks(document, section)) {
+      const block = continuedTitle ? content : prependHeading(document, title, content);
       if (document.y + block.minHeight > document.page.maxY()) document.addPage(pageOptions);
       continuedTitle = title;
-      block.draw();
-      // Layout is synchronous, and a long report must not delay an alert.
-      await yieldToEventLoop();
+      await block.draw();
     }
   }
-  drawPageFrames(document, report, continuedTitles);
+  await drawPageFrames(document, report, continuedTitles);
   document.end();
   return buffer(document);
 }
 
-function createSectionBlocks(
+/** One at a time, because creating a block measures its text on the event loop. */
+function* createSectionBlocks(
   document: PDFKit.PDFDocument,
-  title: string,
   { fields, pictures }: Section,
-): Block[] {
-  return [
-    ...fields.map((field) => createFieldBlock(document, field)),
-    ...chunk(pictures, PICTURES_PER_ROW).map((row) => createPictureRowBlock(document, row)),
-  ].map((block, index) => (index === 0 ? prependHeading(document, title, block) : block));
+): Generator<Block> {
+  for (const field of fields) yield createFieldBlock(document, field);
+  for (const row of chunk(pictures, PICTURES_PER_ROW)) yield createPictureRowBlock(document, row);
 }

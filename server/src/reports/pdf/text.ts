@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { splitParagraphs } from '../paragraphs';
 import { CONTENT_WIDTH, PAGE_MARGIN, type TextStyle } from './styles';
 import { splitTextRuns } from './text-runs';
@@ -16,12 +17,12 @@ interface TextBox {
 }
 
 /** Wraps `text`, continues it on new pages as needed, and leaves `document.y` below it. */
-export function drawText(
+export async function drawText(
   document: PDFKit.PDFDocument,
   text: string,
   style: TextStyle,
   { x = PAGE_MARGIN, y = document.y, width = CONTENT_WIDTH }: TextBox = {},
-): void {
+): Promise<void> {
   document.fontSize(style.size).fillColor(style.color);
   document.y = y;
   for (const paragraph of splitParagraphs(text)) {
@@ -37,6 +38,8 @@ export function drawText(
         // With `features`, pdfkit shapes the run as a whole, which orders its words right to left.
         features: run.isRightToLeft ? [] : undefined,
       });
+      // Layout is synchronous, and a long text must not delay an alert.
+      await yieldToEventLoop();
     }
   }
 }
