@@ -23,6 +23,12 @@ test('another server finishes the import of a killed process', async () => {
   await region.restartServer();
 
   await importingProcess.stop();
+  // Skips the wait for the killed process's lease to expire.
+  await region.db
+    .updateTable('jobs')
+    .set({ leaseExpiresAt: new Date(0) })
+    .where('key', '=', attachmentId)
+    .execute();
   releaseInstance();
 
   expect(await region.finishImport(attachmentId)).toMatchObject({ state: 'ready', frameCount: 3 });

@@ -66,9 +66,12 @@ function splitByKey<Frame>(frames: Frame[], getKey: (frame: Frame) => unknown): 
 }
 
 function splitByOrientation<Frame extends SeriesFrame>(frames: Frame[]): Frame[][] {
-  const groups = splitByKey(frames, (frame) =>
-    frames.findIndex((other) => isSameOrientation(frame.format, other.format)),
-  );
+  const groups: [Frame, ...Frame[]][] = [];
+  for (const frame of frames) {
+    const group = groups.find(([first]) => isSameOrientation(frame.format, first.format));
+    if (group) group.push(frame);
+    else groups.push([frame]);
+  }
   const [singleFrames, volumes] = partition(groups, (group) => group.length === 1);
   return singleFrames.length > MAX_SINGLE_FRAME_STACK_COUNT
     ? [...volumes, singleFrames.flat()]
