@@ -36,7 +36,8 @@ async function checkSeries(inputPath: string): Promise<PathReport> {
 
   const refused: PathReport['refused'] = [];
   for (const [index, file] of fileNames.entries()) {
-    const instance = await transcodeInstance(await readFile(path.join(directory, file)));
+    const bytes = await readFile(path.join(directory, file));
+    const instance = await transcodeInstance(bytes, { keepsStoredValues: true });
     if (instance.refusal) refused.push({ file, reason: instance.refusal.reason });
     await builder.addInstance(index, instance);
   }

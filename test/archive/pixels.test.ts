@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { writeInstance, type InstanceContent } from '../../dev/stand-ins/archive/series';
 import { createFrameDecoder, type FrameDecoder } from '../../pages/viewer/src/pixels/frame-decoder';
 import { transcodeInstance } from '../../server/src/archive/transcode/transcode-instance';
-import { compressInstance } from './compress-instance';
+import { compressInstance, encapsulateCodestream } from './compress-instance';
 
 const EIGHT_BITS = { BitsAllocated: 8, BitsStored: 8, HighBit: 7 };
 const TWO_COLOR_PIXELS = { ...EIGHT_BITS, Rows: 1, SamplesPerPixel: 3 };
@@ -11,6 +11,15 @@ const RAMP = {
   Columns: 48,
   PixelRepresentation: 1,
   pixels: Int16Array.from({ length: 64 * 48 }, (_value, index) => index - 1024),
+};
+const RGB_RAMP = {
+  ...EIGHT_BITS,
+  Rows: 64,
+  Columns: 48,
+  SamplesPerPixel: 3,
+  PhotometricInterpretation: 'RGB',
+  PlanarConfiguration: 0,
+  pixels: Uint8Array.from({ length: 64 * 48 * 3 }, (_value, index) => index),
 };
 
 let decodeFrame: FrameDecoder;
@@ -23,9 +32,19 @@ async function transcodeFrame(content: InstanceContent) {
 }
 
 /** The samples that the viewer gets for the first frame of `file`. */
-async function readSamples(file: Uint8Array) {
-  const [frame] = (await transcodeInstance(file)).frames;
+async function readSamples(...parameters: Parameters<typeof transcodeInstance>) {
+  const [frame] = (await transcodeInstance(...parameters)).frames;
   return [...decodeFrame(frame.segments, frame.format.sampleType).samples];
+}
+
+/** `firstInput` is written unsigned, as an implicit VR file is parsed. */
+function buildLutSequence(firstInput: number, entries: number[]) {
+  return [
+    {
+      LUTDescriptor: [entries.length, firstInput & 0xffff, 16],
+      LUTData: Uint16Array.from(entries).buffer,
+    },
+  ];
 }
 
 describe('grey values', () => {
@@ -49,10 +68,19 @@ describe('grey values', () => {
     expect([...decodeFrame(segments, 'uint8').samples]).toEqual([0, 1, 0, 1]);
   });
 
-  test('MONOCHROME1 is marked as inverted', async () => {
-    const { format } = await transcodeFrame({ PhotometricInterpretation: 'MONOCHROME1' });
+  test.each([
+    { PhotometricInterpretation: 'MONOCHROME1' },
+    { PresentationLUTShape: 'INVERSE' },
+    { PhotometricInterpretation: 'MONOCHROME1', PresentationLUTShape: 'INVERSE' },
+  ])('%j is marked as inverted', async (attributes) => {
+    expect((await transcodeFrame(attributes)).format.isInverted).toBe(true);
+  });
 
-    expect(format.isInverted).toBe(true);
+  test('HighBit locates the stored bits of a compressed word', async () => {
+    const pixels = Uint16Array.of(0x0010, 0x0020, 0x8000, 0xfff0);
+    const file = await compressInstance({ BitsStored: 12, HighBit: 15, pixels }, 'RleLossless');
+
+    expect(await readSamples(file)).toEqual([1, 2, 2048, 4095]);
   });
 
   test('any 16-bit image reaches the viewer unchanged', () =>
@@ -85,6 +113,86 @@ describe('grey values', () => {
   });
 });
 
+describe('a Modality LUT', () => {
+  const CONTENT = {
+    PixelRepresentation: 1,
+    ModalityLUTSequence: buildLutSequence(-1, [10, 500, 60_000]),
+    pixels: Int16Array.of(-5, -1, 0, 7),
+  };
+
+  test('maps signed values, and clamps those outside it', async () => {
+    expect(await readSamples(writeInstance(CONTENT))).toEqual([10, 10, 500, 60_000]);
+  });
+
+  test('can hold two 8-bit entries in a word', async () => {
+    const file = writeInstance({
+      ModalityLUTSequence: [
+        { LUTDescriptor: [4, 0, 8], LUTData: Uint8Array.of(5, 7, 9, 255).buffer },
+      ],
+      pixels: Uint16Array.of(0, 1, 2, 3),
+    });
+
+    expect(await readSamples(file)).toEqual([5, 7, 9, 255]);
+  });
+
+  test('replaces the rescale', async () => {
+    const { format } = await transcodeFrame({ ...CONTENT, RescaleIntercept: -1024 });
+
+    expect(format).toMatchObject({ rescaleIntercept: 0, isHounsfield: false });
+  });
+
+  test('is not applied to an angiogram', async () => {
+    const file = writeInstance({ ...CONTENT, Modality: 'XA' });
+
+    expect(await readSamples(file)).toEqual([...CONTENT.pixels]);
+  });
+
+  test('is left out with keepsStoredValues', async () => {
+    const samples = await readSamples(writeInstance(CONTENT), { keepsStoredValues: true });
+
+    expect(samples).toEqual([...CONTENT.pixels]);
+  });
+});
+
+describe('the default window', () => {
+  const LINEAR_ENTRIES = Array.from({ length: 101 }, (_entry, index) => index * 40);
+
+  test('follows a VOI LUT, whose inputs are rescaled values', async () => {
+    const VOILUTSequence = buildLutSequence(-20, LINEAR_ENTRIES);
+
+    const { window } = await transcodeFrame({ RescaleIntercept: -1024, VOILUTSequence });
+
+    expect(window).toEqual({ width: 100, level: 30 });
+  });
+
+  test('is inverted by a descending VOI LUT', async () => {
+    const VOILUTSequence = buildLutSequence(0, LINEAR_ENTRIES.toReversed());
+
+    expect(await transcodeFrame({ VOILUTSequence })).toMatchObject({
+      window: { width: 100, level: 50 },
+      format: { isInverted: true },
+    });
+  });
+
+  test('is widened to cover the tails of a sigmoid', async () => {
+    const attributes = { WindowWidth: 1000, WindowCenter: 200, VOILUTFunction: 'SIGMOID' };
+
+    const { window } = await transcodeFrame(attributes);
+
+    expect(window).toEqual({ width: expect.closeTo(1373, 0), level: 200 });
+  });
+
+  test('leaves pixel padding out of the range of values', async () => {
+    const { window } = await transcodeFrame({
+      PixelRepresentation: 1,
+      PixelPaddingValue: 0x8000,
+      pixels: Int16Array.of(-32768, 0, 50, 99),
+    });
+
+    expect(window).toEqual({ width: 100, level: 50 });
+  });
+});
+
 describe('colour', () => {
   test('planar RGB is interleaved', async () => {
     const file = writeInstance({
@@ -93,6 +201,18 @@ describe('colour', () => {
       PlanarConfiguration: 1,
       pixels: Uint8Array.of(1, 4, 2, 5, 3, 6),
     });
+
+    expect(await readSamples(file)).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
+  test('JPEG-LS with one scan for each component is interleaved', async () => {
+    // RGB 1,2,3 and 4,5,6, compressed by DCMTK's `dcmcjpls --interleave-none`.
+    const codestream = Buffer.from(
+      'ffd8fff70011080001000203011100021100031100ffda000801010000000055ffda000801020000000075ffda00080103000000002a80ffffd9feffdde000000000',
+      'hex',
+    );
+    const content = { ...TWO_COLOR_PIXELS, PhotometricInterpretation: 'RGB' };
+    const file = encapsulateCodestream(content, 'JpegLsLossless', codestream);
 
     expect(await readSamples(file)).toEqual([1, 2, 3, 4, 5, 6]);
   });
@@ -188,6 +308,16 @@ describe('refusals', () => {
       expect(refusal.reason).toBe('The codestream header disagrees with Rows and Columns');
     },
   );
+
+  test.each([
+    [{ offset: 40, value: 15 }, 'JPEG 2000 colour of 16 bits is not supported'],
+    [{ offset: 44, value: 2 }, 'JPEG 2000 with subsampled chroma is not supported'],
+  ])('a SIZ segment with %j is refused: %s', async ({ offset, value }, expectedReason) => {
+    const file = Buffer.from(await compressInstance(RGB_RAMP, 'Jpeg2000Lossless'));
+    file[file.indexOf(Buffer.from([0xff, 0x51])) + offset] = value;
+
+    expect((await transcodeInstance(file)).refusal.reason).toBe(expectedReason);
+  });
 
   test('frames that total too many pixels are refused', async () => {
     const file = writeInstance({ Rows: 5000, Columns: 5000, NumberOfFrames: 2000 });

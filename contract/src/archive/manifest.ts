@@ -24,7 +24,7 @@ const frameFormatSchema = z.object({
   columns: z.int(),
   /** What the codestream decodes to: stored grey values with their sign, or interleaved RGB. */
   sampleType: z.enum(['uint8', 'uint16', 'int16', 'rgb8']),
-  /** MONOCHROME1: the lowest value is white. */
+  /** The lowest value is white, as in MONOCHROME1. */
   isInverted: z.boolean(),
   rescaleSlope: z.number(),
   rescaleIntercept: z.number(),

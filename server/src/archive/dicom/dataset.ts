@@ -44,11 +44,14 @@ const TAGS = {
   BitsStored: '00280101',
   HighBit: '00280102',
   PixelRepresentation: '00280103',
+  PixelPaddingValue: '00280120',
+  PixelPaddingRangeLimit: '00280121',
   WindowCenter: '00281050',
   WindowWidth: '00281051',
   RescaleIntercept: '00281052',
   RescaleSlope: '00281053',
   RescaleType: '00281054',
+  VOILUTFunction: '00281056',
   RedPaletteColorLookupTableDescriptor: '00281101',
   RedPaletteColorLookupTableData: '00281201',
   GreenPaletteColorLookupTableData: '00281202',
@@ -57,8 +60,13 @@ const TAGS = {
   SegmentedGreenPaletteColorLookupTableData: '00281222',
   SegmentedBluePaletteColorLookupTableData: '00281223',
   LossyImageCompression: '00282110',
+  ModalityLUTSequence: '00283000',
+  LUTDescriptor: '00283002',
+  LUTData: '00283006',
+  VOILUTSequence: '00283010',
   GeBlockCreator: '00430010',
   GeBValue: '00431039',
+  PresentationLUTShape: '20500020',
   SharedFunctionalGroupsSequence: '52009229',
   PerFrameFunctionalGroupsSequence: '52009230',
   FloatPixelData: '7FE00008',
@@ -89,6 +97,11 @@ export function readNumbers(dataset: Dataset, keyword: Keyword): number[] {
 
 export function readNumber(dataset: Dataset, keyword: Keyword): number | undefined {
   return readNumbers(dataset, keyword)[0];
+}
+
+/** For an attribute whose VR is US or SS, which an implicit VR file does not tell apart. */
+export function castWord(word: number, isSigned: boolean): number {
+  return isSigned ? (word << 16) >> 16 : word & 0xffff;
 }
 
 export function readBuffers(dataset: Dataset, keyword: Keyword): Buffer[] {

@@ -1,6 +1,6 @@
 import type * as Codecs from 'dcmjs-codecs';
 import { readBuffers, readFrameCount, type Dataset } from '../dicom/dataset';
-import { readJpeg2000SampleCount, readJpegSampleCount } from './codestream-header';
+import { hasOneComponentPerScan, readJpeg2000Header, readJpegHeader } from './codestream-header';
 import { countFrameSamples, type PixelLayout, type RawFrame } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
@@ -41,17 +41,41 @@ export async function* decodeCompressedFrames(
     if (decoderName === 'decodeJpeg' && encodedFrame.lastIndexOf(END_MARKER) < 0) {
       throw new InstanceRefusal('damaged', 'The JPEG data is truncated');
     }
-    if (decoderName !== 'decodeRle') assertExpectedSize(encodedFrame, decoderName, layout);
-    yield describeDecodedFrame(runDecoder(codecs, decoderName, encodedFrame, layout), layout);
+    const decodedLayout = readDecodedLayout(encodedFrame, decoderName, layout);
+    yield describeDecodedFrame(
+      runDecoder(codecs, decoderName, encodedFrame, layout),
+      decodedLayout,
+    );
   }
 }
 
-/** A decoder allocates what the codestream declares, which can be gigabytes in a tiny file. */
-function assertExpectedSize(codestream: Buffer, name: DecoderName, layout: PixelLayout): void {
-  const readSampleCount = name === 'decodeJpeg2000' ? readJpeg2000SampleCount : readJpegSampleCount;
-  if (readSampleCount(codestream) !== countFrameSamples(layout)) {
+/** Describes the decoder's output, and refuses a codestream that it would mishandle. */
+function readDecodedLayout(
+  codestream: Buffer,
+  name: DecoderName,
+  layout: PixelLayout,
+): PixelLayout {
+  if (name === 'decodeRle') return { ...layout, isPlanar: false };
+  const isJpeg2000 = name === 'decodeJpeg2000';
+  const header = isJpeg2000 ? readJpeg2000Header(codestream) : readJpegHeader(codestream);
+  // A decoder allocates what the codestream declares, which can be gigabytes in a tiny file.
+  if (header?.sampleCount !== countFrameSamples(layout)) {
     throw new InstanceRefusal('damaged', 'The codestream header disagrees with Rows and Columns');
   }
+  // The decoder would keep only the low byte of each sample.
+  if (isJpeg2000 && layout.samplesPerPixel > 1 && header.precision > 8) {
+    const message = `JPEG 2000 colour of ${header.precision} bits is not supported`;
+    throw new InstanceRefusal('unsupported', message);
+  }
+  if (header.isSubsampled) {
+    throw new InstanceRefusal('unsupported', 'JPEG 2000 with subsampled chroma is not supported');
+  }
+  return {
+    ...layout,
+    // A codestream holds either whole words or only their stored bits.
+    highBit: layout.highBit < header.precision ? layout.highBit : layout.bitsStored - 1,
+    isPlanar: name === 'decodeJpegLs' && hasOneComponentPerScan(codestream),
+  };
 }
 
 /** On demand, since a thread that meets only uncompressed files needs no decoder. */
@@ -91,7 +115,7 @@ function describeDecodedFrame(bytes: Uint8Array, layout: PixelLayout): RawFrame 
   const bitsStored = Math.min(layout.bitsStored, bitsAllocated);
   return {
     bytes: bytes.subarray(0, (sampleCount * bitsAllocated) / 8),
-    layout: { ...layout, bitsAllocated, bitsStored, highBit: bitsStored - 1, isPlanar: false },
+    layout: { ...layout, bitsAllocated, bitsStored },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { DisplayWindow, FrameFormat, Vector } from '@tele/contract/archive';
 import { readNumber, readNumbers, readText, type Dataset } from '../dicom/dataset';
+import { chooseDefaultWindow } from './default-window';
 import type { FramePixels } from './samples';
 
 /** JPEG's DCT processes always lose detail. */
@@ -29,10 +30,11 @@ export interface FrameAttributes {
 /** `dataset` holds the attributes of one frame, as `flattenFrameAttributes` returns them. */
 export function readFrameAttributes(dataset: Dataset, pixels: FramePixels): FrameAttributes {
   const format = readFormat(dataset, pixels);
+  const { width, level } = chooseDefaultWindow(dataset, pixels, format);
   const instanceNumber = readNumber(dataset, 'InstanceNumber');
   return {
-    format,
-    window: readWindow(dataset, format) ?? computeFullWindow(pixels, format),
+    format: width < 0 ? { ...format, isInverted: !format.isInverted } : format,
+    window: { width: Math.abs(width), level },
     instanceNumber: Number.isSafeInteger(instanceNumber) ? Number(instanceNumber) : null,
     position: convertToVector(readNumbers(dataset, 'ImagePositionPatient')),
     acquisition: {
@@ -47,18 +49,22 @@ export function readFrameAttributes(dataset: Dataset, pixels: FramePixels): Fram
   };
 }
 
-function readFormat(dataset: Dataset, { rows, columns, sampleType }: FramePixels): FrameFormat {
-  const isGrey = sampleType !== 'rgb8';
+function readFormat(dataset: Dataset, pixels: FramePixels): FrameFormat {
+  const { rows, columns, sampleType } = pixels;
+  const needsRescale = sampleType !== 'rgb8' && !pixels.isRescaled;
   // PixelSpacing gives the distance between rows first.
   const [y = 0, x = 0] = readNumbers(dataset, 'PixelSpacing');
   return {
     rows,
     columns,
     sampleType,
-    isInverted: readText(dataset, 'PhotometricInterpretation') === 'MONOCHROME1',
-    rescaleSlope: (isGrey && readNumber(dataset, 'RescaleSlope')) || 1,
-    rescaleIntercept: (isGrey && readNumber(dataset, 'RescaleIntercept')) || 0,
-    isHounsfield: isGrey && hasHounsfieldRescale(dataset),
+    // A file that has both describes one inversion twice.
+    isInverted:
+      readText(dataset, 'PhotometricInterpretation') === 'MONOCHROME1' ||
+      readText(dataset, 'PresentationLUTShape') === 'INVERSE',
+    rescaleSlope: (needsRescale && readNumber(dataset, 'RescaleSlope')) || 1,
+    rescaleIntercept: (needsRescale && readNumber(dataset, 'RescaleIntercept')) || 0,
+    isHounsfield: needsRescale && hasHounsfieldRescale(dataset),
     pixelSpacingMm: x > 0 && y > 0 ? { x, y } : null,
     orientation: readOrientation(dataset),
     sliceThicknessMm: readNumber(dataset, 'SliceThickness') ?? null,
@@ -94,21 +100,6 @@ function readOrientation(dataset: Dataset): FrameFormat['orientation'] {
 
 function convertToVector(values: number[]): Vector | null {
   return values.length === 3 ? (values as Vector) : null;
-}
-
-function readWindow(dataset: Dataset, format: FrameFormat): DisplayWindow | undefined {
-  const width = readNumber(dataset, 'WindowWidth') ?? 0;
-  const level = readNumber(dataset, 'WindowCenter');
-  const isUsable = format.sampleType !== 'rgb8' && width > 0 && level !== undefined;
-  return isUsable ? { width, level } : undefined;
-}
-
-function computeFullWindow(pixels: FramePixels, format: FrameFormat): DisplayWindow {
-  const { minValue, maxValue } = pixels;
-  return {
-    width: (maxValue - minValue + 1) * Math.abs(format.rescaleSlope),
-    level: ((minValue + maxValue + 1) / 2) * format.rescaleSlope + format.rescaleIntercept,
-  };
 }
 
 function readBValue(dataset: Dataset): number | undefined {

@@ -1,23 +1,36 @@
-import { clamp } from 'es-toolkit/math';
-import { readBuffers, readNumbers, type Dataset } from '../dicom/dataset';
+import { readBuffers, type Dataset } from '../dicom/dataset';
+import {
+  lookUpEntry,
+  MAX_ENTRY_COUNT,
+  readDescriptor,
+  readEntries,
+  readWords,
+} from './lookup-tables';
 import type { StoredValues } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
 const CHANNELS = ['Red', 'Green', 'Blue'] as const;
-const MAX_ENTRY_COUNT = 2 ** 16;
 const SegmentType = { discrete: 0, linear: 1 };
 
 /** Maps PALETTE COLOR `indexes` to interleaved 8-bit RGB. */
-export function applyPalette(dataset: Dataset, indexes: StoredValues): Uint8Array {
-  const [entryCount, firstIndex = 0] = readNumbers(dataset, 'RedPaletteColorLookupTableDescriptor');
-  const tables = CHANNELS.map((name) => readTable(dataset, name, entryCount || MAX_ENTRY_COUNT));
+export function applyPalette(
+  dataset: Dataset,
+  indexes: StoredValues,
+  isSigned: boolean,
+): Uint8Array {
+  const { entryCount, firstInput } = readDescriptor(
+    dataset,
+    'RedPaletteColorLookupTableDescriptor',
+    isSigned,
+  );
+  const tables = CHANNELS.map((name) => readTable(dataset, name, entryCount));
   // The descriptor's bit count is unreliable: 8-bit entries are often declared as 16-bit.
   const shift = tables.some((table) => table.some((entry) => entry > 255)) ? 8 : 0;
   const pixels = new Uint8Array(indexes.length * 3);
-  tables.forEach((table, channel) => {
+  tables.forEach((entries, channel) => {
+    const table = { firstInput, entries };
     indexes.forEach((index, pixel) => {
-      const entry = table[clamp(index - firstIndex, 0, table.length - 1)] ?? 0;
-      pixels[pixel * 3 + channel] = entry >> shift;
+      pixels[pixel * 3 + channel] = lookUpEntry(table, index) >> shift;
     });
   });
   return pixels;
@@ -29,14 +42,10 @@ function readTable(
   entryCount: number,
 ): number[] {
   const [bytes] = readBuffers(dataset, `${channel}PaletteColorLookupTableData`);
-  if (bytes) return bytes.length < entryCount * 2 ? [...bytes] : readWords(bytes);
+  if (bytes) return readEntries(bytes, entryCount);
   const [segments] = readBuffers(dataset, `Segmented${channel}PaletteColorLookupTableData`);
   if (segments) return expandSegments(readWords(segments));
   throw new InstanceRefusal('damaged', `The ${channel} palette is missing`);
-}
-
-function readWords(bytes: Buffer): number[] {
-  return Array.from({ length: bytes.length >> 1 }, (_word, index) => bytes.readUInt16LE(index * 2));
 }
 
 /** DICOM PS3.3 C.7.9.2. */

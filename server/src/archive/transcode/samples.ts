@@ -6,7 +6,7 @@ import { applyPalette } from './palette';
 import type { RawFrame, StoredValues } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
-interface ValueRange {
+export interface ValueRange {
   minValue: number;
   maxValue: number;
 }
@@ -14,6 +14,8 @@ interface ValueRange {
 export interface FramePixels
   extends ValueRange, Pick<FrameFormat, 'rows' | 'columns' | 'sampleType'> {
   samples: Samples;
+  /** A Modality LUT has replaced the stored values, and takes the place of the rescale. */
+  isRescaled?: boolean;
 }
 
 /** Converts a frame to stored grey values with their sign, or to interleaved 8-bit RGB. */
@@ -23,7 +25,7 @@ export function normalizeFrame(dataset: Dataset, frame: RawFrame): FramePixels {
   if (!photometric.startsWith('MONOCHROME')) {
     const samples =
       photometric === 'PALETTE COLOR'
-        ? applyPalette(dataset, values)
+        ? applyPalette(dataset, values, isSigned)
         : convertToRgb(values, frame.layout);
     return { rows, columns, samples, sampleType: 'rgb8', minValue: 0, maxValue: 255 };
   }

@@ -9,6 +9,7 @@ import { readIdentity, readSeriesLabel } from '../dicom/study-attributes';
 import { decodeCompressedFrames } from './compressed-frames';
 import { readFrameAttributes, type FrameAttributes } from './frame-attributes';
 import { encodeFrame, type Segments } from './htj2k';
+import { applyModalityTable } from './modality-table';
 import { isNativeTransferSyntax, readNativeFrames } from './native-frames';
 import { parseDicomFile } from './parse-file';
 import { readPixelLayout } from './pixel-layout';
@@ -37,7 +38,15 @@ export interface TranscodedInstance {
   refusal?: { code: RefusalCode; reason: string };
 }
 
-export async function transcodeInstance(file: Uint8Array): Promise<TranscodedInstance> {
+interface TranscodeOptions {
+  /** Leaves out the Modality LUT, so that the values can be compared with another decoder's. */
+  keepsStoredValues?: boolean;
+}
+
+export async function transcodeInstance(
+  file: Uint8Array,
+  options: TranscodeOptions = {},
+): Promise<TranscodedInstance> {
   let header: InstanceHeader | undefined;
   try {
     const dataset = parseDicomFile(file);
@@ -47,14 +56,17 @@ export async function transcodeInstance(file: Uint8Array): Promise<TranscodedIns
       label: readSeriesLabel(dataset),
       frameCount: readFrameCount(dataset),
     };
-    return { header, frames: await transcodeFrames(dataset) };
+    return { header, frames: await transcodeFrames(dataset, options) };
   } catch (error) {
     if (!(error instanceof InstanceRefusal)) throw error;
     return { header, frames: [], refusal: { code: error.code, reason: error.message } };
   }
 }
 
-async function transcodeFrames(dataset: Dataset): Promise<TranscodedFrame[]> {
+async function transcodeFrames(
+  dataset: Dataset,
+  { keepsStoredValues }: TranscodeOptions,
+): Promise<TranscodedFrame[]> {
   const layout = readPixelLayout(dataset);
   const frameCount = readFrameCount(dataset);
   if (frameCount > MAX_SERIES_FRAME_COUNT) {
@@ -70,8 +82,12 @@ async function transcodeFrames(dataset: Dataset): Promise<TranscodedFrame[]> {
 
   const frames: TranscodedFrame[] = [];
   for await (const rawFrame of readFrames(dataset, layout)) {
-    const pixels = normalizeFrame(dataset, rawFrame);
-    const attributes = readFrameAttributes(flattenFrameAttributes(dataset, frames.length), pixels);
+    const frameDataset = flattenFrameAttributes(dataset, frames.length);
+    const storedPixels = normalizeFrame(dataset, rawFrame);
+    const pixels = keepsStoredValues
+      ? storedPixels
+      : applyModalityTable(frameDataset, storedPixels);
+    const attributes = readFrameAttributes(frameDataset, pixels);
     frames.push({ ...attributes, segments: await encodeFrame(pixels) });
   }
   return frames;
