@@ -1,5 +1,6 @@
+import type { RouteOutput } from '@tele/contract/api';
 import type { SeriesManifest } from '@tele/contract/archive';
-import { viewerRoutes, type FramePosition, type SeriesOpening } from '@tele/contract/viewer';
+import { viewerRoutes, type FramePosition } from '@tele/contract/viewer';
 import { buildAttachmentAuditEntry } from '../attachments/audit-entry';
 import { recordAuditEvent } from '../platform/audit';
 import type { UserRouteCall } from '../platform/http/handlers';
@@ -15,7 +16,7 @@ const POSTER_SIDE_PX = 128;
 /** Every signed URL comes from here, so no slice can be decoded without an audit row. */
 export async function openSeries(
   call: UserRouteCall<typeof viewerRoutes.openSeries>,
-): Promise<SeriesOpening> {
+): Promise<RouteOutput<typeof viewerRoutes.openSeries>> {
   const { context, reader, user, input } = call;
   const { attachmentId } = input;
   const series = await loadReadableSeries(reader, attachmentId);
