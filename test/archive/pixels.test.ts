@@ -1,3 +1,4 @@
+import { getPhysicalSize } from '@tele/contract/viewer';
 import fc from 'fast-check';
 import { writeInstance, type InstanceContent } from '../../dev/stand-ins/archive/series';
 import { createFrameDecoder, type FrameDecoder } from '../../pages/viewer/src/pixels/frame-decoder';
@@ -250,6 +251,15 @@ describe('attributes', () => {
 
     expect(format.pixelSpacingMm).toEqual({ x: 0.5, y: 0.8 });
   });
+
+  test.each([{ PixelAspectRatio: [2, 1] }, { ImagerPixelSpacing: [0.4, 0.2] }])(
+    '%j makes a pixel twice as high as wide',
+    async (attributes) => {
+      const { format } = await transcodeFrame(attributes);
+
+      expect(getPhysicalSize(format)).toEqual({ width: 2, height: 4 });
+    },
+  );
 
   test('missing geometry is not invented', async () => {
     const { format } = await transcodeFrame({ ImageOrientationPatient: undefined });

@@ -32,6 +32,8 @@ const frameFormatSchema = z.object({
   isHounsfield: z.boolean(),
   /** `x` is the distance between adjacent columns, and `y` between adjacent rows. */
   pixelSpacingMm: z.object({ x: z.number(), y: z.number() }).nullable(),
+  /** A pixel's height over its width, for a frame without `pixelSpacingMm`. The default is 1. */
+  pixelAspectRatio: z.number().optional(),
   /** Patient directions (+x left, +y posterior, +z head) towards the right and bottom edges. */
   orientation: z.object({ right: vectorSchema, down: vectorSchema }).nullable(),
   sliceThicknessMm: z.number().nullable(),

@@ -19,10 +19,10 @@ export interface Size {
   height: number;
 }
 
-/** In millimetres, or in pixels for a frame without pixel spacing. */
+/** In millimetres, or in pixel widths for a frame without pixel spacing. */
 export function getPhysicalSize(
-  format: Pick<FrameFormat, 'rows' | 'columns' | 'pixelSpacingMm'>,
+  format: Pick<FrameFormat, 'rows' | 'columns' | 'pixelSpacingMm' | 'pixelAspectRatio'>,
 ): Size {
-  const { x, y } = format.pixelSpacingMm ?? UNIT_SPACING;
+  const { x, y } = format.pixelSpacingMm ?? { x: 1, y: format.pixelAspectRatio ?? 1 };
   return { width: format.columns * x, height: format.rows * y };
 }

@@ -9,7 +9,7 @@ export interface Camera {
 }
 
 export interface Viewport {
-  format: Pick<FrameFormat, 'rows' | 'columns' | 'pixelSpacingMm'>;
+  format: Pick<FrameFormat, 'rows' | 'columns' | 'pixelSpacingMm' | 'pixelAspectRatio'>;
   stageSize: Size;
   camera: Camera;
 }

@@ -1,5 +1,5 @@
 import type { DisplayWindow, FrameFormat, Vector } from '@tele/contract/archive';
-import { readNumber, readNumbers, readText, type Dataset } from '../dicom/dataset';
+import { readNumber, readNumbers, readText, type Dataset, type Keyword } from '../dicom/dataset';
 import { chooseDefaultWindow } from './default-window';
 import type { FramePixels } from './samples';
 
@@ -66,10 +66,18 @@ function readFormat(dataset: Dataset, pixels: FramePixels): FrameFormat {
     rescaleIntercept: (needsRescale && readNumber(dataset, 'RescaleIntercept')) || 0,
     isHounsfield: needsRescale && hasHounsfieldRescale(dataset),
     pixelSpacingMm: x > 0 && y > 0 ? { x, y } : null,
+    pixelAspectRatio:
+      readAspectRatio(dataset, 'PixelAspectRatio') ??
+      readAspectRatio(dataset, 'ImagerPixelSpacing'),
     orientation: readOrientation(dataset),
     sliceThicknessMm: readNumber(dataset, 'SliceThickness') ?? null,
     isLossy: isLossy(dataset),
   };
+}
+
+function readAspectRatio(dataset: Dataset, keyword: Keyword): number | undefined {
+  const [height = 0, width = 0] = readNumbers(dataset, keyword);
+  return height > 0 && width > 0 ? height / width : undefined;
 }
 
 function hasHounsfieldRescale(dataset: Dataset): boolean {
