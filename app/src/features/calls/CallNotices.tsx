@@ -3,7 +3,6 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDevice } from '../../device/context';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
 import { Banner } from '../../ui/Banner';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/Layout';
 import { createStylesHook } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
+import { useSettingsAction } from '../../ui/use-settings-action';
 import type { CallEnding } from './call-machine';
 import { callStrings } from './strings';
 
@@ -60,12 +60,6 @@ export function CameraFailureBanner({ failure }: { failure: CaptureFailure }): R
       action={failure === 'denied' ? settingsAction : undefined}
     />
   );
-}
-
-function useSettingsAction(): { label: string; onPress: () => void } | undefined {
-  const { openSettings } = useDevice();
-  const strings = useStrings(callStrings);
-  return openSettings && { label: strings.settings, onPress: () => void openSettings() };
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -11,7 +11,7 @@ import { Banner } from '../../ui/Banner';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { directoryStrings } from '../directory/strings';
+import { useAffiliationFormatter } from '../directory/use-affiliation-formatter';
 import { PatientBand } from '../patients/PatientBand';
 import { requestTable } from '../requests/tables';
 import { CallButton } from './CallButton';
@@ -29,7 +29,7 @@ interface Props {
 export function IncomingCallScreen({ call, isInCall, onAccept, onDecline }: Props): ReactElement {
   const { alarm } = useDevice();
   const strings = useStrings(callStrings);
-  const { professions } = useStrings(directoryStrings);
+  const formatAffiliation = useAffiliationFormatter();
   const request = useRow(requestTable, call.subject.id);
   const { caller, kind } = call;
   const kindIcon = kind === 'video' ? Video : Phone;
@@ -45,7 +45,7 @@ export function IncomingCallScreen({ call, isInCall, onAccept, onDecline }: Prop
           {caller.displayName}
         </Text>
         <Text color="muted" isCentered>
-          {`${professions[caller.profession]} · ${caller.establishmentName}`}
+          {formatAffiliation(caller)}
         </Text>
       </ScrollView>
       {isInCall && <Banner tone="warning" message={strings.endsCurrentCall} />}

@@ -27,7 +27,6 @@ export const callStrings = defineStrings({
     move: 'Move the call to the next corner',
     showCase: 'Show case',
     close: 'Close',
-    settings: 'Settings',
     statuses: {
       connecting: 'Connecting…',
       ringing: 'Calling…',
@@ -95,7 +94,6 @@ export const callStrings = defineStrings({
     move: 'Déplacer l’appel vers le coin suivant',
     showCase: 'Dossier',
     close: 'Fermer',
-    settings: 'Réglages',
     statuses: {
       connecting: 'Connexion…',
       ringing: 'Appel en cours…',

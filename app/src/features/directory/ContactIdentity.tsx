@@ -4,7 +4,7 @@ import { useStrings } from '../../i18n/language';
 import { Column } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Avatar } from './Avatar';
-import { directoryStrings } from './strings';
+import { useAffiliationFormatter } from './use-affiliation-formatter';
 
 /** The content of a row about one person. */
 export function ContactIdentity({
@@ -12,17 +12,16 @@ export function ContactIdentity({
 }: {
   contact: Professional & { groupNames?: string[] };
 }): ReactElement {
-  const { displayName, profession, establishmentName, groupNames = [] } = contact;
-  const { professions } = useStrings(directoryStrings);
+  const { displayName, groupNames = [] } = contact;
+  const formatAffiliation = useAffiliationFormatter();
   return (
     <>
       <Avatar displayName={displayName} />
       <Column gap="xxs" isFlexible>
         <Text variant="strong">{displayName}</Text>
-        <Text
-          variant="caption"
-          color="muted"
-        >{`${professions[profession]} · ${establishmentName}`}</Text>
+        <Text variant="caption" color="muted">
+          {formatAffiliation(contact)}
+        </Text>
         {groupNames.length > 0 && (
           <Text variant="caption" color="muted">
             {groupNames.join(' · ')}

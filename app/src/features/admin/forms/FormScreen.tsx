@@ -10,8 +10,9 @@ import { useAsyncAction } from '../../../runtime/use-async-action';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { convertToFormikErrors } from '../../../ui/form';
+import { LeaveGuard } from '../../../ui/LeaveGuard';
 import { Screen } from '../../../ui/Screen';
-import { DiscardGuard } from './DiscardGuard';
+import { adminStrings } from '../strings';
 
 interface Props<Values, Fields> extends PropsWithChildren {
   title: string;
@@ -29,6 +30,7 @@ export function FormScreen<Values extends object, Fields>(
   const { title, submitLabel, initialValues, parseValues, onSubmit, children } = props;
   const navigation = useAppNavigation();
   const strings = useStrings(commonStrings);
+  const { discardTitle } = useStrings(adminStrings);
   const saving = useAsyncAction(async (values: Values, helpers: FormikHelpers<Values>) => {
     const result = parseValues(values);
     try {
@@ -66,7 +68,7 @@ export function FormScreen<Values extends object, Fields>(
     <FormikProvider value={form}>
       <Screen title={title} onBack={() => navigation.goBack()} footer={footer}>
         {children}
-        <DiscardGuard isEnabled={form.dirty && !saving.isPending} />
+        {form.dirty && !saving.isPending && <LeaveGuard question={discardTitle} />}
       </Screen>
     </FormikProvider>
   );

@@ -1,10 +1,10 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
-import { useDevice } from '../../../device/context';
 import { useStrings } from '../../../i18n/language';
 import { useRow } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
 import { IconButton } from '../../../ui/IconButton';
+import { useSettingsAction } from '../../../ui/use-settings-action';
 import { RecordingBar } from '../voice/RecordingBar';
 import { voiceStrings } from '../voice/strings';
 import { useVoiceRecorder } from '../voice/use-voice-recorder';
@@ -14,7 +14,7 @@ import { useVoicePlayer } from '../voice/VoicePlayerScope';
 import { TextComposer } from './TextComposer';
 
 export function Composer({ conversationId }: { conversationId: string }): ReactElement {
-  const { openSettings } = useDevice();
+  const settingsAction = useSettingsAction();
   const strings = useStrings(voiceStrings);
   const player = useVoicePlayer();
   const { status, failure, startRecording, stopRecording } = useVoiceRecorder(conversationId);
@@ -23,10 +23,6 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   if (status === 'recording') return <RecordingBar onStop={stopRecording} />;
   if (voiceDraft) return <VoiceDraftBar draft={voiceDraft} />;
 
-  const settingsAction = openSettings && {
-    label: strings.openSettings,
-    onPress: () => void openSettings(),
-  };
   const recordButton = (
     <IconButton
       label={strings.record}

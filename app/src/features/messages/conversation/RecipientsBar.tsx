@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { sizes, spacing } from '../../../ui/tokens';
-import { directoryStrings } from '../../directory/strings';
+import { useAffiliationFormatter } from '../../directory/use-affiliation-formatter';
 import { groupStrings } from '../group/strings';
 import { findCorrespondent, listMembers } from '../participants';
 
@@ -18,14 +18,14 @@ export function RecipientsBar({ conversation }: { conversation: Conversation }):
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { userId } = useSession();
-  const { professions } = useStrings(directoryStrings);
+  const formatAffiliation = useAffiliationFormatter();
   const strings = useStrings(groupStrings);
 
   const correspondent = findCorrespondent(conversation, userId);
   if (correspondent) {
     return (
       <Text variant="caption" color="muted" style={styles.correspondent}>
-        {`${professions[correspondent.profession]} · ${correspondent.establishmentName}`}
+        {formatAffiliation(correspondent)}
       </Text>
     );
   }

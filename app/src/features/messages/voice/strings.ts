@@ -11,7 +11,6 @@ export const voiceStrings = defineStrings({
     send: 'Send the voice note',
     discard: 'Discard the voice note',
     discardTitle: 'Discard this voice note?',
-    openSettings: 'Settings',
     failures: {
       denied:
         'To record, allow this app to use the microphone in the settings of your phone or browser.',
@@ -30,7 +29,6 @@ export const voiceStrings = defineStrings({
     send: 'Envoyer le message vocal',
     discard: 'Supprimer le message vocal',
     discardTitle: 'Supprimer ce message vocal ?',
-    openSettings: 'Réglages',
     failures: {
       denied:
         'Pour enregistrer, autorisez le microphone dans les réglages du téléphone ou du navigateur.',

@@ -7,7 +7,7 @@ import { useStrings } from '../../../i18n/language';
 import { Column } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { StaticRow } from '../../admin/StaticRow';
-import { directoryStrings } from '../../directory/strings';
+import { useAffiliationFormatter } from '../../directory/use-affiliation-formatter';
 import { auditActionLabels } from './action-labels';
 import { auditStrings } from './strings';
 
@@ -23,13 +23,11 @@ export function AuditEventRow({ event, isUserShown }: Props): ReactElement {
   const { action, at, deviceAt, user, patient, requestId } = event;
   const strings = useStrings(auditStrings);
   const actionLabels: Record<string, string> = useStrings(auditActionLabels);
-  const { professions } = useStrings(directoryStrings);
+  const formatAffiliation = useAffiliationFormatter();
   const { formatDate, formatDateTime } = useDateFormats();
   const isDeviceTimeShown =
     deviceAt !== null && Math.abs(Date.parse(at) - Date.parse(deviceAt)) > MINUTE_MS;
-  const userText = user
-    ? [user.displayName, professions[user.profession], user.establishmentName].join(' · ')
-    : strings.noUser;
+  const userText = user ? `${user.displayName} · ${formatAffiliation(user)}` : strings.noUser;
   return (
     <StaticRow>
       <Column gap="xxs" isFlexible>

@@ -9,7 +9,7 @@ import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
 import { Section } from '../../../ui/Section';
 import { NoMatch } from '../../admin/NoMatch';
-import { directoryStrings } from '../../directory/strings';
+import { useAffiliationFormatter } from '../../directory/use-affiliation-formatter';
 import { auditStrings } from './strings';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 
 export function UserSearch({ tabs, onSelect }: Props): ReactElement {
   const strings = useStrings(auditStrings);
-  const { professions } = useStrings(directoryStrings);
+  const formatAffiliation = useAffiliationFormatter();
   const [search, setSearch] = useState('');
   const query = usePagedRouteQuery(
     privacyRoutes.searchAuditedUsers,
@@ -38,7 +38,7 @@ export function UserSearch({ tabs, onSelect }: Props): ReactElement {
         renderItem={(user) => (
           <ListRow
             title={user.displayName}
-            subtitle={`${professions[user.profession]} · ${user.establishmentName}`}
+            subtitle={formatAffiliation(user)}
             onPress={() => onSelect(user)}
           />
         )}
