@@ -29,10 +29,8 @@ function RemovalDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { api, feed } = useSession();
   const strings = useStrings(authenticatorStrings);
   const auth = useStrings(authStrings);
-  const [password, setPassword] = useState('');
-  const [code, setCode] = useState('');
   const route = accountRoutes.removeAuthenticator;
-  const form = useAccountForm(route, { password, code }, async (input) => {
+  const form = useAccountForm(route, { password: '', code: '' }, async (input) => {
     await api.callRoute(route, input);
     await feed.catchUp();
   });
@@ -48,18 +46,8 @@ function RemovalDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   return (
     <Dialog title={strings.title} actions={submitButton} onDismiss={onDismiss}>
       <Text>{strings.removalHelp}</Text>
-      <PasswordField
-        label={auth.password}
-        value={password}
-        error={form.getFieldError('password')}
-        onChangeText={setPassword}
-      />
-      <CodeField
-        value={code}
-        error={form.getFieldError('code')}
-        onChangeText={setCode}
-        onSubmitEditing={form.submit}
-      />
+      <PasswordField label={auth.password} {...form.getFieldProps('password')} />
+      <CodeField {...form.getFieldProps('code')} />
       <Banner tone="danger" message={form.formError} />
     </Dialog>
   );

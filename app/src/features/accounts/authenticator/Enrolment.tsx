@@ -20,10 +20,9 @@ export function Enrolment(): ReactElement {
   const { api } = useSession();
   const strings = useStrings(authenticatorStrings);
   const auth = useStrings(authStrings);
-  const [password, setPassword] = useState('');
   const [enrolment, setEnrolment] = useState<AuthenticatorEnrolment>();
   const route = accountRoutes.startAuthenticatorEnrolment;
-  const form = useAccountForm(route, { password }, async (input) => {
+  const form = useAccountForm(route, { password: '' }, async (input) => {
     setEnrolment(await api.callRoute(route, input));
   });
 
@@ -38,13 +37,7 @@ export function Enrolment(): ReactElement {
   return (
     <Section>
       <Text>{strings.introduction}</Text>
-      <PasswordField
-        label={auth.password}
-        value={password}
-        error={form.getFieldError('password')}
-        onChangeText={setPassword}
-        onSubmitEditing={form.submit}
-      />
+      <PasswordField label={auth.password} {...form.getFieldProps('password')} />
       <Banner tone="danger" message={form.formError} />
       <Button label={auth.continue} isPending={form.isPending} onPress={form.submit} />
     </Section>
@@ -70,20 +63,14 @@ function SecretSection({ secret, uri }: AuthenticatorEnrolment): ReactElement {
 function ConfirmationSection(): ReactElement {
   const { api, feed } = useSession();
   const strings = useStrings(authenticatorStrings);
-  const [code, setCode] = useState('');
   const route = accountRoutes.confirmAuthenticatorEnrolment;
-  const form = useAccountForm(route, { code }, async (input) => {
+  const form = useAccountForm(route, { code: '' }, async (input) => {
     await api.callRoute(route, input);
     await feed.catchUp();
   });
   return (
     <Section title={strings.confirmTitle}>
-      <CodeField
-        value={code}
-        error={form.getFieldError('code')}
-        onChangeText={setCode}
-        onSubmitEditing={form.submit}
-      />
+      <CodeField {...form.getFieldProps('code')} />
       <Banner tone="danger" message={form.formError} />
       <Button label={strings.turnOn} isPending={form.isPending} onPress={form.submit} />
     </Section>

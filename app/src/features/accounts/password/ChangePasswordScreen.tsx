@@ -40,13 +40,10 @@ function ChangePasswordForm(props: { onBack: () => void; onChanged: () => void }
   const { api } = useSession();
   const { passwordLock } = useDevice().credentialStorage;
   const strings = useStrings(passwordStrings);
-  const [password, setPassword] = useState('');
-  const [newPassword, setNewPassword] = useState('');
-  const [keepPhoneSessions, setKeepPhoneSessions] = useState(false);
-  const values = { password, newPassword, keepPhoneSessions };
-  const form = useAccountForm(accountRoutes.changePassword, values, async (input) => {
+  const initialValues = { password: '', newPassword: '', keepPhoneSessions: false };
+  const form = useAccountForm(accountRoutes.changePassword, initialValues, async (input) => {
     await api.callRoute(accountRoutes.changePassword, input);
-    await passwordLock?.changePassword(newPassword);
+    await passwordLock?.changePassword(input.newPassword);
     props.onChanged();
   });
   return (
@@ -61,24 +58,13 @@ function ChangePasswordForm(props: { onBack: () => void; onChanged: () => void }
       }
     >
       <Section>
-        <PasswordField
-          label={strings.currentPassword}
-          value={password}
-          error={form.getFieldError('password')}
-          onChangeText={setPassword}
-          onSubmitEditing={form.submit}
-        />
-        <NewPasswordField
-          value={newPassword}
-          error={form.getFieldError('newPassword')}
-          onChangeText={setNewPassword}
-          onSubmitEditing={form.submit}
-        />
+        <PasswordField label={strings.currentPassword} {...form.getFieldProps('password')} />
+        <NewPasswordField {...form.getFieldProps('newPassword')} />
         <SwitchField
           label={strings.keepPhones}
           hint={strings.keepPhonesHint}
-          value={keepPhoneSessions}
-          onChange={setKeepPhoneSessions}
+          value={form.values.keepPhoneSessions}
+          onChange={(value) => form.setValue('keepPhoneSessions', value)}
         />
       </Section>
     </Screen>

@@ -19,17 +19,22 @@ export function ForgotPasswordButton({ identifier }: SlotProps['signInAction']):
   return (
     <>
       <Button label={strings.forgot} variant="plain" onPress={() => setIsOpen(true)} />
-      {isOpen && <ResetDialog initialIdentifier={identifier} onDismiss={() => setIsOpen(false)} />}
+      {isOpen && <ResetDialog identifier={identifier} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }
 
-function ResetDialog(props: { initialIdentifier: string; onDismiss: () => void }): ReactElement {
+function ResetDialog({
+  identifier,
+  onDismiss,
+}: {
+  identifier: string;
+  onDismiss: () => void;
+}): ReactElement {
   const { publicApi } = useAuth();
   const strings = useStrings(passwordStrings);
   const auth = useStrings(authStrings);
   const common = useStrings(commonStrings);
-  const [identifier, setIdentifier] = useState(props.initialIdentifier);
   const [isSent, setIsSent] = useState(false);
   const form = useAccountForm(accountRoutes.requestPasswordReset, { identifier }, async (input) => {
     await publicApi.callRoute(accountRoutes.requestPasswordReset, input);
@@ -38,7 +43,7 @@ function ResetDialog(props: { initialIdentifier: string; onDismiss: () => void }
 
   if (isSent) {
     return (
-      <Dialog title={strings.forgot} dismissLabel={common.done} onDismiss={props.onDismiss}>
+      <Dialog title={strings.forgot} dismissLabel={common.done} onDismiss={onDismiss}>
         <Banner tone="success" message={strings.linkSent} />
       </Dialog>
     );
@@ -46,7 +51,7 @@ function ResetDialog(props: { initialIdentifier: string; onDismiss: () => void }
   return (
     <Dialog
       title={strings.forgot}
-      onDismiss={props.onDismiss}
+      onDismiss={onDismiss}
       actions={
         <Button
           label={strings.sendLink}
@@ -59,12 +64,9 @@ function ResetDialog(props: { initialIdentifier: string; onDismiss: () => void }
       <Text>{strings.forgotHelp}</Text>
       <TextField
         label={auth.identifier}
-        value={identifier}
-        error={form.getFieldError('identifier')}
-        onChangeText={setIdentifier}
+        {...form.getFieldProps('identifier')}
         autoCapitalize="none"
         autoComplete="username"
-        onSubmitEditing={form.submit}
       />
       <Banner tone="danger" message={form.formError} />
     </Dialog>

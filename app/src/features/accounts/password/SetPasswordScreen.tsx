@@ -59,12 +59,15 @@ function SetPasswordForm({
 }: Props & { link: PasswordLink }): ReactElement {
   const strings = useStrings(passwordStrings);
   const auth = useStrings(authStrings);
-  const [newPassword, setNewPassword] = useState('');
   const [isSaved, setIsSaved] = useState(false);
-  const form = useAccountForm(accountRoutes.setPassword, { token, newPassword }, async (input) => {
-    await api.callRoute(accountRoutes.setPassword, input);
-    setIsSaved(true);
-  });
+  const form = useAccountForm(
+    accountRoutes.setPassword,
+    { token, newPassword: '' },
+    async (input) => {
+      await api.callRoute(accountRoutes.setPassword, input);
+      setIsSaved(true);
+    },
+  );
 
   if (isSaved) {
     return (
@@ -86,13 +89,7 @@ function SetPasswordForm({
         readOnly
         autoComplete="username"
       />
-      <NewPasswordField
-        value={newPassword}
-        error={form.getFieldError('newPassword')}
-        onChangeText={setNewPassword}
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField {...form.getFieldProps('newPassword')} autoFocus />
       <Banner tone="danger" message={form.formError} />
       <Button label={strings.savePassword} isPending={form.isPending} onPress={form.submit} />
     </AuthLayout>
