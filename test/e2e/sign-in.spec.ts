@@ -5,7 +5,9 @@ import { expect, test } from './fixtures';
 test('sign-in says when the server cannot be reached', async ({ openApp }) => {
   const page = await openApp();
   await findField(page, 'Identifier').fill('gp');
-  await findField(page, 'Password').fill(SAMPLE_PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(findField(page, 'Password')).toBeFocused();
+  await page.keyboard.insertText(SAMPLE_PASSWORD);
   await page.context().setOffline(true);
 
   await findButton(page, 'Continue').click();

@@ -25,7 +25,8 @@ export async function tourAccount({ region, openApp, inspectScreen }: TourContex
   await findButton(page, 'Go to sign-in').click();
   await inspectScreen('sign-in', findButton(page, 'Continue'));
   await submitCredentials(page, identifier, PASSWORD);
-  await inspectScreen('sign-in code', page.getByRole('textbox'));
+  await findButton(page, 'Send a new code').click();
+  await inspectScreen('sign-in code', findText(page, 'The previous one no longer works.'));
   await submitSignInCode(page, region, identifier);
   await inspectScreen('no requests', findText(page, 'No requests yet'));
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
 import { useAsyncAction, type AsyncAction } from '../../runtime/use-async-action';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
 import { AuthLayout } from './AuthLayout';
@@ -16,10 +17,12 @@ interface Props {
   /** A browser encrypts the credentials with it. */
   password: string;
   resend: AsyncAction<[]>;
+  isCodeResent: boolean;
   onBack: () => void;
 }
 
-export function CodeScreen({ challenge, password, resend, onBack }: Props): ReactElement {
+export function CodeScreen(props: Props): ReactElement {
+  const { challenge, password, resend, isCodeResent, onBack } = props;
   const auth = useAuth();
   const strings = useStrings(authStrings);
   const common = useStrings(commonStrings);
@@ -35,6 +38,7 @@ export function CodeScreen({ challenge, password, resend, onBack }: Props): Reac
 
   return (
     <AuthLayout title={strings.codeTitle} description={strings.codeSources[challenge.method]}>
+      {isCodeResent && !resend.error && <Banner tone="accent" message={strings.codeResent} />}
       <CodeField
         value={code}
         error={isMalformed ? errorLabels.sixDigits : undefined}

@@ -1,5 +1,6 @@
 import type { Challenge } from '@tele/contract/auth';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInputInstance } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n/language';
 import { useErrorCodeFormatter } from '../../runtime/labels';
 import { Slot } from '../../runtime/Slot';
@@ -23,11 +24,14 @@ export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean
   const [password, setPassword] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [challenge, setChallenge] = useState<Challenge>();
+  const [isCodeResent, setIsCodeResent] = useState(false);
+  const passwordInput = useRef<TextInputInstance>(null);
 
   const signIn = useAsyncAction(async () => {
     setHasSubmitted(true);
     if (identifier.trim() === '' || password === '') return;
     setChallenge(await auth.startSignIn({ identifier, password, language }));
+    setIsCodeResent(challenge !== undefined);
   });
 
   function getRequiredError(value: string): string | undefined {
@@ -41,6 +45,7 @@ export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean
         challenge={challenge}
         password={password}
         resend={signIn}
+        isCodeResent={isCodeResent}
         onBack={() => setChallenge(undefined)}
       />
     );
@@ -55,9 +60,12 @@ export function SignInScreen({ hasSessionExpired }: { hasSessionExpired: boolean
         onChangeText={setIdentifier}
         autoCapitalize="none"
         autoComplete="username"
-        onSubmitEditing={() => signIn.run()}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => (password === '' ? passwordInput.current?.focus() : signIn.run())}
       />
       <PasswordField
+        ref={passwordInput}
         label={strings.password}
         value={password}
         error={getRequiredError(password)}

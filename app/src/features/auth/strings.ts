@@ -17,6 +17,7 @@ export const authStrings = defineStrings({
       totp: 'Open your authenticator app to get the code.',
     },
     resendCode: 'Send a new code',
+    codeResent: 'A new code is on its way. The previous one no longer works.',
     unreachable: 'Cannot reach sign-in, try again',
     sessionExpired: 'Your session has ended. Sign in again: your drafts and unsent work are kept.',
     locked: 'Locked',
@@ -48,6 +49,7 @@ export const authStrings = defineStrings({
       totp: 'Ouvrez votre application d’authentification pour obtenir le code.',
     },
     resendCode: 'Envoyer un nouveau code',
+    codeResent: 'Un nouveau code a été envoyé. Le précédent n’est plus valable.',
     unreachable: 'Service de connexion injoignable, réessayez',
     sessionExpired:
       'Votre session a pris fin. Reconnectez-vous : vos brouillons et envois en attente sont conservés.',
