@@ -3,12 +3,13 @@ import { formatPatientName } from '@tele/contract/patients';
 import type { AuditEvent } from '@tele/contract/privacy';
 import type { ReactElement, ReactNode } from 'react';
 import { useDateFormats } from '../../../i18n/dates';
-import { useStrings } from '../../../i18n/language';
+import { useLanguage, useStrings } from '../../../i18n/language';
 import { Column } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { StaticRow } from '../../admin/StaticRow';
 import { useAffiliationFormatter } from '../../directory/use-affiliation-formatter';
 import { auditActionLabels } from './action-labels';
+import { formatAuditDetails } from './format-details';
 import { auditStrings } from './strings';
 
 /** Enough to tell one patient's requests apart. */
@@ -21,6 +22,7 @@ interface Props {
 
 export function AuditEventRow({ event, isUserShown }: Props): ReactElement {
   const { action, at, deviceAt, user, patient, requestId } = event;
+  const language = useLanguage();
   const strings = useStrings(auditStrings);
   const actionLabels: Record<string, string> = useStrings(auditActionLabels);
   const formatAffiliation = useAffiliationFormatter();
@@ -46,7 +48,7 @@ export function AuditEventRow({ event, isUserShown }: Props): ReactElement {
             patient && `${formatPatientName(patient)}, ${formatDate(patient.birthDate)}`,
             requestId && strings.request(requestId.slice(0, SHORT_ID_LENGTH)),
             event.targetUserName,
-            ...Object.values(event.details),
+            ...formatAuditDetails(event.details, language, formatDate),
           ]}
         />
       </Column>

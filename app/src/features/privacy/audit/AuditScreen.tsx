@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
-import { useSession } from '../../../sync/hooks';
+import { useRow, useSession } from '../../../sync/hooks';
 import { putRow, SINGLE_ROW_ID } from '../../../sync/tables';
 import { listChoices } from '../../../ui/ChoiceField';
 import { SegmentedTabs } from '../../../ui/SegmentedTabs';
@@ -19,6 +19,7 @@ export function AuditScreen(): ReactElement {
   const { store } = useSession();
   const strings = useStrings(auditStrings);
   const isDeskWidth = useIsDeskWidth();
+  const shownSubject = useRow(auditSubjectTable, SINGLE_ROW_ID);
   const [kind, setKind] = useState<AuditSubject['kind']>('patient');
 
   async function showLog(subject: AuditSubject): Promise<void> {
@@ -35,7 +36,11 @@ export function AuditScreen(): ReactElement {
     kind === 'patient' ? (
       <PatientSearch tabs={tabs} onSearch={(query) => void showLog({ kind, query })} />
     ) : (
-      <UserSearch tabs={tabs} onSelect={(user) => void showLog({ kind, user })} />
+      <UserSearch
+        tabs={tabs}
+        selectedId={isDeskWidth && shownSubject?.kind === 'user' ? shownSubject.user.id : undefined}
+        onSelect={(user) => void showLog({ kind, user })}
+      />
     );
   return <SplitView list={search} detail={<AuditLog />} />;
 }

@@ -14,10 +14,11 @@ import { auditStrings } from './strings';
 
 interface Props {
   tabs: ReactNode;
+  selectedId: string | undefined;
   onSelect: (user: Professional) => void;
 }
 
-export function UserSearch({ tabs, onSelect }: Props): ReactElement {
+export function UserSearch({ tabs, selectedId, onSelect }: Props): ReactElement {
   const strings = useStrings(auditStrings);
   const formatAffiliation = useAffiliationFormatter();
   const [search, setSearch] = useState('');
@@ -39,6 +40,7 @@ export function UserSearch({ tabs, onSelect }: Props): ReactElement {
           <ListRow
             title={user.displayName}
             subtitle={formatAffiliation(user)}
+            isSelected={user.id === selectedId}
             onPress={() => onSelect(user)}
           />
         )}

@@ -15,6 +15,14 @@ export const auditStrings = defineStrings({
     noUser: 'No signed-in user',
     request: (shortId: string) => `request ${shortId}`,
     deviceTime: (time: string) => `${time} on the device`,
+    previousValue: (value: string) => `previously ${value}`,
+    searchedValue: (value: string) => `searched for “${value}”`,
+    refusalCauses: {
+      invalidCredentials: 'Wrong password',
+      wrongPassword: 'Wrong password',
+      invalidCode: 'Wrong code',
+      signInLocked: 'Locked after too many attempts',
+    },
   },
   fr: {
     title: 'Audit',
@@ -30,5 +38,13 @@ export const auditStrings = defineStrings({
     noUser: 'Aucun utilisateur connecté',
     request: (shortId) => `demande ${shortId}`,
     deviceTime: (time) => `${time} sur l’appareil`,
+    previousValue: (value) => `auparavant ${value}`,
+    searchedValue: (value) => `recherche de « ${value} »`,
+    refusalCauses: {
+      invalidCredentials: 'Mot de passe incorrect',
+      wrongPassword: 'Mot de passe incorrect',
+      invalidCode: 'Code incorrect',
+      signInLocked: 'Verrouillage après trop d’échecs',
+    },
   },
 });
