@@ -39,6 +39,16 @@ function saveGroup(fields: object) {
 }
 
 describe('establishments', () => {
+  test('the list is alphabetical, without regard to case or accents', async () => {
+    const expectedNames = ['Centre Nord', 'CH Sud', 'Étoile', 'Fontaine'];
+    for (const name of expectedNames) await createEstablishment(name);
+
+    const { establishments } = await admin.callRoute(adminRoutes.listEstablishments, {});
+
+    const names = establishments.map(({ name }) => name);
+    expect(names.filter((name) => expectedNames.includes(name))).toEqual(expectedNames);
+  });
+
   test('a new name reaches the profiles of the staff', async () => {
     const { page: snapshot } = await nurse.callRoute(feedRoutes.readFeed, {});
     const establishmentId = region.establishmentIds.nursingHome;

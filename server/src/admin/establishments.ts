@@ -3,6 +3,7 @@ import {
   type EstablishmentFields,
   type ManagedEstablishment,
 } from '@tele/contract/admin';
+import { sql } from 'kysely';
 import { removeArchiveLink } from '../archive/links';
 import { recordAuditEvent } from '../platform/audit';
 import type { UnitOfWork } from '../platform/context';
@@ -16,7 +17,7 @@ export function listEstablishments(db: Database): Promise<ManagedEstablishment[]
     .selectFrom('establishments')
     .leftJoin('archiveLinks', 'archiveLinks.establishmentId', 'establishments.id')
     .select(['id', 'name', 'kind', 'url as archiveUrl'])
-    .orderBy('name')
+    .orderBy(sql`name_words`)
     .execute();
 }
 

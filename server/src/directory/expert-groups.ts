@@ -11,7 +11,7 @@ export function listExpertGroups(db: Database, now: Date): Promise<ExpertGroup[]
   return db
     .selectFrom('expertGroups')
     .select(['id', 'name', 'specialty', 'phone', 'backupGroupId', hasMemberOnDuty.as('onDuty')])
-    .orderBy('name')
+    .orderBy(sql`name_words`)
     .orderBy('id')
     .execute();
 }
