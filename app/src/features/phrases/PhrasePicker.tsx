@@ -11,10 +11,12 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
-import { Column, Row } from '../../ui/Layout';
+import { Column } from '../../ui/Layout';
 import { PressableRow } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
+import { createStylesHook } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { listPhrases, phraseTable } from './phrases';
 import { phraseErrorLabels, phraseStrings } from './strings';
 
@@ -29,6 +31,7 @@ interface Props {
 
 export function PhrasePicker(props: Props): ReactElement {
   const { onSelect, onEdit, onCreate, onDismiss } = props;
+  const styles = useStyles();
   const strings = useStrings(phraseStrings);
   const { done } = useStrings(commonStrings);
   const { tooManyPhrases } = useStrings(phraseErrorLabels);
@@ -55,22 +58,35 @@ export function PhrasePicker(props: Props): ReactElement {
       {matches.length === 0 && (
         <Text color="muted">{phrases.length === 0 ? strings.empty : strings.noMatch}</Text>
       )}
-      <View>
+      <View style={styles.list}>
         {matches.map((phrase) => (
-          <Row key={phrase.id}>
+          <View key={phrase.id} style={styles.row}>
             <Column isFlexible>
               <PressableRow onPress={() => onSelect(phrase)}>
                 <Text numberOfLines={3}>{phrase.text}</Text>
               </PressableRow>
             </Column>
-            <IconButton
-              label={strings.editNamed(phrase.text)}
-              icon={Pencil}
-              onPress={() => onEdit(phrase)}
-            />
-          </Row>
+            <View style={styles.editCell}>
+              <IconButton
+                label={strings.editNamed(phrase.text)}
+                icon={Pencil}
+                onPress={() => onEdit(phrase)}
+              />
+            </View>
+          </View>
         ))}
       </View>
     </Dialog>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  list: { marginHorizontal: -spacing.lg, borderTopWidth: 1, borderColor: colors.divider },
+  row: { flexDirection: 'row' },
+  editCell: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

@@ -19,7 +19,7 @@ export const portalStrings = defineStrings({
     copyKey: 'Copy this key now and pass it on by a secure channel. It cannot be shown again.',
     creation: {
       label: 'Create a key',
-      help: 'Its holder can file requests in the name of any clinician, and read every request that this portal has filed.',
+      help: 'Whoever holds the new key can file requests in the name of any clinician, and read every request that this portal has filed.',
     },
     revocation: {
       label: 'Revoke',
@@ -44,7 +44,7 @@ export const portalStrings = defineStrings({
       'Copiez cette clé maintenant et transmettez-la par un canal sûr. Elle ne pourra plus être affichée.',
     creation: {
       label: 'Créer une clé',
-      help: 'Son détenteur pourra déposer des demandes au nom de tout soignant, et lire toutes celles que ce portail a déposées.',
+      help: 'Le détenteur de la nouvelle clé pourra déposer des demandes au nom de tout soignant, et lire toutes celles que ce portail a déposées.',
     },
     revocation: {
       label: 'Révoquer',

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../../i18n/common-strings';
 import { formatTimerDuration } from '../../../i18n/duration';
@@ -12,8 +12,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
-import { useColors } from '../../../ui/theme';
-import { sizes } from '../../../ui/tokens';
+import { createStylesHook, useColors } from '../../../ui/theme';
+import { radii, sizes, spacing } from '../../../ui/tokens';
 import { voiceStrings } from './strings';
 import { IDLE_PLAYER_STATE, type PlayableNote } from './voice-player';
 import { useVoicePlayer } from './VoicePlayerScope';
@@ -68,6 +68,7 @@ function SeekBar({
   onSeek: (fraction: number) => void;
 }): ReactElement {
   const strings = useStrings(voiceStrings);
+  const styles = useStyles();
   const [width, setWidth] = useState(1);
   return (
     <View
@@ -80,13 +81,22 @@ function SeekBar({
     >
       <View style={styles.track}>
         <ProgressBar label={strings.progress} fraction={fraction} />
+        <View style={[styles.thumb, { left: `${100 * fraction}%` }]} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   seekArea: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
   // `locationX` is relative to the touched view, which must therefore be the whole area.
-  track: { pointerEvents: 'none' },
-});
+  track: { pointerEvents: 'none', justifyContent: 'center' },
+  thumb: {
+    position: 'absolute',
+    width: spacing.md,
+    height: spacing.md,
+    marginLeft: -spacing.md / 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+}));
