@@ -24,7 +24,7 @@ export function ContactIdentity({
         </Text>
         {groupNames.length > 0 && (
           <Text variant="caption" color="muted">
-            {groupNames.join(' · ')}
+            {groupNames.join('\n')}
           </Text>
         )}
       </Column>

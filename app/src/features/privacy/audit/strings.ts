@@ -9,7 +9,7 @@ export const auditStrings = defineStrings({
     search: 'Search',
     searchUser: 'Name or identifier',
     noSubject: 'Search for a patient or a user',
-    until: 'Go back to a date (DD/MM/YYYY)',
+    until: 'Go back to (DD/MM/YYYY)',
     empty: 'Nothing recorded',
     emptyHelp: 'Check the spelling and the dates.',
     noUser: 'No signed-in user',
