@@ -1,6 +1,5 @@
 import type { Professional } from '@tele/contract/directory';
 import type { ReactElement } from 'react';
-import { useStrings } from '../../i18n/language';
 import { Column } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Avatar } from './Avatar';

@@ -23,33 +23,47 @@ export function CategorySwitches({
   isExpert: boolean;
   isOnDuty: boolean;
 }): ReactElement {
-  const { api, feed, userId } = useSession();
-  const strings = useStrings(notificationStrings);
-  const mutedCategories = useRow(settingsTable, userId)?.mutedCategories ?? [];
-  const muting = useAsyncAction(async (category: NotificationCategory, isMuted: boolean) => {
-    await api.callRoute(notificationRoutes.setNotificationMuted, { category, isMuted });
-    await feed.catchUp();
-  });
   const categories = isExpert
     ? notificationCategorySchema.options
     : notificationCategorySchema.exclude(['urgentRequests', 'requests']).options;
-
   return (
     <Column gap="xxs">
-      {categories.map((category) => {
-        const isForcedOn = category === 'urgentRequests' && isOnDuty;
-        return (
-          <SwitchField
-            key={category}
-            label={strings.categories[category]}
-            hint={isForcedOn ? strings.alwaysOnDuringDuty : undefined}
-            value={isForcedOn || !mutedCategories.includes(category)}
-            isDisabled={isForcedOn}
-            onChange={(isEnabled) => muting.run(category, !isEnabled)}
-          />
-        );
-      })}
-      <Banner tone="danger" message={muting.errorMessage} />
+      {categories.map((category) => (
+        <CategorySwitch
+          key={category}
+          category={category}
+          isForcedOn={category === 'urgentRequests' && isOnDuty}
+        />
+      ))}
     </Column>
+  );
+}
+
+/** Each switch has its own action, because a pending action ignores further runs. */
+function CategorySwitch({
+  category,
+  isForcedOn,
+}: {
+  category: NotificationCategory;
+  isForcedOn: boolean;
+}): ReactElement {
+  const { api, feed, userId } = useSession();
+  const strings = useStrings(notificationStrings);
+  const isMuted = useRow(settingsTable, userId)?.mutedCategories.includes(category);
+  const saving = useAsyncAction(async (isEnabled: boolean) => {
+    await api.callRoute(notificationRoutes.setNotificationMuted, { category, isMuted: !isEnabled });
+    await feed.catchUp();
+  });
+  return (
+    <>
+      <SwitchField
+        label={strings.categories[category]}
+        hint={isForcedOn ? strings.alwaysOnDuringDuty : undefined}
+        value={isForcedOn || !isMuted}
+        isDisabled={isForcedOn}
+        onChange={saving.run}
+      />
+      <Banner tone="danger" message={saving.errorMessage} />
+    </>
   );
 }
