@@ -138,6 +138,8 @@ const useStyles = createStylesHook((colors) => ({
     width: '100%',
     maxWidth: sizes.dialogWidth,
     borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.lg },

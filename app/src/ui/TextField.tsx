@@ -1,7 +1,7 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { useStrings } from '../i18n/language';
 import { dictationStrings } from './dictation/strings';
 import { useDictation, useIsDictationAvailable } from './dictation/use-dictation';
@@ -14,6 +14,7 @@ import { radii, sizes, spacing, typography } from './tokens';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> {
+  ref?: Ref<TextInputInstance>;
   value: string;
   onChangeText: (text: string) => void;
   onBlur?: () => void;

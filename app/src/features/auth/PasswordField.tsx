@@ -1,15 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement, type Ref } from 'react';
-import type { TextInputInstance } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n/language';
 import { IconButton } from '../../ui/IconButton';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
 import { authStrings } from './strings';
 
-export function PasswordField(
-  props: TextFieldProps & { ref?: Ref<TextInputInstance> },
-): ReactElement {
+export function PasswordField(props: TextFieldProps): ReactElement {
   const strings = useStrings(authStrings);
   const [isRevealed, setIsRevealed] = useState(false);
   return (

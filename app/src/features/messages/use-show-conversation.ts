@@ -8,7 +8,7 @@ export function useShowConversation(): (conversationId: string) => void {
   const isDeskWidth = useIsDeskWidth();
   return useCallback(
     (conversationId) => {
-      const params = isDeskWidth ? { conversationId } : undefined;
+      const params = { conversationId: isDeskWidth ? conversationId : undefined };
       navigation.navigate('Tabs', { screen: 'Messages', params }, { pop: true });
       if (!isDeskWidth) navigation.navigate('Conversation', { conversationId });
     },

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState, type ReactElement } from 'react';
-import { commonStrings } from '../../i18n/common-strings';
+import type { ReactElement } from 'react';
 import { useDateFormats } from '../../i18n/dates';
 import { useStrings } from '../../i18n/language';
 import { useLabels } from '../../runtime/labels';
@@ -8,13 +7,12 @@ import { useAppNavigation } from '../../runtime/navigation';
 import { Slot } from '../../runtime/Slot';
 import { useSession } from '../../sync/hooks';
 import { isPendingEntry, type OutboxEntry } from '../../sync/outbox/entry';
-import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/Dialog';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { DeliveryStatus } from './DeliveryStatus';
+import { DiscardEntryButton } from './DiscardEntryButton';
 import { outboxStrings } from './strings';
 import { OfflineBanner } from './SyncBanners';
 import { useUnsentWork } from './use-unsent-work';
@@ -38,10 +36,8 @@ export function OutboxScreen(): ReactElement {
 function EntrySection({ entry }: { entry: OutboxEntry }): ReactElement {
   const { outbox, feed } = useSession();
   const strings = useStrings(outboxStrings);
-  const common = useStrings(commonStrings);
   const findCommandLabel = useLabels('commands');
   const { formatRecentTime } = useDateFormats();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const caption = (
     <Text variant="caption" color="muted">
       {entry.attempts > 0 && `${strings.attemptCount(entry.attempts)} · `}
@@ -53,18 +49,9 @@ function EntrySection({ entry }: { entry: OutboxEntry }): ReactElement {
       <Slot name="outboxEntryContent" props={{ entry }} />
       <DeliveryStatus entry={entry}>
         {!isPendingEntry(entry) && (
-          <Button label={common.discard} variant="plain" onPress={() => setIsDiscarding(true)} />
+          <DiscardEntryButton entryId={entry.id} confirmationTitle={strings.discardTitle} />
         )}
       </DeliveryStatus>
-      {isDiscarding && (
-        <ConfirmDialog
-          title={strings.discardTitle}
-          confirmLabel={common.discard}
-          isDestructive
-          onConfirm={() => outbox.removeEntry(entry.id)}
-          onDismiss={() => setIsDiscarding(false)}
-        />
-      )}
     </Section>
   );
 }

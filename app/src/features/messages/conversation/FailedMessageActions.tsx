@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/language';
@@ -7,9 +7,9 @@ import { useAsyncAction } from '../../../runtime/use-async-action';
 import { useSession } from '../../../sync/hooks';
 import type { OutboxEntry } from '../../../sync/outbox/entry';
 import { Button } from '../../../ui/Button';
-import { ConfirmDialog } from '../../../ui/Dialog';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
+import { DiscardEntryButton } from '../../outbox/DiscardEntryButton';
 import { conversationStrings } from './strings';
 
 export function FailedMessageActions({ entry }: { entry: OutboxEntry }): ReactElement {
@@ -18,7 +18,6 @@ export function FailedMessageActions({ entry }: { entry: OutboxEntry }): ReactEl
   const common = useStrings(commonStrings);
   const formatErrorCode = useErrorCodeFormatter();
   const retry = useAsyncAction(() => outbox.retryEntry(entry));
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const refusal = entry.state === 'rejected' ? entry.lastError : undefined;
   const errorMessage = refusal ? formatErrorCode(refusal.code) : retry.errorMessage;
   return (
@@ -28,17 +27,8 @@ export function FailedMessageActions({ entry }: { entry: OutboxEntry }): ReactEl
           {errorMessage}
         </Text>
       )}
-      <Button label={common.discard} variant="plain" onPress={() => setIsDiscarding(true)} />
+      <DiscardEntryButton entryId={entry.id} confirmationTitle={strings.discardTitle} />
       {!refusal && <Button label={common.retry} variant="plain" onPress={retry.run} />}
-      {isDiscarding && (
-        <ConfirmDialog
-          title={strings.discardTitle}
-          confirmLabel={common.discard}
-          isDestructive
-          onConfirm={() => outbox.removeEntry(entry.id)}
-          onDismiss={() => setIsDiscarding(false)}
-        />
-      )}
     </Row>
   );
 }

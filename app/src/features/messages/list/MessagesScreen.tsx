@@ -9,16 +9,21 @@ import { ConversationPane } from '../conversation/ConversationScreen';
 import { ConversationListPane } from './ConversationListPane';
 import { listStrings } from './strings';
 
-export function MessagesScreen({ route }: TabProps<'Messages'>): ReactElement {
+export function MessagesScreen({ route, navigation }: TabProps<'Messages'>): ReactElement {
   const strings = useStrings(listStrings);
   const isDeskWidth = useIsDeskWidth();
   const conversationId = route.params?.conversationId;
+  const closeConversation = (): void => navigation.setParams({ conversationId: undefined });
   return (
     <SplitView
-      list={<ConversationListPane selectedId={isDeskWidth ? conversationId : undefined} />}
+      onCloseDetail={conversationId ? closeConversation : undefined}
+      list={<ConversationListPane selectedId={conversationId} />}
       detail={
         conversationId ? (
-          <ConversationPane conversationId={conversationId} />
+          <ConversationPane
+            conversationId={conversationId}
+            onBack={isDeskWidth ? undefined : closeConversation}
+          />
         ) : (
           <EmptyState icon={MessageSquare} title={strings.selectConversation} />
         )
