@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { once } from 'es-toolkit/function';
 import { pick } from 'es-toolkit/object';
-import projectManifest from '../../package.json' with { type: 'json' };
 import { PROJECT_DIRECTORY } from '../../scripts/shipped-modules';
 import type { MediaStore } from '../../server/src/platform/storage/media-store';
 import { createStorageServices, storageSettingsSchema } from '../../server/src/production/storage';
@@ -34,11 +34,15 @@ export function buildStorageSettings({ settings }: Awaited<ReturnType<typeof sta
   };
 }
 
+function readStartCommand(): string {
+  return JSON.parse(readFileSync(`${PROJECT_DIRECTORY}/package.json`, 'utf8')).scripts.start;
+}
+
 /** Runs the command of `npm start` on loopback, with no settings but `settings`. */
 export async function startProductionServer(settings: Settings) {
   const port = settings.PORT ?? String(await findFreePort());
   const url = settings.PUBLIC_URL ?? `http://127.0.0.1:${port}`;
-  const program = await startProgram('sh', ['-c', projectManifest.scripts.start], {
+  const program = await startProgram('sh', ['-c', readStartCommand()], {
     cwd: PROJECT_DIRECTORY,
     env: { ...pick(process.env, ['PATH', 'PGPASSWORD']), ...settings, PORT: port, PUBLIC_URL: url },
     isReady: (output) => output.includes('Server listening'),

@@ -51,7 +51,7 @@ export const attachmentStrings = defineStrings({
     states: {
       local: 'En attente',
       uploading: 'En transfert',
-      uploaded: 'Envoyé',
+      uploaded: 'Transféré',
       failed: 'Non transféré',
     },
     uploadProgress: 'Progression du transfert',

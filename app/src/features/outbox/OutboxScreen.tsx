@@ -34,7 +34,7 @@ export function OutboxScreen(): ReactElement {
 }
 
 function EntrySection({ entry }: { entry: OutboxEntry }): ReactElement {
-  const { outbox, feed } = useSession();
+  const { feed } = useSession();
   const strings = useStrings(outboxStrings);
   const findCommandLabel = useLabels('commands');
   const { formatRecentTime } = useDateFormats();
