@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { UnitOfWork } from '../platform/context';
-import { matchAnyId } from '../platform/database/expressions';
 import { prepareQuery } from '../platform/database/prepared-query';
 
 export interface Membership {
@@ -12,22 +11,15 @@ export interface Membership {
 // member's snapshot was read, so that the new member would never receive it.
 const MEMBERSHIP_LOCK_ID = sql`hashtext('group_members')`;
 
-const blockMembershipChanges = prepareQuery(
-  () => sql`select pg_advisory_xact_lock_shared(${MEMBERSHIP_LOCK_ID})`,
-);
-
-const queryMembers = prepareQuery((db, { groupIds }: { groupIds: string[] }) =>
-  db
-    .selectFrom('groupMembers')
-    .select('userId')
-    .distinct()
-    .where('groupId', '=', matchAnyId(groupIds)),
+const lockMembers = prepareQuery(
+  (_db, { groupIds }: { groupIds: string[] }) =>
+    sql<{ userId: string }>`
+      select unnest(lock_group_member_ids(${MEMBERSHIP_LOCK_ID}, ${groupIds})) as user_id`,
 );
 
 /** Lists the members of `groupIds`, and blocks membership changes until `work` commits. */
 export async function lockGroupMemberIds(work: UnitOfWork, groupIds: string[]): Promise<string[]> {
-  await blockMembershipChanges(work.db, {});
-  const members = await queryMembers(work.db, { groupIds });
+  const members = await lockMembers(work.db, { groupIds });
   return members.map((member) => member.userId);
 }
 

@@ -2,6 +2,7 @@ import { ApiError } from '@tele/contract/api';
 import { listUploadChunks } from '@tele/contract/media';
 import type { ServerContext } from '../platform/context';
 import { computeSha256 } from '../platform/crypto';
+import { prepareQuery } from '../platform/database/prepared-query';
 import { createNotFoundError } from '../platform/errors';
 import type { Reader } from '../platform/feed/sources';
 import { ObjectNotFoundError } from '../platform/storage/object-storage';
@@ -20,14 +21,20 @@ export function getContentStorageKey({ storageId }: UploadRow): string {
   return `media/${storageId}`;
 }
 
-/** The access predicate of uploads: only their author uses them. */
-export function loadOwnUpload({ db, userId }: Reader, uploadId: string): Promise<UploadRow> {
-  return db
+const queryOwnUpload = prepareQuery((db, { id, userId }: { id: string; userId: string }) =>
+  db
     .selectFrom('uploads')
-    .selectAll()
-    .where('id', '=', uploadId)
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Upload'));
+    .select(['id', 'userId', 'storageId', 'sizeBytes', 'storedChunkIndexes', 'sha256'])
+    .select(['isConsumed', 'updatedAt'])
+    .where('id', '=', id)
+    .where('userId', '=', userId),
+);
+
+/** The access predicate of uploads: only their author uses them. */
+export async function loadOwnUpload({ db, userId }: Reader, uploadId: string): Promise<UploadRow> {
+  const [upload] = await queryOwnUpload(db, { id: uploadId, userId });
+  if (!upload) throw createNotFoundError('Upload');
+  return upload;
 }
 
 export function createIncompleteUploadError({ id }: UploadRow): ApiError {

@@ -11,6 +11,8 @@ const MAX_INPUT_PIXELS = 64_000_000;
 
 // No operation is ever repeated, so libvips's cache would only hold 50 MB of patients' photos.
 sharp.cache(false);
+// By default each photo would use every core, which takes more CPU time and delays other calls.
+sharp.concurrency(1);
 
 /** sharp shares libuv's four threads with token checks, so photos must never take all of them. */
 const queueEncoding = createWorkQueue('photo', { concurrency: 2, maxPendingCount: 16 });
