@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@tele/contract/common';
-import {
-  fillPatient,
-  findButton,
-  findField,
-  findRequestRow,
-  findText,
-} from '../support/app-page';
+import { fillPatient, findButton, findField, findRequestRow, findText } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
 import { findThumbnails, takePhotos, WITH_CAMERA } from '../support/photo-page';
 import { expect, test } from './fixtures';
