@@ -113,9 +113,11 @@ test('an MR starts in its own window, which a drag changes, and has no HU', asyn
 
 test('a labelled picture shows until the viewer has loaded', async ({ openInbox }) => {
   const page = await openInbox(generateNumberedSeries(1));
+  await expect((await openViewer(page)).locator('#image')).toBeVisible();
   await page.route('**/*.wasm', () => {});
 
-  await openViewer(page);
+  // At its own address, the viewer starts without a case screen that could have prepared it.
+  await page.reload();
 
   const poster = page.getByTestId('viewer-poster');
   await expect(poster).toHaveText('Preview, not for measuring');
