@@ -3,6 +3,7 @@ import type { Patient } from '@tele/contract/patients';
 import dcmjs from 'dcmjs';
 import sharp from 'sharp';
 import { computeSha256 } from '../../platform/crypto';
+import { encodePixelData } from './pixel-data';
 
 const { DicomDict, DicomMessage, DicomMetaDictionary } = dcmjs.data;
 
@@ -69,7 +70,8 @@ export async function buildPhotoDicom(
     ...(await buildImageTags(jpeg)),
   });
   // A name over 64 characters is written whole: a shortened one would be another identity.
-  return Buffer.from(file.write({ fragmentMultiframe: false, allowInvalidVRLength: true }));
+  const header = Buffer.from(file.write({ allowInvalidVRLength: true }));
+  return Buffer.concat([header, encodePixelData(jpeg)]);
 }
 
 export function extractJpeg(dicom: Buffer): Buffer {
@@ -104,8 +106,6 @@ async function buildImageTags(jpeg: Buffer): Promise<Record<string, unknown>> {
     LossyImageCompression: '01',
     LossyImageCompressionMethod: 'ISO_10918_1',
     ...(icc && { ICCProfile: new Uint8Array(icc).buffer }),
-    PixelData: [new Uint8Array(jpeg).buffer],
-    _vrMap: { PixelData: 'OB' },
   };
 }
 
