@@ -59,8 +59,11 @@ function definePhoneProject(platform) {
 
 export default {
   testTimeout: 60_000,
-  // Each worker holds up to ten of PostgreSQL's default 100 connections.
-  maxWorkers: Math.min(availableParallelism(), 8),
+  globalSetup: '<rootDir>/test/support/global-setup.ts',
+  globalTeardown: '<rootDir>/test/support/global-teardown.ts',
+  // One worker more than cores, because some tests wait for leases and heartbeats. Each worker
+  // holds up to ten of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 8),
   projects: [
     {
       ...shared,

@@ -4,7 +4,8 @@ import { chromiumLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  globalSetup: './test/e2e/build-app.ts',
+  globalSetup: ['./test/e2e/build-app.ts', './test/support/global-setup.ts'],
+  globalTeardown: './test/support/global-teardown.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(availableParallelism(), 8),

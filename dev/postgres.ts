@@ -32,10 +32,14 @@ function buildDatabaseUrl(databaseName: string): string {
 }
 
 /** Creates `databaseName` unless it exists, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
+  const [database, template] = [databaseName, templateName].map(pg.escapeIdentifier);
   try {
     await runMaintenanceStatement(
-      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+      `create database ${database} template ${template} encoding 'UTF8'`,
     );
   } catch (error) {
     const { code } = error as { code?: string };

@@ -48,15 +48,19 @@ export async function buildWeb(outputDirectory: string): Promise<void> {
   await writeCodeList();
   await rm(outputDirectory, { recursive: true, force: true });
   const { app, pages } = listWebBuilds(outputDirectory);
-  for (const config of [app, ...pages]) {
-    const quality = config === app ? BROTLI_QUALITY.app : BROTLI_QUALITY.page;
-    const brotli = defineAlgorithm('brotliCompress', {
-      params: { [constants.BROTLI_PARAM_QUALITY]: quality },
-    });
-    const precompression = compression({
-      include: /\.(html|js|css|svg|wasm)$/,
-      algorithms: [brotli],
-    });
-    await build({ ...config, plugins: [shippedModulesCheck, precompression] });
-  }
+  await Promise.all([
+    buildCompressed(app, BROTLI_QUALITY.app),
+    ...pages.map((page) => buildCompressed(page, BROTLI_QUALITY.page)),
+  ]);
+}
+
+async function buildCompressed(config: InlineConfig, quality: number): Promise<void> {
+  const brotli = defineAlgorithm('brotliCompress', {
+    params: { [constants.BROTLI_PARAM_QUALITY]: quality },
+  });
+  const precompression = compression({
+    include: /\.(html|js|css|svg|wasm)$/,
+    algorithms: [brotli],
+  });
+  await build({ ...config, plugins: [shippedModulesCheck, precompression] });
 }

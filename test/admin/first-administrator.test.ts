@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { accountRoutes } from '@tele/contract/accounts';
 import { createApiClient } from '../../app/src/sync/api-client';
-import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { dropDatabase } from '../../dev/postgres';
 import { parseAdminCommand } from '../../server/src/admin/command-line';
 import { runTransaction } from '../../server/src/platform/transaction';
 import { createServer, type Server } from '../../server/src/server';
 import { insertAccount } from '../support/accounts';
 import { registerCleanup } from '../support/cleanup';
+import { createTestDatabase } from '../support/databases';
 import { startRegion, type TestRegion } from '../support/region';
 import { signIn } from '../support/user-client';
 
@@ -27,16 +27,15 @@ beforeAll(async () => {
 afterAll(() => region.stop());
 
 async function startServerOnEmptyDatabase() {
-  const databaseName = `tele_test_${randomUUID().replaceAll('-', '')}`;
-  const database = { url: await ensureDatabase(databaseName), poolSize: 4 };
-  const server = await createServer({ ...region.services, database });
+  const { name, url } = await createTestDatabase();
+  const server = await createServer({ ...region.services, database: { url, poolSize: 4 } });
   return {
     server,
     inbox: region.inbox,
     url: await server.http.listen({ host: '127.0.0.1', port: 0 }),
     async stop() {
       await server.http.close();
-      await dropDatabase(databaseName);
+      await dropDatabase(name);
     },
   };
 }

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { dropDatabase } from '../../dev/postgres';
 import { insertSampleDirectory } from '../../dev/sample/insert-directory';
 import { startStandIns } from '../../dev/stand-ins';
 import { Inbox } from '../../dev/stand-ins/inbox';
@@ -11,12 +10,13 @@ import { createLogger } from '../../server/src/platform/logger';
 import { runTransaction } from '../../server/src/platform/transaction';
 import { createServer, type Server } from '../../server/src/server';
 import { AdjustableClock } from './clock';
+import { createTestDatabase } from './databases';
 
 export type TestRegion = Awaited<ReturnType<typeof startRegion>>;
 
 /** Starts the real server on a new database that holds the sample directory and no cases. */
 export async function startRegion(overrides: Partial<ServerServices> & { poolSize?: number } = {}) {
-  const databaseName = `tele_test_${randomUUID().replaceAll('-', '')}`;
+  const database = await createTestDatabase();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tele-test-'));
   const clock = new AdjustableClock();
   const inbox = new Inbox();
@@ -28,7 +28,7 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
   });
   const services: ServerServices = {
     ...standIns.services,
-    database: { url: await ensureDatabase(databaseName), poolSize: overrides.poolSize ?? 4 },
+    database: { url: database.url, poolSize: overrides.poolSize ?? 4 },
     logger: createLogger('info', { destination: { write: (line) => logLines.push(line) } }),
     publicUrl: 'https://region.example',
     ...overrides,
@@ -59,7 +59,7 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
     async stop() {
       await stopServer(server);
       await standIns.stop();
-      await dropDatabase(databaseName);
+      await dropDatabase(database.name);
       await rm(dataDirectory, { recursive: true, force: true });
     },
   };

@@ -1,0 +1,1 @@
+export { createTemplateDatabase as default } from './databases';
