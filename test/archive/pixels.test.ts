@@ -228,6 +228,34 @@ describe('colour', () => {
     expect(await readSamples(file)).toEqual([254, 0, 0, 254, 0, 0]);
   });
 
+  /** The encoder stores samples unchanged only when they are labelled YBR_RCT. */
+  async function compressRedAsYbr() {
+    const pixels = RGB_RAMP.pixels.map((_value, index) => [76, 85, 255][index % 3]);
+    const source = { ...RGB_RAMP, PhotometricInterpretation: 'YBR_RCT', pixels };
+    const file = Buffer.from(await compressInstance(source, 'Jpeg2000Lossless'));
+    const codestream = file.subarray(
+      file.indexOf('ff4fff51', 'hex'),
+      file.lastIndexOf('feffdde0', 'hex'),
+    );
+    const content = { ...RGB_RAMP, PhotometricInterpretation: 'YBR_FULL' };
+    return Buffer.from(encapsulateCodestream(content, 'Jpeg2000Lossless', codestream));
+  }
+
+  test('YBR_FULL in JPEG 2000 becomes RGB', async () => {
+    const samples = await readSamples(await compressRedAsYbr());
+
+    expect(samples.slice(0, 3)).toEqual([254, 0, 0]);
+  });
+
+  test('YBR_FULL in JPEG 2000 with a colour transform is refused', async () => {
+    const file = await compressRedAsYbr();
+    file[file.indexOf('ff52', 'hex') + 8] = 1;
+
+    const { refusal } = await transcodeInstance(file);
+
+    expect(refusal.reason).toBe('The JPEG 2000 colour transform contradicts YBR_FULL');
+  });
+
   test('a segmented palette is expanded and applied', async () => {
     const buildRamp = (endValue: number) => Uint16Array.of(0, 1, 0, 1, 2, endValue).buffer;
     const file = writeInstance({

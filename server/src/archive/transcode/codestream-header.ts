@@ -1,4 +1,6 @@
 const JPEG_2000_SIGNATURE = Buffer.from([0xff, 0x4f, 0xff, 0x51]);
+const CODING_STYLE_MARKER = 0xff52;
+const COLOR_TRANSFORM_OFFSET = 8;
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8]);
 const FILL_BYTE = 0xff;
 /** SOF0 to SOF15 without DHT, JPG and DAC, and JPEG-LS's SOF55. */
@@ -40,6 +42,18 @@ export function readJpeg2000Header(codestream: Buffer): CodestreamHeader | undef
     precision: (segment.readUInt8(42) & 0x7f) + 1,
     isSubsampled: componentCount > 1 && segment.readUInt8(46) * segment.readUInt8(47) > 1,
   };
+}
+
+/** Whether a JPEG 2000 decoder will apply an inverse multiple component transformation. */
+export function hasColorTransform(codestream: Buffer): boolean {
+  let offset = codestream.indexOf(JPEG_2000_SIGNATURE) + 2;
+  while (offset + COLOR_TRANSFORM_OFFSET < codestream.length) {
+    if (codestream.readUInt16BE(offset) === CODING_STYLE_MARKER) {
+      return codestream[offset + COLOR_TRANSFORM_OFFSET] !== 0;
+    }
+    offset += 2 + codestream.readUInt16BE(offset + 2);
+  }
+  return false;
 }
 
 /** JPEG and JPEG-LS. */

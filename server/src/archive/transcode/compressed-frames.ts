@@ -1,6 +1,11 @@
 import type * as Codecs from 'dcmjs-codecs';
 import { readBuffers, readFrameCount, type Dataset } from '../dicom/dataset';
-import { hasOneComponentPerScan, readJpeg2000Header, readJpegHeader } from './codestream-header';
+import {
+  hasColorTransform,
+  hasOneComponentPerScan,
+  readJpeg2000Header,
+  readJpegHeader,
+} from './codestream-header';
 import { countFrameSamples, type PixelLayout, type RawFrame } from './pixel-layout';
 import { InstanceRefusal } from './refusal';
 
@@ -69,6 +74,11 @@ function readDecodedLayout(
   }
   if (header.isSubsampled) {
     throw new InstanceRefusal('unsupported', 'JPEG 2000 with subsampled chroma is not supported');
+  }
+  // PS3.5 8.2.4 forbids this pair. Encoders that write it mean either RGB or YBR samples.
+  if (isJpeg2000 && layout.photometric.startsWith('YBR_FULL') && hasColorTransform(codestream)) {
+    const message = `The JPEG 2000 colour transform contradicts ${layout.photometric}`;
+    throw new InstanceRefusal('unsupported', message);
   }
   return {
     ...layout,
