@@ -93,6 +93,15 @@ test('keys, wheel and swipe reach slices that keep their own rescale, sides and 
   });
 });
 
+test('every window preset is in view on a narrow phone', async ({ openInbox }) => {
+  const page = await openInbox(generateNumberedSeries(1));
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  const viewer = await openViewer(page);
+
+  await expect(findButton(viewer, 'Angio')).toBeInViewport({ ratio: 1 });
+});
+
 test('an MR starts in its own window, which a drag changes, and has no HU', async ({
   openInbox,
 }) => {

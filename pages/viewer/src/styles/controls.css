@@ -104,9 +104,11 @@ button[aria-pressed='true'] {
   align-items: center;
 }
 
+/* All seven fit across 360 px: nothing would show that the row scrolls. */
 #presets button {
-  flex: none;
-  padding: 0 8px;
+  flex: 1 0 min-content;
+  padding: 0 2px;
+  font-size: 0.75rem;
 }
 
 #toolbar button {
