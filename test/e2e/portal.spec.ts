@@ -16,7 +16,9 @@ test('a key works from its creation by an administrator until its revocation', a
 
   await findButton(page, 'Create a key').click();
   await findButton(dialog, 'Create a key').click();
-  const portal = createPortalClient(region.url, await findText(page, /^tele_portal_/).innerText());
+  await findText(page, /^tele_portal_/).click();
+  const selectedKey = await page.evaluate(() => String(getSelection()));
+  const portal = createPortalClient(region.url, selectedKey);
   const listGroups = () => portal.callRoute(portalRoutes.listPortalGroups, {});
   await expect(listGroups()).resolves.toBeDefined();
 

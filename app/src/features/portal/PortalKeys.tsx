@@ -8,6 +8,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDateFormats } from '../../i18n/dates';
 import { useStrings } from '../../i18n/language';
 import { useRouteMutation } from '../../sync/route-queries';
@@ -88,9 +89,12 @@ function KeyRow({ portalKey, secret }: { portalKey: PortalKey; secret?: string }
       {secret !== undefined && (
         <>
           <Banner tone="warning" message={strings.copyKey} />
-          <Text selectable>{secret}</Text>
+          <Text style={styles.secret}>{secret}</Text>
         </>
       )}
     </>
   );
 }
+
+/** One click selects the whole key, so that no part of it is left out of a copy. */
+const styles = StyleSheet.create({ secret: { userSelect: 'all' } });
