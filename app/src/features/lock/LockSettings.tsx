@@ -9,6 +9,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Section } from '../../ui/Section';
+import { useProfile } from '../profile/use-profile';
 import { DEFAULT_LOCK_DELAY_MINUTES, LOCK_DELAYS_MINUTES, lockDelayTable } from './app-lock';
 import { BiometricsField } from './BiometricsField';
 import { useAppLock } from './context';
@@ -20,6 +21,7 @@ export function LockSettings(): ReactElement {
   const lock = useAppLock();
   const { store } = useSession();
   const { kind } = useDevice().description;
+  const { roles } = useProfile();
   const strings = useStrings(lockStrings);
   const pinSettings = usePinSettings();
   const delayMinutes = useRow(lockDelayTable, SINGLE_ROW_ID) ?? DEFAULT_LOCK_DELAY_MINUTES;
@@ -33,7 +35,7 @@ export function LockSettings(): ReactElement {
     <Section title={strings.title} action={lockButton}>
       <ChoiceField
         label={strings.delayLabels[kind]}
-        hint={strings.delayHint}
+        hint={roles.includes('clinician') ? strings.delayHint : undefined}
         choices={LOCK_DELAYS_MINUTES.map((value) => ({ value, label: `${value} min` }))}
         value={delayMinutes}
         error={delayChange.errorMessage}
