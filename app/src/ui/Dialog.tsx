@@ -91,6 +91,12 @@ function useCanPresentModal(): boolean {
   return canPresent;
 }
 
+/** Rows that span the dialog, so that their content lines up with its title. */
+export function DialogList({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.list}>{children}</View>;
+}
+
 interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
   confirmLabel: string;
   /** The dialog closes when it resolves, and shows the error when it rejects. */
@@ -143,5 +149,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.md, padding: spacing.lg },
+  list: { marginHorizontal: -spacing.lg, borderTopWidth: 1, borderColor: colors.divider },
   actions: { padding: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -5,8 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import { useStrings } from '../../i18n/language';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
-import { Column } from '../../ui/Layout';
+import { Dialog, DialogList } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
 import { convertPatientToForm, type PatientFormValues } from './patient-form';
 import { usePatientTraitsFormatter } from './PatientBand';
@@ -45,7 +44,7 @@ export function RecentPatientPicker({
       />
       {isOpen && (
         <Dialog title={strings.recentPatients} onDismiss={() => setIsOpen(false)}>
-          <Column gap="xxs">
+          <DialogList>
             {uniqBy(identifiedPatients, getPatientSearchText)
               .slice(0, MAX_RECENT_PATIENTS)
               .map((patient) => (
@@ -59,7 +58,7 @@ export function RecentPatientPicker({
                   }}
                 />
               ))}
-          </Column>
+          </DialogList>
         </Dialog>
       )}
     </>

@@ -9,7 +9,7 @@ import { useRows } from '../../sync/hooks';
 import { outboxTable } from '../../sync/outbox/entry';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { Dialog, DialogList } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PressableRow } from '../../ui/ListRow';
@@ -58,7 +58,7 @@ export function PhrasePicker(props: Props): ReactElement {
       {matches.length === 0 && (
         <Text color="muted">{phrases.length === 0 ? strings.empty : strings.noMatch}</Text>
       )}
-      <View style={styles.list}>
+      <DialogList>
         {matches.map((phrase) => (
           <View key={phrase.id} style={styles.row}>
             <Column isFlexible>
@@ -75,13 +75,12 @@ export function PhrasePicker(props: Props): ReactElement {
             </View>
           </View>
         ))}
-      </View>
+      </DialogList>
     </Dialog>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  list: { marginHorizontal: -spacing.lg, borderTopWidth: 1, borderColor: colors.divider },
   row: { flexDirection: 'row' },
   editCell: {
     justifyContent: 'center',

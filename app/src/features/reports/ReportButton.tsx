@@ -2,7 +2,6 @@ import { hasReport, reportRoutes, type ReportFormat } from '@tele/contract/repor
 import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { commonStrings } from '../../i18n/common-strings';
 import { useLanguage, useStrings } from '../../i18n/language';
@@ -10,10 +9,9 @@ import { useAsyncAction } from '../../runtime/use-async-action';
 import { useSession } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { Dialog, DialogList } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
 import type { CaseData } from '../requests/case/use-case';
 import { reportStrings } from './strings';
 
@@ -57,14 +55,12 @@ function ReportDialog({
   return (
     <Dialog title={strings.report} onDismiss={onDismiss}>
       <Text color="muted">{strings.help}</Text>
-      <View style={styles.formats}>
+      <DialogList>
         <ListRow {...strings.formats.pdf} icon={FileText} onPress={() => opening.run('pdf')} />
         <ListRow {...strings.formats.fhir} icon={FileCode} onPress={() => opening.run('fhir')} />
-      </View>
+      </DialogList>
       {opening.isPending && <Banner message={loading} />}
       <Banner tone="danger" message={opening.errorMessage} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ formats: { marginHorizontal: -spacing.lg } });

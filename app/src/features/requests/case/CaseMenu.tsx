@@ -11,12 +11,11 @@ import Forward from 'lucide-react-native/icons/forward';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStrings } from '../../../i18n/language';
 import { useAsyncAction } from '../../../runtime/use-async-action';
 import { useRow, useSession } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
-import { Dialog } from '../../../ui/Dialog';
+import { Dialog, DialogList } from '../../../ui/Dialog';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { CancelDialog, CloseDialog, RedirectDialog } from './CaseDialogs';
@@ -64,7 +63,7 @@ export function CaseMenu({
       )}
       {openDialog === 'menu' && (
         <Dialog title={strings.moreActions} onDismiss={dismissDialog}>
-          <View>
+          <DialogList>
             {role === 'expert' && record.status === 'answered' && (
               <FurtherReplyRows requestId={record.id} onStarted={dismissDialog} />
             )}
@@ -76,7 +75,7 @@ export function CaseMenu({
                 onPress={() => setOpenDialog(item)}
               />
             ))}
-          </View>
+          </DialogList>
         </Dialog>
       )}
       {typeof openDialog === 'object' && (
