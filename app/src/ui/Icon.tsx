@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from './theme';
 import { iconSizes, type ColorName } from './tokens';
 
@@ -19,9 +19,7 @@ export const Icon = memo(function Icon({
   size = 'md',
 }: Props): ReactElement {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={iconSizes[size]} />
-    </View>
-  );
+  return <Glyph color={colors[color]} size={iconSizes[size]} style={styles.icon} />;
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
