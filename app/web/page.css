@@ -38,5 +38,7 @@ textarea {
   #root [aria-hidden='true'][style*='display: none'] {
     display: flex !important;
     content-visibility: hidden;
+    /* A preloaded screen follows the visible one in the document. */
+    z-index: -1;
   }
 }

@@ -8,16 +8,27 @@ import { sizes, spacing } from './tokens';
 
 interface PressableRowProps extends PropsWithChildren {
   onPress: () => void;
+  onPressIn?: () => void;
   isSelected?: boolean;
 }
 
+/** Only react-native-web has this prop. Its default is 50 ms, where a phone has no delay. */
+const NO_PRESS_DELAY = { delayPressIn: 0 };
+
 /** A full-width ruled row with free content. */
-export function PressableRow({ onPress, isSelected, children }: PressableRowProps): ReactElement {
+export function PressableRow({
+  onPress,
+  onPressIn,
+  isSelected,
+  children,
+}: PressableRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
+      onPressIn={onPressIn}
+      {...NO_PRESS_DELAY}
       style={({ pressed }) => [
         styles.row,
         isSelected && styles.selected,

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { AppFeature } from '../../runtime/feature';
-import { RequestDetailScreen } from './case/CaseScreen';
+import { RequestDetailScreen } from './case/RequestDetailScreen';
 import { NewRequestScreen } from './draft/NewRequestScreen';
 import { restoreRejectedDrafts } from './draft/restore-draft';
 import { requestCommandLabels, requestErrorLabels, requestTimelineLabels } from './labels';

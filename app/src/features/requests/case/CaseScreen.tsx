@@ -1,7 +1,14 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useStrings } from '../../../i18n/language';
-import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
+import { useAppNavigation } from '../../../runtime/navigation';
 import { Slot } from '../../../runtime/Slot';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
@@ -19,32 +26,21 @@ import { Timeline } from './Timeline';
 import { useCase, type CaseData } from './use-case';
 import { useReportOpening } from './use-report-opening';
 
-export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
-  const navigation = useAppNavigation();
-  const { requestId } = route.params;
-  return <CaseScreen key={requestId} requestId={requestId} onBack={() => navigation.goBack()} />;
-}
-
-export function CaseScreen({
+/** Memoised and without `useAppNavigation`, so that a preloaded case is not rendered twice. */
+export const CaseScreen = memo(function CaseScreen({
   requestId,
   onBack,
 }: {
   requestId: string;
   onBack?: () => void;
 }): ReactElement {
-  const navigation = useAppNavigation();
   const { types } = useStrings(requestStrings);
-  const { correctIdentity } = useStrings(patientStrings);
   const caseData = useCase(requestId);
   if (!caseData) return <MissingCase requestId={requestId} onBack={onBack} />;
 
   const { request, record, role } = caseData;
   const correctionButton = record && role === 'requester' && (
-    <IconButton
-      label={correctIdentity}
-      icon={UserPen}
-      onPress={() => navigation.navigate('CorrectPatient', { patientId: request.patient.id })}
-    />
+    <CorrectionButton patientId={request.patient.id} />
   );
   return (
     <Screen
@@ -73,12 +69,25 @@ export function CaseScreen({
       <DeferredSections {...caseData} />
     </Screen>
   );
+});
+
+function CorrectionButton({ patientId }: { patientId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { correctIdentity } = useStrings(patientStrings);
+  return (
+    <IconButton
+      label={correctIdentity}
+      icon={UserPen}
+      onPress={() => navigation.navigate('CorrectPatient', { patientId })}
+    />
+  );
 }
 
 /** These are rarely in view at first, so they and the report of the opening follow the first frame. */
 function DeferredSections(caseData: CaseData): ReactNode {
   const { record } = caseData;
-  const hasPainted = useDeferredValue(true, false);
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => startTransition(() => setHasPainted(true)), []);
   useReportOpening(hasPainted ? record : undefined);
   if (!hasPainted) return null;
   return (

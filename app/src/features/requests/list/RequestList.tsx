@@ -9,6 +9,7 @@ import { useStrings } from '../../../i18n/language';
 import type { AsyncAction } from '../../../runtime/use-async-action';
 import { useConnectionStatus, useHasSynced, useServerTime } from '../../../sync/hooks';
 import { EmptyState, LoadingState } from '../../../ui/EmptyState';
+import { useCasePreloader } from '../case/preloading';
 import { HistoryLoader } from './HistoryLoader';
 import type { RequestFilter, RequestSummary } from './request-summary';
 import { RequestRow } from './RequestRow';
@@ -29,6 +30,7 @@ export function RequestList({
   refresh,
   onSelect,
 }: Props): ReactElement {
+  const preloadCase = useCasePreloader();
   const today = startOfDay(useServerTime(MINUTE_MS));
   return (
     <FlashList
@@ -41,6 +43,7 @@ export function RequestList({
           today={today}
           isSelected={item.id === selectedId}
           onPress={onSelect}
+          onPressIn={preloadCase}
         />
       )}
       // By default a new urgent request would be inserted above the visible area.

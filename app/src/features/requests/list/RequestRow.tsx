@@ -19,6 +19,7 @@ interface Props {
   today: Date;
   isSelected: boolean;
   onPress: (summary: RequestSummary) => void;
+  onPressIn: (requestId: string) => void;
 }
 
 /** Summaries are rebuilt when any request changes, so props are compared by value. */
@@ -27,6 +28,7 @@ export const RequestRow = memo(function RequestRow({
   today,
   isSelected,
   onPress,
+  onPressIn,
 }: Props): ReactElement {
   const styles = useStyles();
   const strings = useStrings(listStrings);
@@ -34,7 +36,11 @@ export const RequestRow = memo(function RequestRow({
   const { formatRecentTime } = useDateFormats();
   const { isUnread } = summary;
   return (
-    <PressableRow isSelected={isSelected} onPress={() => onPress(summary)}>
+    <PressableRow
+      isSelected={isSelected}
+      onPress={() => onPress(summary)}
+      onPressIn={() => onPressIn(summary.id)}
+    >
       <Column gap="xs" isFlexible testID="request-row">
         <Row>
           {isUnread && <View role="img" aria-label={strings.unread} style={styles.unreadMark} />}
