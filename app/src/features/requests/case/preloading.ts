@@ -11,15 +11,20 @@ import { useIsDeskWidth } from '../../../ui/theme';
 /** Longer than a tap, and too short for anything in the rendered case to become outdated. */
 const PRELOAD_LIFETIME_MS = SECOND_MS;
 /** Android would draw the screens in the wrong order if its stack changed during the animation. */
-const BACK_ANIMATION_MS = Platform.OS === 'web' ? 0 : 600;
+const BACK_ANIMATION_MS = Platform.OS === 'android' ? 600 : 0;
 
 const preloadedRequestTable = defineMemoryTable<string>('preloadedRequest');
 
+interface CasePreloader {
+  preloadCase: (requestId: string) => void;
+  discardCase: () => void;
+}
+
 /**
- * Returns a function that renders a case, hidden, while its row is pressed. On a slow phone a tap
- * is too short to render the stack's screen as well, so an empty one is preloaded in advance.
+ * Renders a case, hidden, while its row is pressed. On a slow phone a tap is too short to render
+ * the stack's screen as well, so an empty one is preloaded in advance.
  */
-export function useCasePreloader(): (requestId: string) => void {
+export function useCasePreloader(): CasePreloader {
   const { store } = useSession();
   const navigation = useAppNavigation();
   const isDeskWidth = useIsDeskWidth();
@@ -33,14 +38,14 @@ export function useCasePreloader(): (requestId: string) => void {
   );
 
   return useMemo(() => {
-    const scheduleDiscard = debounce(
-      () => void store.write([deleteRow(preloadedRequestTable, SINGLE_ROW_ID)]),
-      PRELOAD_LIFETIME_MS,
-    );
-    return (requestId) => {
+    const discardCase = (): void =>
+      void store.write([deleteRow(preloadedRequestTable, SINGLE_ROW_ID)]);
+    const scheduleDiscard = debounce(discardCase, PRELOAD_LIFETIME_MS);
+    function preloadCase(requestId: string): void {
       void store.write([putRow(preloadedRequestTable, SINGLE_ROW_ID, requestId)]);
       scheduleDiscard();
-    };
+    }
+    return { preloadCase, discardCase };
   }, [store]);
 }
 
