@@ -27,7 +27,7 @@ beforeAll(async () => {
 afterAll(() => region.stop());
 
 async function startServerOnEmptyDatabase() {
-  const { name, url } = await createTestDatabase();
+  const { name, url } = await createTestDatabase('template0');
   const server = await createServer({ ...region.services, database: { url, poolSize: 4 } });
   return {
     server,

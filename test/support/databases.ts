@@ -5,15 +5,15 @@ import { connectDatabase } from '../../server/src/platform/database/connection';
 import { migrateDatabase } from '../../server/src/platform/database/migrate';
 import { createLogger } from '../../server/src/platform/logger';
 
-/** Copies the test run's template database. Outside a test run, the database is empty. */
-export async function createTestDatabase() {
+/** By default it copies the test run's template. Outside a test run, the database is empty. */
+export async function createTestDatabase(templateName = process.env.TEST_TEMPLATE_DATABASE) {
   const name = `tele_test_${randomUUID().replaceAll('-', '')}`;
-  return { name, url: await ensureDatabase(name, process.env.TEST_TEMPLATE_DATABASE) };
+  return { name, url: await ensureDatabase(name, templateName) };
 }
 
 /** Migrates once for all the workers of a run, because a copy takes a tenth of that time. */
 export async function createTemplateDatabase() {
-  const { name, url } = await createTestDatabase();
+  const { name, url } = await createTestDatabase('template0');
   process.env.TEST_TEMPLATE_DATABASE = name;
   const db = connectDatabase({ url, poolSize: 1 }, createLogger('warn'));
   try {
