@@ -1,8 +1,8 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { RequestDetailScreen } from '../../../app/src/features/requests/case/RequestDetailScreen';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { startRegion, type TestRegion } from '../../support/region';
 import { buildPatient, readRequest, sendRequest } from '../../support/requests';
 import { signIn, type UserClient } from '../../support/user-client';
+import { waitUntil } from '../../support/wait-until';
 import { registerOperatingSystem } from '../support/operating-system';
 import { pressButton, startPhoneApp, type PhoneApp } from '../support/phone-app';
 
@@ -29,9 +29,11 @@ function sendCase(birthYear: number) {
 
 async function preloadCase(birthYear: number) {
   const row = await screen.findByText(`H. L. ${birthYear}`);
-  await waitFor(() => screen.UNSAFE_getByType(RequestDetailScreen));
-  await fireEventAsync(row, 'pressIn');
-  screen.getByText(`Question ${birthYear}`, { includeHiddenElements: true });
+  // A press has no effect until the empty screen has been preloaded.
+  await waitUntil(async () => {
+    await fireEventAsync(row, 'pressIn');
+    return screen.queryByText(`Question ${birthYear}`, { includeHiddenElements: true });
+  });
   return row;
 }
 
@@ -46,8 +48,9 @@ test('a preloaded case reports its opening when the press ends', async () => {
 });
 
 test('a case that opens during the press of another shows nothing of that one', async () => {
-  await sendCase(1952);
+  // The feed keeps this order, so the first request has arrived when the second has a row.
   const { id: requestId } = await sendCase(1953);
+  await sendCase(1952);
   await preloadCase(1952);
 
   app.openScreen('RequestDetail', { requestId });
