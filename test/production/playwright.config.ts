@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: '.',
   outputDir: '../../test-results/production',
   globalSetup: './support/global-setup.ts',
+  globalTeardown: undefined,
   fullyParallel: false,
   workers: 1,
   timeout: 300_000,
