@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { globSync } from 'tinyglobby';
+import { TEST_TIMEOUT_MS } from './test/support/light-runner-setup.js';
 
 // On Node 20 jest cannot require an ES module, so packages of that type are transformed as well.
 const esmPackageNames = globSync('{,app/}node_modules/{*,@*/*}/package.json', {
@@ -26,7 +27,7 @@ const shared = {
   testEnvironment: 'node',
   transform: { '\\.(tsx?|m?js)$': buildTransformer() },
   transformIgnorePatterns: buildIgnorePatterns(esmPackageNames),
-  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/.dev', '<rootDir>/dist'],
+  roots: ['<rootDir>/test'],
 };
 
 /**
@@ -58,7 +59,7 @@ function definePhoneProject(platform) {
 }
 
 export default {
-  testTimeout: 60_000,
+  testTimeout: TEST_TIMEOUT_MS,
   globalSetup: '<rootDir>/test/support/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   // One worker more than cores, because some tests wait for leases and heartbeats. Each worker
@@ -67,9 +68,18 @@ export default {
   projects: [
     {
       ...shared,
-      displayName: 'core',
-      testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(interop|phone|production)/'],
+      displayName: 'unit',
+      roots: ['app/src', 'contract', 'pages', 'scripts', 'server/src', 'test/unit'],
+      testMatch: ['**/*.test.ts'],
+    },
+    {
+      ...shared,
+      displayName: 'integration',
+      // Loads the server once per worker. Jest's own runner does so per file, and takes twice as long.
+      runner: 'jest-light-runner/child-process',
+      setupFiles: ['tsx', '<rootDir>/test/support/light-runner-setup.js'],
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/(interop|phone|unit)/'],
     },
     definePhoneProject('ios'),
     definePhoneProject('android'),

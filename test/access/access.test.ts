@@ -10,7 +10,7 @@ import { CANARY, type AccessProbe, type AccessScenario } from './scenario';
 const probes: AccessProbe[] = [];
 const publicRouteNames: string[] = [];
 for (const fileName of readdirSync(`${import.meta.dirname}/probes`)) {
-  const probeModule = jest.requireActual(`./probes/${fileName}`);
+  const probeModule = await import(`./probes/${fileName}`);
   probes.push(...probeModule.probes);
   publicRouteNames.push(...(probeModule.publicRouteNames ?? []));
 }

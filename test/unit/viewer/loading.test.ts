@@ -1,6 +1,6 @@
-import { sumByteLengths } from '../../pages/viewer/src/loading/loading-plan';
-import { AccessDeniedError } from '../../pages/viewer/src/loading/opening-client';
-import { RETRY_DELAY_MS } from '../../pages/viewer/src/loading/stack-loader';
+import { sumByteLengths } from '../../../pages/viewer/src/loading/loading-plan';
+import { AccessDeniedError } from '../../../pages/viewer/src/loading/opening-client';
+import { RETRY_DELAY_MS } from '../../../pages/viewer/src/loading/stack-loader';
 import { openSimulatedViewer } from './simulated-viewer';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
-import { SegmentCache } from '../../pages/viewer/src/loading/segment-cache';
-import { buildStacks, type Segment } from '../../pages/viewer/src/loading/stack';
-import { SliceNavigator } from '../../pages/viewer/src/state/navigator';
-import { createViewerStore } from '../../pages/viewer/src/state/store';
+import { SegmentCache } from '../../../pages/viewer/src/loading/segment-cache';
+import { buildStacks, type Segment } from '../../../pages/viewer/src/loading/stack';
+import { SliceNavigator } from '../../../pages/viewer/src/state/navigator';
+import { createViewerStore } from '../../../pages/viewer/src/state/store';
 
 /** The proportions of a CT slice, in bytes instead of kilobytes. */
 const SEGMENT_LENGTHS = [17, 44, 151];
