@@ -60,7 +60,8 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
       await stopServer(server);
       await standIns.stop();
       await dropDatabase(database.name);
-      await rm(dataDirectory, { recursive: true, force: true });
+      // The handler of an upload whose connection was cut may still be writing.
+      await rm(dataDirectory, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }
