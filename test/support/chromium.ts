@@ -8,6 +8,8 @@ const DISABLED_FEATURES = [
   // Each new window would load these as pages, which costs more than most tests do.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each context would start a renderer process that it never uses.
+  'SpareRendererForSitePerProcess',
   // This list replaces Playwright's own, which turns off these uses of the network.
   'AimEnabled',
   'HttpsUpgrades',
