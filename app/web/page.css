@@ -23,11 +23,15 @@ textarea {
   outline-offset: -2px;
 }
 
-/* A translucent layer, which suits every button colour in both themes. */
+/* Translucent layers, which suit every button colour in both themes. */
 @media (hover: hover) {
   :is([role='button'], [role='radio'], [role='tab']):hover:not([aria-disabled='true']) {
     background-image: linear-gradient(rgb(128 140 160 / 12%) 0 0);
   }
+}
+
+[role='button']:active:not([aria-disabled='true']) {
+  background-image: linear-gradient(rgb(128 140 160 / 24%) 0 0);
 }
 
 /*

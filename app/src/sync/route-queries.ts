@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import type { Route, RouteInput, RouteOutput } from '@tele/contract/api';
 import type * as z from 'zod';
+import { useIsPreloaded } from '../runtime/visibility';
 import type { ApiClient } from './api-client';
 import { useSession } from './hooks';
 import type { UserSession } from './user-session';
@@ -41,10 +42,12 @@ export function useRouteQuery<R extends Route>(
   { keepsPreviousResult }: Pick<QueryOptions, 'keepsPreviousResult'> = {},
 ): UseQueryResult<RouteOutput<R>> {
   const session = useSession();
+  const isPreloaded = useIsPreloaded();
   return useQuery(
     {
       queryKey: [route.name, input],
       queryFn: ({ signal }) => session.api.callRoute(route, input, { signal }),
+      enabled: !isPreloaded,
       placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
     },
     getQueryClient(session),

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -23,17 +23,15 @@ export function PressableRow({
   children,
 }: PressableRowProps): ReactElement {
   const styles = useStyles();
+  const style = [styles.row, isSelected && styles.selected];
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
       onPressIn={onPressIn}
       {...NO_PRESS_DELAY}
-      style={({ pressed }) => [
-        styles.row,
-        isSelected && styles.selected,
-        pressed && styles.pressed,
-      ]}
+      // A browser shows the press through CSS. A function would also render on hover and focus.
+      style={Platform.OS === 'web' ? style : ({ pressed }) => [style, pressed && styles.pressed]}
     >
       {children}
     </Pressable>

@@ -10,6 +10,7 @@ import {
   type ReactElement,
 } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { useIsPreloaded } from '../runtime/visibility';
 import { spacing } from './tokens';
 import { useFocusedFieldScrolling } from './use-focused-field-scrolling';
 
@@ -60,10 +61,13 @@ export function ScrollAnchor(
 ): ReactElement {
   const view = useRef<ViewRef>(null);
   const revealView = useContext(RevealContext);
+  const isPreloaded = useIsPreloaded();
   const revealIfEnabled = useEffectEvent(() => {
     if (props.isEnabled && view.current) revealView?.(view.current);
   });
-  useEffect(() => revealIfEnabled(), [props.trigger]);
+  useEffect(() => {
+    if (!isPreloaded) revealIfEnabled();
+  }, [props.trigger, isPreloaded]);
   return (
     <View ref={view} collapsable={false}>
       {props.children}

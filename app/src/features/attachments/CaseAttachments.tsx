@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
 import { useAsyncAction } from '../../runtime/use-async-action';
+import { useIsPreloaded } from '../../runtime/visibility';
 import { useSession } from '../../sync/hooks';
 import { putRow } from '../../sync/tables';
 import { Banner } from '../../ui/Banner';
@@ -27,9 +28,10 @@ export function CaseAttachments({ request, record }: CaseData): ReactNode {
   });
   const loadHistory = useEffectEvent(history.run);
   const isFinished = record !== undefined && isFinalStatus(record.status);
+  const isPreloaded = useIsPreloaded();
   useEffect(() => {
-    if (isFinished) loadHistory();
-  }, [isFinished]);
+    if (isFinished && !isPreloaded) loadHistory();
+  }, [isFinished, isPreloaded]);
 
   if (attachments.length === 0 && history.error === undefined) return null;
   return (

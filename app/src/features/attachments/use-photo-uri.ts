@@ -2,6 +2,7 @@ import type { Route } from '@tele/contract/api';
 import { attachmentRoutes } from '@tele/contract/attachments';
 import { MINUTE_MS } from '@tele/contract/common';
 import { useEffect, useState } from 'react';
+import { useIsPreloaded } from '../../runtime/visibility';
 import { useConnectionStatus, useSession } from '../../sync/hooks';
 import { getUploadId, uploadTable } from '../../sync/uploads/upload';
 import type { UserSession } from '../../sync/user-session';
@@ -25,6 +26,7 @@ interface PhotoUri {
 export function usePhotoUri(photo: KnownAttachment, rendition: PhotoRendition): PhotoUri {
   const session = useSession();
   const isOnline = useConnectionStatus() === 'online';
+  const isPreloaded = useIsPreloaded();
   const [{ uri, error }, setResult] = useState<Omit<PhotoUri, 'retry'>>({});
   const [retryCount, setRetryCount] = useState(0);
   const { id } = photo;
@@ -32,7 +34,7 @@ export function usePhotoUri(photo: KnownAttachment, rendition: PhotoRendition): 
   const uploadId = photo.uploadEntry && !isUploaded ? getUploadId(photo.uploadEntry) : undefined;
 
   useEffect(() => {
-    if (uri || (!isUploaded && !uploadId)) return;
+    if (isPreloaded || uri || (!isUploaded && !uploadId)) return;
     const controller = new AbortController();
     const { signal } = controller;
     const loading = uploadId
@@ -43,7 +45,7 @@ export function usePhotoUri(photo: KnownAttachment, rendition: PhotoRendition): 
       (loadError: unknown) => !signal.aborted && setResult({ error: loadError }),
     );
     return () => controller.abort();
-  }, [session, id, rendition, uri, isUploaded, uploadId, isOnline, retryCount]);
+  }, [session, id, rendition, uri, isUploaded, uploadId, isOnline, isPreloaded, retryCount]);
 
   function retry(): void {
     setResult({});

@@ -4,10 +4,11 @@ import {
   type ReplyKind,
   type RequestRecord,
 } from '@tele/contract/requests';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useStrings } from '../../../i18n/language';
 import { Slot } from '../../../runtime/Slot';
 import { useAsyncAction } from '../../../runtime/use-async-action';
+import { useIsPreloaded } from '../../../runtime/visibility';
 import { useRow, useSession } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -42,7 +43,7 @@ export function CaseFooter(caseData: CaseData): ReactElement {
     );
   });
   const hasQueuedOpinion = useIdsWithQueuedOpinion().includes(request.id);
-  if (replyDraft) return <ReplyComposer caseData={caseData} storedDraft={replyDraft} />;
+  if (replyDraft) return <DeferredComposer caseData={caseData} storedDraft={replyDraft} />;
 
   const isFinished = record !== undefined && isFinalStatus(record.status);
   return (
@@ -77,6 +78,11 @@ export function CaseFooter(caseData: CaseData): ReactElement {
       </Row>
     </>
   );
+}
+
+/** The composer takes the focus and saves its draft, so it mounts only once the case is open. */
+function DeferredComposer(props: ComponentProps<typeof ReplyComposer>): ReactNode {
+  return useIsPreloaded() ? null : <ReplyComposer {...props} />;
 }
 
 interface ExpertActionsProps {

@@ -10,6 +10,7 @@ import {
 import { useStrings } from '../../../i18n/language';
 import { useAppNavigation } from '../../../runtime/navigation';
 import { Slot } from '../../../runtime/Slot';
+import { useIsPreloaded } from '../../../runtime/visibility';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { OfflineBanner } from '../../outbox/SyncBanners';
@@ -86,8 +87,11 @@ function CorrectionButton({ patientId }: { patientId: string }): ReactElement {
 /** These are rarely in view at first, so they and the report of the opening follow the first frame. */
 function DeferredSections(caseData: CaseData): ReactNode {
   const { record } = caseData;
+  const isPreloaded = useIsPreloaded();
   const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => startTransition(() => setHasPainted(true)), []);
+  useEffect(() => {
+    if (!isPreloaded) startTransition(() => setHasPainted(true));
+  }, [isPreloaded]);
   useReportOpening(hasPainted ? record : undefined);
   if (!hasPainted) return null;
   return (

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/language';
 import { useAsyncAction } from '../../../runtime/use-async-action';
+import { useIsPreloaded } from '../../../runtime/visibility';
 import { useRow, useSession } from '../../../sync/hooks';
 import { putRow } from '../../../sync/tables';
 import { Button } from '../../../ui/Button';
@@ -30,7 +31,10 @@ export function MissingCase({
     await store.write([putRow(requestHistoryTable, requestId, record)]);
   });
   const loadRequest = useEffectEvent(() => loading.run());
-  useEffect(() => loadRequest(), []);
+  const isPreloaded = useIsPreloaded();
+  useEffect(() => {
+    if (!isPreloaded) loadRequest();
+  }, [isPreloaded]);
 
   if (draft?.rejection) {
     return (

@@ -1,7 +1,9 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import type { ComponentRef, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
+import { ScreenPreloadedContext } from '../../../runtime/visibility';
 import { CaseScreen } from './CaseScreen';
 import { usePreloadedRequestId } from './preloading';
 
@@ -14,10 +16,18 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const requestId = isOpen ? route.params.requestId : preloadedRequestId;
   if (requestId === undefined) return null;
 
-  // Hidden content runs no effects, so a case that is never opened fetches and reports nothing.
   return (
-    <Activity mode={isOpen ? 'visible' : 'hidden'}>
-      <CaseScreen key={requestId} requestId={requestId} onBack={goBack} />
-    </Activity>
+    <View key={requestId} ref={forceLayout} style={styles.screen}>
+      <ScreenPreloadedContext value={!isOpen}>
+        <CaseScreen requestId={requestId} onBack={goBack} />
+      </ScreenPreloadedContext>
+    </View>
   );
 }
+
+/** A browser lays out a hidden screen only when it is measured. */
+function forceLayout(view: ComponentRef<typeof View> | null): void {
+  if (Platform.OS === 'web') view?.getBoundingClientRect();
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

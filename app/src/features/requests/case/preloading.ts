@@ -8,45 +8,46 @@ import { useRow, useSession } from '../../../sync/hooks';
 import { defineMemoryTable, deleteRow, putRow, SINGLE_ROW_ID } from '../../../sync/tables';
 import { useIsDeskWidth } from '../../../ui/theme';
 
-/** Longer than a tap, and too short for anything in the rendered case to become outdated. */
+/** A press that has not opened its case by then has started a scroll. */
 const PRELOAD_LIFETIME_MS = SECOND_MS;
 /** Android would draw the screens in the wrong order if its stack changed during the animation. */
 const BACK_ANIMATION_MS = Platform.OS === 'android' ? 600 : 0;
 
 const preloadedRequestTable = defineMemoryTable<string>('preloadedRequest');
 
-interface CasePreloader {
-  preloadCase: (requestId: string) => void;
-  discardCase: () => void;
-}
-
 /**
  * Renders a case, hidden, while its row is pressed. On a slow phone a tap is too short to render
  * the stack's screen as well, so an empty one is preloaded in advance.
  */
-export function useCasePreloader(): CasePreloader {
+export function useCasePreloader(): (requestId: string) => void {
   const { store } = useSession();
   const navigation = useAppNavigation();
   const isDeskWidth = useIsDeskWidth();
+  const scheduleDiscard = useMemo(
+    () =>
+      debounce(
+        () => void store.write([deleteRow(preloadedRequestTable, SINGLE_ROW_ID)]),
+        PRELOAD_LIFETIME_MS,
+      ),
+    [store],
+  );
   useFocusEffect(
     useCallback(() => {
       if (isDeskWidth) return;
+      scheduleDiscard.flush();
       const preloadScreen = (): void => navigation.preload('RequestDetail', { requestId: '' });
       const timer = setTimeout(preloadScreen, BACK_ANIMATION_MS);
       return () => clearTimeout(timer);
-    }, [navigation, isDeskWidth]),
+    }, [navigation, isDeskWidth, scheduleDiscard]),
   );
 
-  return useMemo(() => {
-    const discardCase = (): void =>
-      void store.write([deleteRow(preloadedRequestTable, SINGLE_ROW_ID)]);
-    const scheduleDiscard = debounce(discardCase, PRELOAD_LIFETIME_MS);
-    function preloadCase(requestId: string): void {
+  return useCallback(
+    (requestId) => {
       void store.write([putRow(preloadedRequestTable, SINGLE_ROW_ID, requestId)]);
       scheduleDiscard();
-    }
-    return { preloadCase, discardCase };
-  }, [store]);
+    },
+    [store, scheduleDiscard],
+  );
 }
 
 export function usePreloadedRequestId(): string | undefined {

@@ -30,7 +30,7 @@ export function RequestList({
   refresh,
   onSelect,
 }: Props): ReactElement {
-  const { preloadCase, discardCase } = useCasePreloader();
+  const preloadCase = useCasePreloader();
   const today = startOfDay(useServerTime(MINUTE_MS));
   return (
     <FlashList
@@ -49,7 +49,6 @@ export function RequestList({
       // By default a new urgent request would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={discardCase}
       refreshing={refresh.isPending}
       onRefresh={refresh.run}
       ListEmptyComponent={<EmptyList filter={filter} />}
