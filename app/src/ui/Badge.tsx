@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useToneStyles } from './theme';
 import { radii, spacing, toneColors, type Tone } from './tokens';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -14,10 +14,10 @@ interface Props {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
-  const colors = useColors();
-  const { foreground, background } = toneColors[tone];
+  const toneStyles = useToneStyles();
+  const { foreground } = toneColors[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <View style={[styles.badge, toneStyles[tone]]}>
       {icon && <Icon icon={icon} color={foreground} size="sm" />}
       <Text variant="caption" color={foreground} style={styles.label}>
         {label}

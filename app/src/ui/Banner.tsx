@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useToneStyles } from './theme';
 import { spacing, toneColors, type Tone } from './tokens';
 
 interface Props {
@@ -28,14 +28,14 @@ const TONE_ICONS: Record<Tone, IconComponent> = {
 };
 
 export function Banner({ message, tone = 'neutral', icon, action }: Props): ReactNode {
-  const colors = useColors();
+  const toneStyles = useToneStyles();
   if (!message) return null;
-  const { foreground, background } = toneColors[tone];
+  const { foreground } = toneColors[tone];
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, toneStyles[tone]]}
     >
       <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} />
       <Text variant="label" color={foreground} style={styles.message}>

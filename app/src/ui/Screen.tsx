@@ -56,8 +56,12 @@ export function Screen(props: Props): ReactElement {
             </Text>
             {headerActions}
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <View style={styles.column}>{pinned}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.column}
+          >
+            {pinned}
           </ScrollView>
         </View>
         <View style={styles.body}>
@@ -72,8 +76,9 @@ export function Screen(props: Props): ReactElement {
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={styles.footer}
+            contentContainerStyle={[styles.column, styles.footerContent]}
           >
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+            {footer}
           </ScrollView>
         )}
       </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import {
   StyleSheet,
@@ -8,7 +9,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { colorsByScheme, sizes, type Colors } from './tokens';
+import { colorsByScheme, sizes, toneColors, type Colors } from './tokens';
 
 type Scheme = keyof typeof colorsByScheme;
 
@@ -43,6 +44,10 @@ export function createStylesHook<
     return getSheet(useScheme());
   };
 }
+
+export const useToneStyles = createStylesHook((colors) =>
+  mapValues(toneColors, ({ background }) => ({ backgroundColor: colors[background] })),
+);
 
 export function useIsDeskWidth(): boolean {
   return useWindowDimensions().width >= sizes.deskBreakpoint;
