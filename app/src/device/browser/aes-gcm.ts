@@ -3,6 +3,9 @@ export interface EncryptedValue {
   ciphertext: ArrayBuffer;
 }
 
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
+
 export function importAesKey(bytes: Uint8Array): Promise<CryptoKey> {
   return crypto.subtle.importKey('raw', new Uint8Array(bytes), 'AES-GCM', false, [
     'encrypt',
@@ -32,7 +35,7 @@ export function decryptBytes(
 }
 
 export function encryptText(key: CryptoKey, label: string, text: string): Promise<EncryptedValue> {
-  return encryptBytes(key, label, new TextEncoder().encode(text));
+  return encryptBytes(key, label, textEncoder.encode(text));
 }
 
 export async function decryptText(
@@ -40,9 +43,9 @@ export async function decryptText(
   label: string,
   value: EncryptedValue,
 ): Promise<string> {
-  return new TextDecoder().decode(await decryptBytes(key, label, value));
+  return textDecoder.decode(await decryptBytes(key, label, value));
 }
 
 function buildParameters(iv: BufferSource, label: string): AesGcmParams {
-  return { name: 'AES-GCM', iv, additionalData: new TextEncoder().encode(label) };
+  return { name: 'AES-GCM', iv, additionalData: textEncoder.encode(label) };
 }

@@ -15,6 +15,9 @@ import type { RequestFilter, RequestSummary } from './request-summary';
 import { RequestRow } from './RequestRow';
 import { listStrings } from './strings';
 
+/** A screenful of rows. By default the list renders and measures two at a time. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+
 interface Props {
   summaries: RequestSummary[];
   filter: RequestFilter;
@@ -48,6 +51,7 @@ export function RequestList({
       )}
       // By default a new urgent request would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       refreshing={refresh.isPending}
       onRefresh={refresh.run}
