@@ -1,6 +1,6 @@
 import { foldText, splitFoldedWords, type Language } from '@tele/contract/common';
 import type { Diagnosis } from '@tele/contract/requests';
-import { chunk, minBy, uniq } from 'es-toolkit/array';
+import { chunk, groupBy, minBy, uniq } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 import { distance } from 'fastest-levenshtein';
 import { createStore } from 'tinybase/store';
@@ -11,6 +11,7 @@ const PREFIX_TABLE = 'prefixes';
 const RANKS_CELL = 'ranks';
 /** A row for each word prefix of these lengths fills much faster than a row for each code. */
 const PREFIX_LENGTHS = { min: 2, max: 3 };
+const MIN_CODE_PREFIX_LENGTH = 2;
 const ITEMS_PER_TASK = 250;
 const MIN_CORRECTABLE_WORD_LENGTH = 4;
 /** Two swapped letters are at distance 2. */
@@ -36,11 +37,16 @@ export class DiagnosisIndex {
   private readonly store = createStore();
   private readonly searchLines: string[] = [];
   private readonly vocabularyByLength = new Map<number, Set<string>>();
+  private readonly entriesByCodePrefix: Record<string, CodeEntry[]>;
 
   private constructor(
     private readonly rankedEntries: CodeEntry[],
     readonly isPartial: boolean,
-  ) {}
+  ) {
+    this.entriesByCodePrefix = groupBy(rankedEntries, ([code]) =>
+      code.slice(0, MIN_CODE_PREFIX_LENGTH),
+    );
+  }
 
   /** Yields regularly, so that typing stays responsive while the index is filled. */
   static async build({ entries, coreCodes, isPartial }: CodeList): Promise<DiagnosisIndex> {
@@ -97,7 +103,7 @@ export class DiagnosisIndex {
 
   private findByCode(prefix: string): CodeEntry[] {
     if (!/^[0-9A-Z][A-Z]\d|^\d[A-Z]$/.test(prefix)) return [];
-    return this.rankedEntries
+    return (this.entriesByCodePrefix[prefix.slice(0, MIN_CODE_PREFIX_LENGTH)] ?? [])
       .filter(([code]) => code.startsWith(prefix))
       .sort(([left], [right]) => (left < right ? -1 : 1));
   }
