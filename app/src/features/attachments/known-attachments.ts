@@ -57,6 +57,22 @@ export function mergeAttachments(
   return sortBy([...attachments.values()], ['capturedAt', 'id']);
 }
 
+/** Skips the records that cannot be in the request, of which a device can hold thousands. */
+export function mergeRequestAttachments(
+  requestId: string,
+  records: readonly AttachmentRecord[],
+  entries: readonly OutboxEntry[],
+  selections: readonly Selection[],
+): KnownAttachment[] {
+  const unsentIds = new Set(mergeAttachments([], entries, selections).map(({ id }) => id));
+  const candidates = records.filter(
+    (record) => record.requestId === requestId || unsentIds.has(record.id),
+  );
+  return mergeAttachments(candidates, entries, selections).filter(
+    (attachment) => attachment.requestId === requestId,
+  );
+}
+
 export function listKnownAttachments(store: LocalStore): KnownAttachment[] {
   return mergeAttachments(
     store.listRows(attachmentTable),
