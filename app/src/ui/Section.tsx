@@ -12,15 +12,20 @@ interface Props extends PropsWithChildren {
 
 export function Section({ title, action, children }: Props): ReactElement {
   const styles = useStyles();
+  const heading = title !== undefined && (
+    <Text role="heading" aria-level={2} variant="heading" style={Boolean(action) && styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <Column style={styles.section}>
-      {title !== undefined && (
+      {action ? (
         <Row>
-          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-            {title}
-          </Text>
+          {heading}
           {action}
         </Row>
+      ) : (
+        heading
       )}
       {children}
     </Column>

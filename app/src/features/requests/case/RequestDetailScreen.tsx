@@ -1,5 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ComponentRef, ReactNode } from 'react';
+import { useDeferredValue, type ComponentRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
@@ -12,13 +12,15 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const goBack = useLatestCallback(() => navigation.goBack());
   const { key: routeKey } = useRoute();
   const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === routeKey));
+  // Deferred, so that the case's downloads start after its first frame.
+  const isPreloaded = useDeferredValue(!isOpen);
   const preloadedRequestId = usePreloadedRequestId();
   const requestId = isOpen ? route.params.requestId : preloadedRequestId;
   if (requestId === undefined) return null;
 
   return (
     <View key={requestId} ref={forceLayout} style={styles.screen}>
-      <ScreenPreloadedContext value={!isOpen}>
+      <ScreenPreloadedContext value={isPreloaded}>
         <CaseScreen requestId={requestId} onBack={goBack} />
       </ScreenPreloadedContext>
     </View>
