@@ -60,6 +60,7 @@ function definePhoneProject(platform) {
 
 export default {
   testTimeout: TEST_TIMEOUT_MS,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   globalSetup: '<rootDir>/test/support/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   // One worker more than cores, because some tests wait for leases and heartbeats. Each worker
