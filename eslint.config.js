@@ -102,6 +102,8 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { object: 'jest', property: 'mock', message: 'Pass a stand-in as an argument.' },
+        { object: 'expect', property: 'assertions', message: 'jest-light-runner ignores it.' },
+        { object: 'expect', property: 'hasAssertions', message: 'jest-light-runner ignores it.' },
         { object: 'test', property: 'skip' },
         { object: 'test', property: 'only' },
       ],

@@ -70,7 +70,7 @@ export default {
     {
       ...shared,
       displayName: 'unit',
-      roots: ['app/src', 'contract', 'pages', 'scripts', 'server/src', 'test/unit'],
+      roots: ['app', 'bench', 'contract', 'dev', 'pages', 'scripts', 'server', 'test/unit'],
       testMatch: ['**/*.test.ts'],
     },
     {

@@ -3,12 +3,21 @@ import { addEventHandler } from 'jest-circus';
 
 export const TEST_TIMEOUT_MS = 60_000;
 
-/** jest-light-runner ignores timeouts and never kills a worker, so one test could block the run. */
+const uncaughtErrors = [];
+
+async function runGuarded(testFunction, timeoutMs) {
+  await withTimeout(testFunction, timeoutMs);
+  const [firstError] = uncaughtErrors.splice(0);
+  if (firstError) throw firstError;
+}
+
+/** jest-light-runner has no timeouts, does not handle uncaught errors, and never kills a worker. */
 export default function setUpWorker() {
   addEventHandler(({ name, fn, timeout = TEST_TIMEOUT_MS }, { currentDescribeBlock }) => {
-    const runWithTimeout = () => withTimeout(fn, timeout);
-    if (name === 'add_test') currentDescribeBlock.children.at(-1).fn = runWithTimeout;
-    if (name === 'add_hook') currentDescribeBlock.hooks.at(-1).fn = runWithTimeout;
+    const guardedFunction = () => runGuarded(fn, timeout);
+    if (name === 'add_test') currentDescribeBlock.children.at(-1).fn = guardedFunction;
+    if (name === 'add_hook') currentDescribeBlock.hooks.at(-1).fn = guardedFunction;
   });
+  process.on('uncaughtException', (error) => uncaughtErrors.push(error));
   process.once('disconnect', () => process.exit());
 }
