@@ -61,6 +61,7 @@ export function usePagedRouteQuery<R extends PagedRoute>(
   { isEnabled = true, keepsPreviousResult }: QueryOptions = {},
 ): UseInfiniteQueryResult<RouteOutput<R>['items']> {
   const session = useSession();
+  const isPreloaded = useIsPreloaded();
   return useInfiniteQuery(
     {
       queryKey: [route.name, input],
@@ -69,7 +70,7 @@ export function usePagedRouteQuery<R extends PagedRoute>(
       initialPageParam: undefined as string | undefined,
       getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1)?.id : undefined),
       select: ({ pages }) => pages.flatMap(({ items }) => items),
-      enabled: isEnabled,
+      enabled: isEnabled && !isPreloaded,
       placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
     },
     getQueryClient(session),

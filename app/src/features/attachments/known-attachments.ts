@@ -57,7 +57,7 @@ export function mergeAttachments(
   return sortBy([...attachments.values()], ['capturedAt', 'id']);
 }
 
-/** Skips the records that cannot be in the request, of which a device can hold thousands. */
+/** Merges only the request's records and those that unsent work may add to it, out of thousands. */
 export function mergeRequestAttachments(
   requestId: string,
   records: readonly AttachmentRecord[],

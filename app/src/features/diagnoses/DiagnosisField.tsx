@@ -71,9 +71,8 @@ function DiagnosisSearch({ label, onChange }: Omit<Props, 'value'>): ReactElemen
           />
         )}
         <View>
-          {/* Keyed by rank, so that a keystroke updates the rows instead of replacing them. */}
-          {results.map((diagnosis, rank) => (
-            <DiagnosisRow key={rank} {...diagnosis} onSelect={onChange} />
+          {results.map((diagnosis) => (
+            <DiagnosisRow key={diagnosis.code} {...diagnosis} onSelect={onChange} />
           ))}
           {isSearching && results.length === 0 && (
             <Text color="muted">{index ? strings.noMatch : common.loading}</Text>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsOnScreen } from '../../runtime/visibility';
+import { useIsOnScreen, useIsPreloaded } from '../../runtime/visibility';
 import type { CaseData } from '../requests/case/use-case';
 import { usePresentationDispatch } from './presentation';
 import { useViewableSeries } from './use-viewable-series';
@@ -11,6 +11,7 @@ const PREFETCH_DELAY_MS = 400;
 export function CasePrefetch({ request }: CaseData): null {
   const dispatch = usePresentationDispatch();
   const isOnScreen = useIsOnScreen();
+  const isPreloaded = useIsPreloaded();
   const requestId = request.id;
   const attachmentId = useViewableSeries().find(
     (item) => item.requestId === requestId,
@@ -23,6 +24,9 @@ export function CasePrefetch({ request }: CaseData): null {
     return () => clearTimeout(timer);
   }, [dispatch, isOnScreen, requestId, attachmentId]);
 
-  useEffect(() => () => dispatch({ type: 'leaveCase', requestId }), [dispatch, requestId]);
+  useEffect(() => {
+    if (isPreloaded) return undefined;
+    return () => dispatch({ type: 'leaveCase', requestId });
+  }, [dispatch, isPreloaded, requestId]);
   return null;
 }

@@ -12,7 +12,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const goBack = useLatestCallback(() => navigation.goBack());
   const { key: routeKey } = useRoute();
   const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === routeKey));
-  // Deferred, so that the case's downloads start after its first frame.
+  // Deferred, so that downloads and the reply composer follow the case's first frame.
   const isPreloaded = useDeferredValue(!isOpen);
   const preloadedRequestId = usePreloadedRequestId();
   const requestId = isOpen ? route.params.requestId : preloadedRequestId;

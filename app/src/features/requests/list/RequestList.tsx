@@ -15,7 +15,7 @@ import type { RequestFilter, RequestSummary } from './request-summary';
 import { RequestRow } from './RequestRow';
 import { listStrings } from './strings';
 
-/** A screenful of rows. By default the list renders and measures two at a time. */
+/** Enough rows to fill the viewport. By default the list renders and measures two at a time. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 
 interface Props {
@@ -33,7 +33,7 @@ export function RequestList({
   refresh,
   onSelect,
 }: Props): ReactElement {
-  const preloadCase = useCasePreloader();
+  const { preloadCase, discardCase } = useCasePreloader();
   const today = startOfDay(useServerTime(MINUTE_MS));
   return (
     <FlashList
@@ -53,6 +53,7 @@ export function RequestList({
       maintainVisibleContentPosition={{ disabled: true }}
       overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={discardCase}
       refreshing={refresh.isPending}
       onRefresh={refresh.run}
       ListEmptyComponent={<EmptyList filter={filter} />}

@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+import { requestRoutes } from '@tele/contract/requests';
+import { findButton, findField, findRequestRow, findText } from '../support/app-page';
+import { attachSeries } from '../support/archive';
+import { sendPhotoRequest } from '../support/attachments';
+import { DESK_VIEWPORT } from '../support/chromium';
+import { buildReply, sendReply, sendRequest } from '../support/requests';
+import { signIn } from '../support/user-client';
+import { buildKeyImage, generateNumberedSeries } from '../viewer/series';
+import { expect, test } from './fixtures';
+
+/** Holds the row until its hidden case is discarded, and returns the calls made for that case. */
+async function listCallsDuringPress(page: Page) {
+  const calledUrls: string[] = [];
+  page.on('request', (request) => calledUrls.push(request.url()));
+  const caseStatus = page.getByTestId('case-status');
+
+  await findRequestRow(page).hover();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.mouse.down();
+  await expect(caseStatus).toBeAttached();
+  await expect(caseStatus).toBeHidden();
+  await page.clock.resume();
+  await expect(caseStatus).not.toBeAttached();
+  return calledUrls.filter((url) => !url.includes('/api/feed'));
+}
+
+test('a pressed request is not reported as opened, and its photo is not downloaded', async ({
+  openApp,
+  region,
+}) => {
+  await sendPhotoRequest(region, await signIn(region, 'gp'));
+  const expert = await openApp('dermatologist', { hasFakeClock: true });
+
+  expect(await listCallsDuringPress(expert)).toEqual([]);
+});
+
+test('a pressed closed request loads neither its attachments nor its key image', async ({
+  openApp,
+  region,
+}) => {
+  const requester = await signIn(region, 'emergency');
+  const expert = await signIn(region, 'internist');
+  const { requestId, attachmentId } = await attachSeries(
+    region,
+    requester,
+    generateNumberedSeries(1),
+  );
+  const reply = { ...buildReply('opinion'), keyImages: [buildKeyImage(attachmentId)] };
+  await expert.sendCommand(requestRoutes.addReply, { requestId, reply });
+  await expert.sendCommand(requestRoutes.closeRequest, { requestId });
+  const page = await openApp('emergency', { hasFakeClock: true });
+
+  expect(await listCallsDuringPress(page)).toEqual([]);
+});
+
+test('an unread case opens at its last reply for the requester', async ({ openApp, region }) => {
+  const history = 'A line of the history.\n'.repeat(60);
+  const { id } = await sendRequest(region, await signIn(region, 'gp'), { history });
+  await sendReply(await signIn(region, 'internist'), id, 'opinion', 'Start compression.');
+  const requester = await openApp('gp');
+
+  await findRequestRow(requester).click();
+
+  await expect(findText(requester, 'Start compression.')).toBeInViewport();
+});
+
+test('an empty reply has the focus when its case reopens', async ({ openApp, region }) => {
+  await sendRequest(region, await signIn(region, 'gp'));
+  const expert = await openApp('internist');
+  await findRequestRow(expert).click();
+  await findButton(expert, 'Reply').click();
+  await findField(expert, 'Your opinion').waitFor();
+  await findButton(expert, 'Back').click();
+
+  await findRequestRow(expert).click();
+
+  await expect(findField(expert, 'Your opinion')).toBeFocused();
+});
+
+test('a window that was widened renders a case only once', async ({ openApp, region }) => {
+  await sendRequest(region, await signIn(region, 'gp'));
+  const expert = await openApp('internist');
+  await expert.setViewportSize(DESK_VIEWPORT);
+  await findText(expert, 'Select a request').waitFor();
+
+  await findRequestRow(expert).click();
+  await findButton(expert, 'Reply').waitFor();
+
+  // `toHaveCount` would retry until a second copy had been discarded.
+  expect(await expert.getByTestId('case-status').count()).toBe(1);
+});
