@@ -78,6 +78,8 @@ export default {
       displayName: 'integration',
       // Loads the server once per worker. Jest's own runner does so per file, and takes twice as long.
       runner: 'jest-light-runner/child-process',
+      // Only the global setup is transformed. The runner itself must stay an ES module.
+      transformIgnorePatterns: ['/node_modules/'],
       setupFiles: ['tsx', '<rootDir>/test/support/light-runner-setup.js'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/(interop|phone|unit)/'],
