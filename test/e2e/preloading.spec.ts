@@ -9,6 +9,9 @@ import { signIn } from '../support/user-client';
 import { buildKeyImage, generateNumberedSeries } from '../viewer/series';
 import { expect, test } from './fixtures';
 
+/** A path with an id, or the viewer's. The session's background calls have neither. */
+const CASE_URL_PATTERN = /\/[\da-f]{8}-|\/viewer\//;
+
 /** Holds the row until its hidden case is discarded, and returns the calls made for that case. */
 async function listCallsDuringPress(page: Page) {
   const calledUrls: string[] = [];
@@ -22,7 +25,7 @@ async function listCallsDuringPress(page: Page) {
   await expect(caseStatus).toBeHidden();
   await page.clock.resume();
   await expect(caseStatus).not.toBeAttached();
-  return calledUrls.filter((url) => !url.includes('/api/feed'));
+  return calledUrls.filter((url) => CASE_URL_PATTERN.test(url));
 }
 
 test('a pressed request is not reported as opened, and its photo is not downloaded', async ({
