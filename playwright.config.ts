@@ -2,9 +2,6 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium';
 
-// A test's pages close too soon to gain from optimising compilers or an emulated GPU.
-const SHORT_LIVED_PAGE_ARGS = ['--js-flags=--no-maglev --no-turbofan', '--disable-gpu'];
-
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/e2e/build-app.ts', './test/support/global-setup.ts'],
@@ -16,10 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: {
-      ...chromiumLaunchOptions,
-      args: [...chromiumLaunchOptions.args, ...SHORT_LIVED_PAGE_ARGS],
-    },
+    launchOptions: chromiumLaunchOptions,
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',

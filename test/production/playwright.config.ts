@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
-import { chromiumLaunchOptions } from '../support/chromium';
 
 export default defineConfig({
   ...baseConfig,
@@ -11,5 +10,5 @@ export default defineConfig({
   fullyParallel: false,
   workers: 1,
   timeout: 300_000,
-  use: { ...baseConfig.use, launchOptions: chromiumLaunchOptions, serviceWorkers: 'allow' },
+  use: { ...baseConfig.use, serviceWorkers: 'allow' },
 });
