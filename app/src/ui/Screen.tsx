@@ -56,12 +56,8 @@ export function Screen(props: Props): ReactElement {
             </Text>
             {headerActions}
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.column}
-          >
-            {pinned}
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <View style={styles.column}>{pinned}</View>
           </ScrollView>
         </View>
         <View style={styles.body}>
@@ -76,9 +72,8 @@ export function Screen(props: Props): ReactElement {
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={styles.footer}
-            contentContainerStyle={[styles.column, styles.footerContent]}
           >
-            {footer}
+            <View style={[styles.column, styles.footerContent]}>{footer}</View>
           </ScrollView>
         )}
       </KeyboardAvoidingView>

@@ -12,20 +12,15 @@ interface Props extends PropsWithChildren {
 
 export function Section({ title, action, children }: Props): ReactElement {
   const styles = useStyles();
-  const heading = title !== undefined && (
-    <Text role="heading" aria-level={2} variant="heading" style={Boolean(action) && styles.title}>
-      {title}
-    </Text>
-  );
   return (
     <Column style={styles.section}>
-      {action ? (
+      {title !== undefined && (
         <Row>
-          {heading}
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </Text>
           {action}
         </Row>
-      ) : (
-        heading
       )}
       {children}
     </Column>
