@@ -104,6 +104,8 @@ export default defineConfig(
         { object: 'jest', property: 'mock', message: 'Pass a stand-in as an argument.' },
         { object: 'expect', property: 'assertions', message: 'jest-light-runner ignores it.' },
         { object: 'expect', property: 'hasAssertions', message: 'jest-light-runner ignores it.' },
+        { object: 'test', property: 'failing', message: 'jest-light-runner ignores it.' },
+        { object: 'test', property: 'concurrent', message: 'jest-light-runner ignores it.' },
         { object: 'test', property: 'skip' },
         { object: 'test', property: 'only' },
       ],
