@@ -39,6 +39,10 @@ export default defineConfig({
     // Libraries ship their browser code as .web.js.
     extensions: ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'],
   },
-  // The ICD-11 list is one lazily loaded chunk of about this size.
-  build: { chunkSizeWarningLimit: 4000 },
+  build: {
+    // The ICD-11 list is one lazily loaded chunk of about this size.
+    chunkSizeWarningLimit: 4000,
+    // React Navigation's optional `require` of it has no use in a browser, and defeats tree shaking.
+    rolldownOptions: { external: ['react-native-screens'] },
+  },
 });
