@@ -10,7 +10,8 @@ import {
   type Table,
 } from './tables';
 
-const JSON_CELL = 'json';
+/** A table's rows are the cells of this one tinybase row, which load faster than tinybase rows. */
+const TINYBASE_ROW_ID = 'rows';
 
 /** A function computes the changes after all earlier writes. */
 type Changes = RowChange[] | (() => RowChange[]);
@@ -38,7 +39,7 @@ export class LocalStore {
   }
 
   getRow<Value>(table: Table<Value>, id: string): Value | undefined {
-    const json = this.tinybase.getCell(table.name, id, JSON_CELL);
+    const json = this.tinybase.getCell(table.name, TINYBASE_ROW_ID, id);
     if (typeof json !== 'string') return undefined;
     const key = `${table.name}/${id}`;
     if (!this.parsedRows.has(key)) this.parsedRows.set(key, JSON.parse(json));
@@ -55,7 +56,7 @@ export class LocalStore {
   }
 
   listRowIds(table: Table<unknown>): string[] {
-    return this.tinybase.getRowIds(table.name);
+    return this.tinybase.getCellIds(table.name, TINYBASE_ROW_ID);
   }
 
   readBlob(table: Table<unknown>, id: string): Promise<Uint8Array | undefined> {
@@ -110,7 +111,7 @@ export class LocalStore {
     const deletions = this.tinybase
       .getTableIds()
       .filter((name) => name.startsWith(CACHE_PREFIX) || name.startsWith(HISTORY_PREFIX))
-      .flatMap((name) => this.tinybase.getRowIds(name).map((id) => deleteRow({ name }, id)));
+      .flatMap((name) => this.listRowIds({ name }).map((id) => deleteRow({ name }, id)));
     return [...this.cacheClearListeners.flatMap((listener) => listener()), ...deletions];
   }
 
@@ -132,8 +133,8 @@ export class LocalStore {
       for (const { table, id, json } of changes) {
         this.parsedRows.delete(`${table}/${id}`);
         this.rowLists.delete(table);
-        if (json === null) this.tinybase.delRow(table, id);
-        else this.tinybase.setCell(table, id, JSON_CELL, json);
+        if (json === null) this.tinybase.delCell(table, TINYBASE_ROW_ID, id);
+        else this.tinybase.setCell(table, TINYBASE_ROW_ID, id, json);
       }
     });
   }
