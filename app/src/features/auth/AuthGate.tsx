@@ -1,5 +1,11 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
@@ -12,6 +18,9 @@ import { LockedLayout } from './LockedLayout';
 import { PasswordUnlockForm } from './PasswordUnlockForm';
 import { SignInScreen } from './SignInScreen';
 import { authStrings } from './strings';
+
+/** A session usually opens sooner, and a spinner would then flash and delay it. */
+const SPINNER_DELAY_MS = 500;
 
 /** Renders `children` only inside an open session. */
 export function AuthGate({
@@ -32,7 +41,7 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
   const common = useStrings(commonStrings);
   switch (state.status) {
     case 'loading':
-      return <LoadingState />;
+      return <DelayedLoadingState />;
     case 'signedOut':
       return <SignInScreen hasSessionExpired={state.hasSessionExpired} />;
     case 'locked':
@@ -59,4 +68,13 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
         </EmptyState>
       );
   }
+}
+
+function DelayedLoadingState(): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isVisible && <LoadingState />;
 }
