@@ -11,6 +11,7 @@ import { expect, test } from './fixtures';
 
 /** A path with an id, or the viewer's. The session's background calls have neither. */
 const CASE_URL_PATTERN = /\/[\da-f]{8}-|\/viewer\//;
+const LONG_HISTORY = 'A line of the history.\n'.repeat(60);
 
 /** Holds the row until its hidden case is discarded, and returns the calls made for that case. */
 async function listCallsDuringPress(page: Page) {
@@ -58,14 +59,32 @@ test('a pressed closed request loads neither its attachments nor its key image',
 });
 
 test('an unread case opens at its last reply for the requester', async ({ openApp, region }) => {
-  const history = 'A line of the history.\n'.repeat(60);
-  const { id } = await sendRequest(region, await signIn(region, 'gp'), { history });
+  const { id } = await sendRequest(region, await signIn(region, 'gp'), { history: LONG_HISTORY });
   await sendReply(await signIn(region, 'internist'), id, 'opinion', 'Start compression.');
   const requester = await openApp('gp');
 
   await findRequestRow(requester).click();
 
   await expect(findText(requester, 'Start compression.')).toBeInViewport();
+});
+
+test('a case that an alert opens in place of a scrolled one starts at its top', async ({
+  openApp,
+  region,
+}) => {
+  const requester = await signIn(region, 'emergency');
+  await sendRequest(region, requester, {
+    history: LONG_HISTORY,
+    targetGroupId: region.groupIds.stroke,
+  });
+  const expert = await openApp('neurologist');
+  await findRequestRow(expert).click();
+  await findText(expert, 'Timeline').scrollIntoViewIfNeeded();
+  await sendRequest(region, requester, { type: 'stroke', history: LONG_HISTORY });
+
+  await findButton(expert, 'Open').click();
+
+  await expect(expert.getByTestId('case-status').filter({ hasText: 'Urgent' })).toBeInViewport();
 });
 
 test('an empty reply has the focus when its case reopens', async ({ openApp, region }) => {

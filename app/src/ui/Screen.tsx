@@ -13,7 +13,7 @@ import { createStylesHook, useIsDeskWidth } from './theme';
 import { sizes, spacing } from './tokens';
 
 interface Props extends PropsWithChildren {
-  title: string;
+  title: ReactNode;
   onBack?: () => void;
   headerActions?: ReactNode;
   /** Stays in view under the header, such as the patient's identity or a search box. */

@@ -13,7 +13,6 @@ import type { ReactElement } from 'react';
 import { useStrings } from '../../i18n/language';
 import { Badge } from '../../ui/Badge';
 import type { IconComponent } from '../../ui/Icon';
-import { Row } from '../../ui/Layout';
 import type { Tone } from '../../ui/tokens';
 import { isAwaitingOpinion } from './list/request-summary';
 import { requestStrings } from './strings';
@@ -40,7 +39,7 @@ export function RequestBadges({
 }): ReactElement {
   const strings = useStrings(requestStrings);
   return (
-    <Row gap="xs" canWrap>
+    <>
       {isUrgent && (
         <Badge
           label={strings.urgencies.urgent}
@@ -53,6 +52,6 @@ export function RequestBadges({
       ) : (
         <Badge label={strings.statuses[status]} {...STATUS_APPEARANCE[status]} />
       )}
-    </Row>
+    </>
   );
 }

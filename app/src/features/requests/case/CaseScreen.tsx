@@ -1,103 +1,55 @@
-import UserPen from 'lucide-react-native/icons/user-pen';
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { useStrings } from '../../../i18n/language';
-import { useAppNavigation } from '../../../runtime/navigation';
-import { Slot } from '../../../runtime/Slot';
-import { useIsPreloaded } from '../../../runtime/visibility';
-import { IconButton } from '../../../ui/IconButton';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../../ui/Screen';
 import { OfflineBanner } from '../../outbox/SyncBanners';
-import { PatientBand } from '../../patients/PatientBand';
-import { patientStrings } from '../../patients/strings';
-import { requestStrings } from '../strings';
+import { CaseBody } from './CaseBody';
 import { CaseFooter } from './CaseFooter';
-import { CaseMenu } from './CaseMenu';
-import { CaseNotices } from './CaseNotices';
-import { CaseOverview, CaseRouting } from './CaseOverview';
+import { CaseBanners, CaseHeaderActions, CasePatient, CaseTitle } from './CaseHeader';
 import { MissingCase } from './MissingCase';
-import { Replies } from './Replies';
-import { Timeline } from './Timeline';
 import { useCase, type CaseData } from './use-case';
-import { useReportOpening } from './use-report-opening';
+
+interface Props {
+  /** Undefined renders the empty frame, which the next case then reuses. */
+  requestId: string | undefined;
+  onBack?: () => void;
+}
+
+const CaseContext = createContext<CaseData | undefined>(undefined);
 
 /** Memoised and without `useAppNavigation`, so that a preloaded case is not rendered twice. */
-export const CaseScreen = memo(function CaseScreen({
-  requestId,
-  onBack,
-}: {
-  requestId: string;
-  onBack?: () => void;
-}): ReactElement {
-  const { types } = useStrings(requestStrings);
-  const caseData = useCase(requestId);
-  if (!caseData) return <MissingCase requestId={requestId} onBack={onBack} />;
-
-  const { request, record, role } = caseData;
-  const correctionButton = record && role === 'requester' && (
-    <CorrectionButton patientId={request.patient.id} />
+export const CaseScreen = memo(function CaseScreen({ requestId, onBack }: Props): ReactElement {
+  const caseData = useCase(requestId ?? '');
+  if (requestId !== undefined && !caseData) {
+    return <MissingCase key={requestId} requestId={requestId} onBack={onBack} />;
+  }
+  return (
+    <CaseContext value={caseData}>
+      <CaseFrame onBack={onBack} />
+    </CaseContext>
   );
+});
+
+const CaseFrame = memo(function CaseFrame({ onBack }: Pick<Props, 'onBack'>): ReactElement {
   return (
     <Screen
-      title={types[request.type]}
+      title={<CasePart component={CaseTitle} />}
       onBack={onBack}
-      headerActions={
-        <>
-          <Slot name="caseHeaderAction" props={caseData} />
-          {record && <CaseMenu record={record} role={role} />}
-        </>
-      }
+      headerActions={<CasePart component={CaseHeaderActions} />}
       pinned={
         <>
-          <PatientBand patient={request.patient} action={correctionButton} />
+          <CasePart component={CasePatient} />
           {onBack && <OfflineBanner />}
-          <Slot name="caseBanner" props={caseData} />
-          <CaseNotices {...caseData} />
+          <CasePart component={CaseBanners} />
         </>
       }
-      footer={<CaseFooter {...caseData} />}
+      footer={<CasePart component={CaseFooter} />}
     >
-      <Slot name="caseTopSection" props={caseData} />
-      <CaseOverview {...caseData} />
-      <Slot name="caseSection" props={caseData} />
-      <Replies {...caseData} />
-      <DeferredSections {...caseData} />
+      <CasePart component={CaseBody} />
     </Screen>
   );
 });
 
-function CorrectionButton({ patientId }: { patientId: string }): ReactElement {
-  const navigation = useAppNavigation();
-  const { correctIdentity } = useStrings(patientStrings);
-  return (
-    <IconButton
-      label={correctIdentity}
-      icon={UserPen}
-      onPress={() => navigation.navigate('CorrectPatient', { patientId })}
-    />
-  );
-}
-
-/** These are rarely in view at first, so they and the report of the opening follow the first frame. */
-function DeferredSections(caseData: CaseData): ReactNode {
-  const { record } = caseData;
-  const isPreloaded = useIsPreloaded();
-  const [hasPainted, setHasPainted] = useState(false);
-  useEffect(() => {
-    if (!isPreloaded) startTransition(() => setHasPainted(true));
-  }, [isPreloaded]);
-  useReportOpening(hasPainted ? record : undefined);
-  if (!hasPainted) return null;
-  return (
-    <>
-      <CaseRouting {...caseData} />
-      {record && <Timeline events={record.timeline} />}
-    </>
-  );
+/** Keyed by request, so that no state passes from one patient to the next. */
+function CasePart(props: { component: (caseData: CaseData) => ReactNode }): ReactNode {
+  const caseData = useContext(CaseContext);
+  return caseData && <props.component key={caseData.request.id} {...caseData} />;
 }

@@ -1,5 +1,12 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useDeferredValue, type ComponentRef, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useAppNavigation, type ScreenProps } from '../../../runtime/navigation';
@@ -7,29 +14,38 @@ import { ScreenPreloadedContext } from '../../../runtime/visibility';
 import { CaseScreen } from './CaseScreen';
 import { usePreloadedRequestId } from './preloading';
 
-export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactNode {
+export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
   const navigation = useAppNavigation();
   const goBack = useLatestCallback(() => navigation.goBack());
   const { key: routeKey } = useRoute();
   const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === routeKey));
   // Deferred, so that downloads and the reply composer follow the case's first frame.
   const isPreloaded = useDeferredValue(!isOpen);
+  const openRequestId = isOpen ? route.params.requestId : undefined;
   const preloadedRequestId = usePreloadedRequestId();
-  const requestId = isOpen ? route.params.requestId : preloadedRequestId;
-  if (requestId === undefined) return null;
+  const requestId = openRequestId ?? preloadedRequestId;
+  const frameKey = useFrameKey(openRequestId);
+
+  const view = useRef<ComponentRef<typeof View>>(null);
+  useLayoutEffect(() => {
+    // A browser lays out a hidden screen only when it is measured.
+    if (Platform.OS === 'web') view.current?.getBoundingClientRect();
+  }, [requestId]);
 
   return (
-    <View key={requestId} ref={forceLayout} style={styles.screen}>
+    <View ref={view} style={styles.screen}>
       <ScreenPreloadedContext value={isPreloaded}>
-        <CaseScreen requestId={requestId} onBack={goBack} />
+        <CaseScreen key={frameKey} requestId={requestId} onBack={goBack} />
       </ScreenPreloadedContext>
     </View>
   );
 }
 
-/** A browser lays out a hidden screen only when it is measured. */
-function forceLayout(view: ComponentRef<typeof View> | null): void {
-  if (Platform.OS === 'web') view?.getBoundingClientRect();
+/** Only the first case takes the preloaded frame. A later one would inherit its scroll offsets. */
+function useFrameKey(openRequestId: string | undefined): string | undefined {
+  const [firstRequestId, setFirstRequestId] = useState(openRequestId);
+  if (firstRequestId === undefined && openRequestId !== undefined) setFirstRequestId(openRequestId);
+  return openRequestId === firstRequestId ? undefined : openRequestId;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });
