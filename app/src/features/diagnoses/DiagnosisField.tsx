@@ -1,14 +1,14 @@
 import type { Diagnosis } from '@tele/contract/requests';
 import X from 'lucide-react-native/icons/x';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../i18n/common-strings';
 import { useLanguage, useStrings } from '../../i18n/language';
 import { Banner } from '../../ui/Banner';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
-import { ListRow } from '../../ui/ListRow';
+import { PressableRow } from '../../ui/ListRow';
 import { ScrollAnchor } from '../../ui/ScrollAnchor';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
@@ -93,10 +93,15 @@ const DiagnosisRow = memo(function DiagnosisRow({
   ...diagnosis
 }: Diagnosis & { onSelect: Props['onChange'] }): ReactElement {
   return (
-    <ListRow
-      title={diagnosis.title}
-      subtitle={diagnosis.code}
-      onPress={() => onSelect(diagnosis)}
-    />
+    <PressableRow onPress={() => onSelect(diagnosis)}>
+      <Text variant="strong" style={styles.title}>
+        {diagnosis.title}
+      </Text>
+      <Text variant="caption" color="muted">
+        {diagnosis.code}
+      </Text>
+    </PressableRow>
   );
 });
+
+const styles = StyleSheet.create({ title: { flex: 1 } });
