@@ -12,7 +12,8 @@ export function createBrowserAlarm(): Alarm {
   const autoplayBlock = createStore<boolean>(() => !navigator.userActivation.hasBeenActive);
   function allowSound(): void {
     autoplayBlock.setState(!navigator.userActivation.hasBeenActive);
-    void audioContext?.resume();
+    // Rejects when the same gesture stops the alarm, which closes the context.
+    audioContext?.resume().catch(() => undefined);
   }
   for (const type of ['click', 'keyup']) addEventListener(type, allowSound, { capture: true });
   return {
