@@ -12,6 +12,7 @@ const esmPackageNames = globSync('{,app/}node_modules/{*,@*/*}/package.json', {
   .filter((manifest) => manifest.type === 'module')
   .map((manifest) => manifest.name);
 
+const COMMONJS_BUILD_PATTERN = '/node_modules/.*/(cjs|commonjs)/';
 const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
 
 function buildTransformer(parser) {
@@ -20,7 +21,7 @@ function buildTransformer(parser) {
 }
 
 function buildIgnorePatterns(transformedPackageNames) {
-  return [`/node_modules/(?!(${transformedPackageNames.join('|')})/)`];
+  return [`/node_modules/(?!(${transformedPackageNames.join('|')})/)`, COMMONJS_BUILD_PATTERN];
 }
 
 const shared = {
@@ -66,6 +67,8 @@ export default {
   // One worker more than cores, because some tests wait for leases and heartbeats. Each worker
   // holds up to ten of PostgreSQL's default 100 connections.
   maxWorkers: Math.min(availableParallelism() + 1, 8),
+  // A worker may still be dropping its last database.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...shared,

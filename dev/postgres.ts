@@ -48,17 +48,26 @@ export async function ensureDatabase(
   return buildDatabaseUrl(databaseName);
 }
 
-export function dropDatabase(databaseName: string): Promise<void> {
-  return runMaintenanceStatement(
+export async function listDatabases(namePrefix: string): Promise<string[]> {
+  const rows = await runMaintenanceStatement<{ datname: string }>(
+    'select datname from pg_database',
+  );
+  return rows.map(({ datname }) => datname).filter((name) => name.startsWith(namePrefix));
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runMaintenanceStatement(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
   );
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+async function runMaintenanceStatement<Row extends pg.QueryResultRow>(
+  statement: string,
+): Promise<Row[]> {
   const client = new pg.Client({ connectionString: buildDatabaseUrl('postgres') });
   await client.connect();
   try {
-    await client.query(statement);
+    return (await client.query<Row>(statement)).rows;
   } finally {
     await client.end();
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@tele/contract/common';
+import { once } from 'es-toolkit/function';
 import { mapValues } from 'es-toolkit/object';
 import { hashPassword } from '../../server/src/auth/passwords';
 import { setUserGroups } from '../../server/src/directory/membership';
@@ -26,6 +27,8 @@ export interface SampleIds {
 
 const SAMPLE_DUTY_MS = 365 * DAY_MS;
 
+const hashSamplePassword = once(() => hashPassword(SAMPLE_PASSWORD));
+
 export async function insertSampleDirectory(work: UnitOfWork): Promise<SampleIds> {
   const establishments = mapValues(sampleEstablishments, (row) => ({ ...row, id: randomUUID() }));
   const groups = mapValues(sampleGroups, (row) => ({ ...row, id: randomUUID() }));
@@ -48,7 +51,7 @@ export async function insertSampleDirectory(work: UnitOfWork): Promise<SampleIds
 }
 
 async function insertAccounts(work: UnitOfWork, ids: SampleIds): Promise<void> {
-  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  const passwordHash = await hashSamplePassword();
   const accounts = Object.entries(sampleAccounts) as [AccountName, SampleAccount][];
   for (const [index, [identifier, account]] of accounts.entries()) {
     const userId = await insertUser(work.db, {

@@ -12,6 +12,7 @@ export async function startMailStandIn({
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject, text = '' }) => {
         for (const { address } of envelope.rcptTo) {

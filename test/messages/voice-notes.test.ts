@@ -15,6 +15,7 @@ import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';
 import { createGroup, sendVoiceNote } from '../support/messages';
 import { startRegion, type TestRegion } from '../support/region';
 import { signIn, type UserClient } from '../support/user-client';
+import { waitUntil } from '../support/wait-until';
 
 const TWO_SECOND_TONE = encodeVoiceNote(
   Float32Array.from({ length: 2 * VOICE_SAMPLE_RATE }, (_value, index) => Math.sin(index / 7)),
@@ -70,6 +71,7 @@ test('a recorded note survives a restart before it is sent', async () => {
 
 test('a note that waits in the outbox plays offline', async () => {
   phone.setOffline(true);
+  await waitUntil(() => phone.session.connection.getStatus() === 'offline');
 
   await recordAndSend();
 

@@ -39,7 +39,7 @@ export const chromiumLaunchOptions = {
     '--disable-quic',
     `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-    '--use-fake-device-for-media-stream',
+    '--use-fake-device-for-media-stream=fps=5',
     '--allow-loopback-in-peer-connection',
   ],
 };

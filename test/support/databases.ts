@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { dropDatabase, ensureDatabase } from '../../dev/postgres';
+import { randomBytes } from 'node:crypto';
+import { dropDatabase, ensureDatabase, listDatabases } from '../../dev/postgres';
 import { MIGRATIONS_DIRECTORY } from '../../server/src/paths';
 import { connectDatabase } from '../../server/src/platform/database/connection';
 import { migrateDatabase } from '../../server/src/platform/database/migrate';
@@ -7,7 +7,8 @@ import { createLogger } from '../../server/src/platform/logger';
 
 /** By default it copies the test run's template. Outside a test run, the database is empty. */
 export async function createTestDatabase(templateName = process.env.TEST_TEMPLATE_DATABASE) {
-  const name = `tele_test_${randomUUID().replaceAll('-', '')}`;
+  const prefix = process.env.TEST_TEMPLATE_DATABASE ?? 'tele_test';
+  const name = `${prefix}_${randomBytes(8).toString('hex')}`;
   return { name, url: await ensureDatabase(name, templateName) };
 }
 
@@ -19,12 +20,14 @@ export async function createTemplateDatabase() {
   try {
     await migrateDatabase(db, MIGRATIONS_DIRECTORY).finally(() => db.destroy());
   } catch (error) {
-    await dropTemplateDatabase();
+    await dropTestRunDatabases();
     throw error;
   }
 }
 
-export async function dropTemplateDatabase() {
-  const name = process.env.TEST_TEMPLATE_DATABASE;
-  if (name) await dropDatabase(name);
+/** Drops the template, and each database whose worker exited before it had dropped it. */
+export async function dropTestRunDatabases() {
+  const prefix = process.env.TEST_TEMPLATE_DATABASE;
+  if (!prefix) return;
+  for (const name of await listDatabases(prefix)) await dropDatabase(name);
 }

@@ -1,1 +1,1 @@
-export { dropTemplateDatabase as default } from './databases';
+export { dropTestRunDatabases as default } from './databases';

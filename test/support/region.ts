@@ -14,8 +14,10 @@ import { createTestDatabase } from './databases';
 
 export type TestRegion = Awaited<ReturnType<typeof startRegion>>;
 
+type RegionOptions = Partial<ServerServices> & { poolSize?: number; port?: number };
+
 /** Starts the real server on a new database that holds the sample directory and no cases. */
-export async function startRegion(overrides: Partial<ServerServices> & { poolSize?: number } = {}) {
+export async function startRegion({ poolSize = 4, port = 0, ...overrides }: RegionOptions = {}) {
   const database = await createTestDatabase();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tele-test-'));
   const clock = new AdjustableClock();
@@ -28,14 +30,14 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
   });
   const services: ServerServices = {
     ...standIns.services,
-    database: { url: database.url, poolSize: overrides.poolSize ?? 4 },
+    database: { url: database.url, poolSize },
     logger: createLogger('info', { destination: { write: (line) => logLines.push(line) } }),
     publicUrl: 'https://region.example',
     ...overrides,
   };
 
   let server = await createServer(services);
-  const url = await server.http.listen({ host: '127.0.0.1', port: 0 });
+  const url = await server.http.listen({ host: '127.0.0.1', port });
   return {
     ...(await runTransaction(server.context, insertSampleDirectory)),
     url,
@@ -59,7 +61,8 @@ export async function startRegion(overrides: Partial<ServerServices> & { poolSiz
     async stop() {
       await stopServer(server);
       await standIns.stop();
-      await dropDatabase(database.name);
+      // Not awaited, because PostgreSQL answers only after a checkpoint.
+      void dropDatabase(database.name);
       // The handler of an upload whose connection was cut may still be writing.
       await rm(dataDirectory, { recursive: true, force: true, maxRetries: 5 });
     },
