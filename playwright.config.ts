@@ -13,7 +13,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumLaunchOptions,
+    launchOptions: {
+      ...chromiumLaunchOptions,
+      // For ContextPool.
+      args: [...chromiumLaunchOptions.args, '--process-per-site'],
+    },
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',

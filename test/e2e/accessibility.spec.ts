@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { kebabCase } from 'es-toolkit/string';
 import { globSync } from 'tinyglobby';
 import { insertSampleCases } from '../../dev/sample/insert-cases';
@@ -37,20 +37,22 @@ function insertSampleData(region: TestRegion) {
   });
 }
 
-test('accessibility', async ({ browser, region, openApp }, { timeout }) => {
+test('accessibility', async ({ region, openApp }, { timeout }) => {
   test.setTimeout(timeout * TOURS.length);
   await insertSampleData(region);
   const inspectedPaths = new Set<string>();
+  const inspectedPages = new Set<Page>();
 
   async function inspectScreen(name: string, content: Locator) {
     await expect(content).toBeVisible();
     await expectNoAxeViolations(content.page(), name);
     inspectedPaths.add(new URL(content.page().url()).pathname);
+    inspectedPages.add(content.page());
   }
 
   for (const runTour of TOURS) {
     await test.step(runTour.name, () => runTour({ region, openApp, inspectScreen }));
-    await Promise.all(browser.contexts().map((context) => context.close()));
+    await Promise.all([...inspectedPages].map((page) => page.close()));
   }
 
   expect(inspectedPaths).toEqual(new Set(['/', '/set-password', ...listScreenPaths()]));

@@ -41,6 +41,7 @@ test('acceptance 5: a photo is unreadable on the device until it is uploaded, th
     ...WITH_CAMERA,
     timezoneId: 'America/Martinique',
     serviceWorkers: 'allow',
+    usesSignInScreens: true,
   });
   const countLargeValues = async () =>
     (await dumpBrowserStorage(page)).values.filter(({ length }) => length > MAX_RECORD_BYTES)

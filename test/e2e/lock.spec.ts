@@ -12,7 +12,7 @@ async function reloadAtMinute(page: Page, minute: number) {
 test('an idle browser locks, and keeps the typed text out of reach until it is unlocked offline', async ({
   openApp,
 }) => {
-  const page = await openApp('gp', { hasFakeClock: true });
+  const page = await openApp('gp', { hasFakeClock: true, usesSignInScreens: true });
   await fillNewRequest(page);
   await page.context().setOffline(true);
 
@@ -30,7 +30,7 @@ test('an idle browser locks, and keeps the typed text out of reach until it is u
 test('idle time runs from the last input, embedded pages included, and no reload resets it', async ({
   openApp,
 }) => {
-  const page = await openApp('gp', { hasFakeClock: true });
+  const page = await openApp('gp', { hasFakeClock: true, usesSignInScreens: true });
   await page.evaluate(
     () =>
       new Promise((onload) => {
@@ -56,7 +56,7 @@ test('the next user of a locked browser does not land on the address of the prev
   openApp,
   region,
 }) => {
-  const page = await openApp('gp', { hasFakeClock: true });
+  const page = await openApp('gp', { hasFakeClock: true, usesSignInScreens: true });
   await findButton(page, 'New request').click();
   await page.clock.setSystemTime(Date.now() + 6 * MINUTE_MS);
   await page.keyboard.press('Shift');

@@ -48,7 +48,7 @@ test('acceptance 2: a sent request is in Sent, with a timestamped created event'
 test('a request goes from question to opinion, and each side sees every step live', async ({
   openApp,
 }) => {
-  const requester = await openApp('nurse');
+  const requester = await openApp('nurse', { usesSignInScreens: true });
   const expert = await openApp('dermatologist', { viewport: DESK_VIEWPORT });
 
   await fillNewRequest(requester, 'Dermatology');

@@ -16,7 +16,7 @@ test('sign-in says when the server cannot be reached', async ({ openApp }) => {
 });
 
 test('sign-out lasts across a reload', async ({ openApp }) => {
-  const page = await openApp('gp');
+  const page = await openApp('gp', { usesSignInScreens: true });
   await page.getByRole('tab', { name: 'Profile' }).click();
   await findButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -28,7 +28,7 @@ test('sign-out lasts across a reload', async ({ openApp }) => {
 });
 
 test('a second tab takes over after the password is entered', async ({ openApp, region }) => {
-  const firstTab = await openApp('gp');
+  const firstTab = await openApp('gp', { usesSignInScreens: true });
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto(region.url);
 
@@ -41,7 +41,7 @@ test('a second tab takes over after the password is entered', async ({ openApp, 
 });
 
 test('the language follows the device until the setting changes it', async ({ openApp }) => {
-  const page = await openApp('gp', { locale: 'fr-FR' });
+  const page = await openApp('gp', { locale: 'fr-FR', usesSignInScreens: true });
   await page.getByRole('tab', { name: 'Profil' }).click();
 
   await chooseOption(page, 'Langue', 'English');

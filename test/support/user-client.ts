@@ -9,21 +9,28 @@ import type { TestRegion } from './region';
 
 export type UserClient = Awaited<ReturnType<typeof signIn>>;
 
-/** Signs in through both factors, and returns a client of the HTTP API for that user. */
+/** Passes both factors through the HTTP API. */
+export async function requestGrant(
+  region: Pick<TestRegion, 'url' | 'inbox'>,
+  credentials: { identifier: string; password: string },
+  device: RouteInput<typeof authRoutes.verifyCode>['device'],
+) {
+  const client = createApiClient(region.url);
+  const { challengeId } = await client.callRoute(authRoutes.startSignIn, credentials);
+  const code = findSignInCode(region.inbox.messages, getSampleEmail(credentials.identifier));
+  return client.callRoute(authRoutes.verifyCode, { challengeId, code, device });
+}
+
+/** Returns a client of the HTTP API, signed in on a new device. */
 export async function signIn(
   region: Pick<TestRegion, 'url' | 'inbox'>,
   identifier: string,
   password = SAMPLE_PASSWORD,
 ) {
-  const client = createApiClient(region.url);
-  const { challengeId } = await client.callRoute(authRoutes.startSignIn, { identifier, password });
-  const grant = await client.callRoute(authRoutes.verifyCode, {
-    challengeId,
-    code: findSignInCode(region.inbox.messages, getSampleEmail(identifier)),
-    device: { id: randomUUID(), kind: 'phone', name: 'Test client' },
-  });
+  const device = { id: randomUUID(), kind: 'phone', name: 'Test client' } as const;
+  const grant = await requestGrant(region, { identifier, password }, device);
   const api = createAuthenticatedClient({
-    client,
+    client: createApiClient(region.url),
     credentials: grant,
     saveCredentials: () => Promise.resolve(),
     onSessionEnded: () => {},

@@ -98,7 +98,7 @@ export function createBrowserCredentialStorage(namespace: string): CredentialSto
   };
 }
 
-async function derivePasswordKey(password: string, salt: BufferSource): Promise<Uint8Array> {
+export async function derivePasswordKey(password: string, salt: BufferSource): Promise<Uint8Array> {
   const passwordBytes = new TextEncoder().encode(password.normalize('NFKC'));
   const baseKey = await crypto.subtle.importKey('raw', passwordBytes, 'PBKDF2', false, [
     'deriveBits',
