@@ -1,10 +1,10 @@
 import { accountRoutes } from '@tele/contract/accounts';
 import { DAY_MS, HOUR_MS } from '@tele/contract/common';
 import { feedRoutes } from '@tele/contract/feed';
+import { CACHE_PREFIX } from '../../app/src/device/local-database';
 import { attachmentTable } from '../../app/src/features/attachments/tables';
 import { draftTable, requestTable } from '../../app/src/features/requests/tables';
 import { outboxTable } from '../../app/src/sync/outbox/entry';
-import { CACHE_PREFIX } from '../../app/src/sync/tables';
 import { insertAccount, listAuditActions } from '../support/accounts';
 import { registerCleanup } from '../support/cleanup';
 import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';

@@ -1,3 +1,6 @@
+/** Starts the name of each table that copies server data. Its rows have no blobs. */
+export const CACHE_PREFIX = 'cache/';
+
 export interface StoredRow {
   table: string;
   id: string;
@@ -14,7 +17,7 @@ export interface RowChange extends Omit<StoredRow, 'json'> {
 /** One user's data on this device, encrypted at rest. */
 export interface LocalDatabase {
   readRows(): Promise<StoredRow[]>;
-  /** Applies `changes` in order, atomically and durably. */
+  /** Applies `changes` in order, atomically and durably. Calls follow `readRows` and never overlap. */
   writeRows(changes: RowChange[]): Promise<void>;
   readBlob(table: string, id: string): Promise<Uint8Array | undefined>;
   close(): void;

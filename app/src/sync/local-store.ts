@@ -1,14 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'tinybase/store';
-import type { LocalDatabase } from '../device/local-database';
-import {
-  CACHE_PREFIX,
-  deleteRow,
-  HISTORY_PREFIX,
-  MEMORY_PREFIX,
-  type RowChange,
-  type Table,
-} from './tables';
+import { CACHE_PREFIX, type LocalDatabase } from '../device/local-database';
+import { deleteRow, HISTORY_PREFIX, MEMORY_PREFIX, type RowChange, type Table } from './tables';
 
 /** A table's rows are the cells of this one tinybase row, which load faster than tinybase rows. */
 const TINYBASE_ROW_ID = 'rows';

@@ -1,5 +1,5 @@
 import type { FeedChange, RecordType } from '@tele/contract/feed';
-import type { RowChange } from '../device/local-database';
+import { CACHE_PREFIX, type RowChange } from '../device/local-database';
 
 export type { RowChange };
 
@@ -10,7 +10,6 @@ export interface Table<Value> {
   valueType?: Value;
 }
 
-export const CACHE_PREFIX = 'cache/';
 export const MEMORY_PREFIX = 'memory/';
 export const HISTORY_PREFIX = `${MEMORY_PREFIX}history/`;
 

@@ -9,6 +9,7 @@ import {
   importAesKey,
   type EncryptedValue,
 } from './aes-gcm';
+import { packCacheInPages } from './cache-pages';
 
 interface UserSchema extends DBSchema {
   rows: { key: [string, string]; value: { table: string; id: string; encrypted: EncryptedValue } };
@@ -21,7 +22,7 @@ export function createBrowserDatabases(namespace: string): LocalDatabaseFactory 
       // Without persistence, the browser may evict unsent work when the disk fills up.
       void navigator.storage.persist();
       const key = await importAesKey(hex.decode(storageKey));
-      return openEncryptedDatabase(`${namespace}.user.${userId}`, key);
+      return packCacheInPages(await openEncryptedDatabase(`${namespace}.user.${userId}`, key));
     },
   };
 }
