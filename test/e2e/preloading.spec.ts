@@ -4,7 +4,7 @@ import { findButton, findField, findRequestRow, findText } from '../support/app-
 import { attachSeries } from '../support/archive';
 import { sendPhotoRequest } from '../support/attachments';
 import { DESK_VIEWPORT } from '../support/chromium';
-import { buildReply, sendReply, sendRequest } from '../support/requests';
+import { buildPatient, buildReply, sendReply, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
 import { buildKeyImage, generateNumberedSeries } from '../viewer/series';
 import { expect, test } from './fixtures';
@@ -58,12 +58,23 @@ test('a pressed closed request loads neither its attachments nor its key image',
   expect(await listCallsDuringPress(page)).toEqual([]);
 });
 
-test('an unread case opens at its last reply for the requester', async ({ openApp, region }) => {
-  const { id } = await sendRequest(region, await signIn(region, 'gp'), { history: LONG_HISTORY });
-  await sendReply(await signIn(region, 'internist'), id, 'opinion', 'Start compression.');
-  const requester = await openApp('gp');
+test('an unread case opens at its last reply for the requester, even after a press on another', async ({
+  openApp,
+  region,
+}) => {
+  const gp = await signIn(region, 'gp');
+  const expert = await signIn(region, 'internist');
+  const unreadRequest = await sendRequest(region, gp, { history: LONG_HISTORY });
+  await sendReply(expert, unreadRequest.id, 'opinion', 'Start compression.');
+  const patient = buildPatient({ birthDate: '1960-01-01' });
+  await sendReply(gp, (await sendRequest(region, gp, { patient })).id, 'info');
+  const requester = await openApp('gp', { hasFakeClock: true });
+  await requester.clock.pauseAt(Date.now() + 5000);
+  await findButton(requester, /H\. L\. 1960/).dragTo(findButton(requester, 'Refresh'));
+  await expect(requester.getByTestId('case-status')).toBeAttached();
 
   await findRequestRow(requester).click();
+  await requester.clock.resume();
 
   await expect(findText(requester, 'Start compression.')).toBeInViewport();
 });
