@@ -73,7 +73,7 @@ test('acceptance 5: a photo is unreadable on the device until it is uploaded, th
 });
 
 test('a full disk is reported before the photo is confirmed', async ({ openApp, region }) => {
-  const page = await openApp(undefined, WITH_CAMERA);
+  const page = await openApp(undefined, { ...WITH_CAMERA, hasOwnContext: true });
   // Chromium caches an origin's free space, so the quota is set on one that it has not yet used.
   const origin = region.url.replace('127.0.0.1', 'localhost');
   const devTools = await page.context().newCDPSession(page);

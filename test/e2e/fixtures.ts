@@ -12,6 +12,8 @@ interface DeviceOptions extends BrowserContextOptions {
    * whose `clearTimeout` then cannot cancel the timers that were set earlier.
    */
   hasFakeClock?: boolean;
+  /** For a test that changes what `ContextPool` does not reset. */
+  hasOwnContext?: boolean;
   /** For a test of what signing in stores. Other devices start with a stored session. */
   usesSignInScreens?: boolean;
 }
@@ -51,8 +53,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const uncaughtErrors: Error[] = [];
 
     /** A context with its own options or clock cannot be reset, so it stays out of the pool. */
-    async function openContext({ hasFakeClock, ...options }: DeviceOptions) {
-      const isPooled = !hasFakeClock && Object.keys(options).length === 0;
+    async function openContext({ hasFakeClock, hasOwnContext, ...options }: DeviceOptions) {
+      const isPooled = !hasFakeClock && !hasOwnContext && Object.keys(options).length === 0;
       const context = await (isPooled ? contextPool.acquireContext() : browser.newContext(options));
       contextReleasers.push(() =>
         isPooled ? contextPool.releaseContext(context) : context.close(),

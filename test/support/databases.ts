@@ -5,11 +5,19 @@ import { connectDatabase } from '../../server/src/platform/database/connection';
 import { migrateDatabase } from '../../server/src/platform/database/migrate';
 import { createLogger } from '../../server/src/platform/logger';
 
+let previousDrop: Promise<void> | undefined;
+
 /** By default it copies the test run's template. Outside a test run, the database is empty. */
 export async function createTestDatabase(templateName = process.env.TEST_TEMPLATE_DATABASE) {
   const prefix = process.env.TEST_TEMPLATE_DATABASE ?? 'tele_test';
   const name = `${prefix}_${randomBytes(8).toString('hex')}`;
   return { name, url: await ensureDatabase(name, templateName) };
+}
+
+/** A drop lasts until the next checkpoint, so only the previous one is awaited. */
+export async function startDatabaseDrop(name: string) {
+  await previousDrop;
+  previousDrop = dropDatabase(name).catch(console.error);
 }
 
 /** Migrates once for all the workers of a run, because a copy takes a tenth of that time. */

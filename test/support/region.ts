@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dropDatabase } from '../../dev/postgres';
 import { insertSampleDirectory } from '../../dev/sample/insert-directory';
 import { startStandIns } from '../../dev/stand-ins';
 import { Inbox } from '../../dev/stand-ins/inbox';
@@ -10,7 +9,7 @@ import { createLogger } from '../../server/src/platform/logger';
 import { runTransaction } from '../../server/src/platform/transaction';
 import { createServer, type Server } from '../../server/src/server';
 import { AdjustableClock } from './clock';
-import { createTestDatabase } from './databases';
+import { createTestDatabase, startDatabaseDrop } from './databases';
 
 export type TestRegion = Awaited<ReturnType<typeof startRegion>>;
 
@@ -61,8 +60,7 @@ export async function startRegion({ poolSize = 4, port = 0, ...overrides }: Regi
     async stop() {
       await stopServer(server);
       await standIns.stop();
-      // Not awaited, because PostgreSQL answers only after a checkpoint.
-      void dropDatabase(database.name);
+      await startDatabaseDrop(database.name);
       // The handler of an upload whose connection was cut may still be writing.
       await rm(dataDirectory, { recursive: true, force: true, maxRetries: 5 });
     },

@@ -17,7 +17,10 @@ export interface RowChange extends Omit<StoredRow, 'json'> {
 /** One user's data on this device, encrypted at rest. */
 export interface LocalDatabase {
   readRows(): Promise<StoredRow[]>;
-  /** Applies `changes` in order, atomically and durably. Calls follow `readRows` and never overlap. */
+  /**
+   * Applies `changes` in order, atomically and durably. The caller must have awaited `readRows` and
+   * its previous write.
+   */
   writeRows(changes: RowChange[]): Promise<void>;
   readBlob(table: string, id: string): Promise<Uint8Array | undefined>;
   close(): void;

@@ -28,6 +28,7 @@ const STATUS_APPEARANCE: Record<RequestStatus, { icon: IconComponent; tone: Tone
   cancelled: { icon: Ban, tone: 'neutral' },
 };
 
+/** Its parent must be a wrapping `Row`. */
 export function RequestBadges({
   status,
   isUrgent,
