@@ -18,6 +18,8 @@ export async function createTestDatabase(templateName = process.env.TEST_TEMPLAT
 export async function startDatabaseDrop(name: string) {
   await previousDrop;
   previousDrop = dropDatabase(name).catch(console.error);
+  // A benchmark has no teardown that would finish the drop after an early exit.
+  if (!process.env.TEST_TEMPLATE_DATABASE) await previousDrop;
 }
 
 /** Migrates once for all the workers of a run, because a copy takes a tenth of that time. */
