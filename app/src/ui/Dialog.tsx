@@ -1,16 +1,10 @@
-import {
-  useContext,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/language';
 import { useAsyncAction } from '../runtime/use-async-action';
+import { useHasDelayElapsed } from '../runtime/use-has-delay-elapsed';
 import { ContentCoveredContext } from '../runtime/visibility';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -19,7 +13,8 @@ import { Text } from './Text';
 import { createStylesHook, useIsDeskWidth } from './theme';
 import { radii, sizes, spacing } from './tokens';
 
-const MODAL_DISMISSAL_MS = 50;
+/** iOS ignores a modal presented while another is closing, as when a dialog replaces a menu. */
+const MODAL_DISMISSAL_MS = Platform.OS === 'ios' ? 50 : 0;
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -42,7 +37,7 @@ export function Dialog({
   const isDeskWidth = useIsDeskWidth();
   // A modal is its own native window, which would stay above the lock screen.
   const isCovered = useContext(ContentCoveredContext);
-  const canPresent = useCanPresentModal();
+  const canPresent = useHasDelayElapsed(MODAL_DISMISSAL_MS);
   return (
     <Modal
       transparent
@@ -79,16 +74,6 @@ export function Dialog({
       </KeyboardAvoidingView>
     </Modal>
   );
-}
-
-/** iOS ignores a modal presented while another is closing, as when a dialog replaces a menu. */
-function useCanPresentModal(): boolean {
-  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
-  useEffect(() => {
-    const timer = setTimeout(() => setCanPresent(true), MODAL_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return canPresent;
 }
 
 /** Rows that span the dialog, so that their content lines up with its title. */

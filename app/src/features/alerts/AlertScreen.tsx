@@ -1,12 +1,7 @@
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useHasDelayElapsed } from '../../runtime/use-has-delay-elapsed';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { ScrollArea } from '../../ui/ScrollAnchor';
@@ -27,11 +22,9 @@ const TAP_GUARD_MS = 700;
 /** The layout of a screen that interrupts the user. */
 export function AlertScreen({ icon, title, subtitle, actions, children }: Props): ReactElement {
   const styles = useStyles();
-  const [isIgnoringTaps, setIsIgnoringTaps] = useState(true);
+  const isIgnoringTaps = !useHasDelayElapsed(TAP_GUARD_MS);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
-    const timer = setTimeout(() => setIsIgnoringTaps(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
   }, [title]);
 
   return (

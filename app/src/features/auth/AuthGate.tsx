@@ -1,14 +1,9 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
+import { useHasDelayElapsed } from '../../runtime/use-has-delay-elapsed';
 import { SessionProvider } from '../../sync/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState, LoadingState } from '../../ui/EmptyState';
@@ -71,10 +66,5 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
 }
 
 function DelayedLoadingState(): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isVisible && <LoadingState />;
+  return useHasDelayElapsed(SPINNER_DELAY_MS) && <LoadingState />;
 }
