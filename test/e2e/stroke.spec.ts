@@ -1,5 +1,5 @@
 import type { Page, Route } from '@playwright/test';
-import { HOUR_MS, SECOND_MS } from '@tele/contract/common';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tele/contract/common';
 import {
   fillNewRequest,
   findButton,
@@ -113,6 +113,21 @@ test('an alert goes in 8 taps from a clock 21 hours fast, and its progress is li
   await expect(progress.first()).toContainText('Opened it');
   await findButton(expert, /^Take/).click();
   await expect(findText(requester, 'Dr Claire Vasseur has the case.')).toBeVisible();
+});
+
+test('the expert is asked to confirm an onset picked after the clock changed offline', async ({
+  openApp,
+}) => {
+  const requester = await openApp('emergency', { hasFakeClock: true });
+  const expert = await openApp('neurologist');
+  await requester.context().setOffline(true);
+  await findText(requester, /^Offline/).waitFor();
+  await requester.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);
+  await sendUnidentifiedAlert(requester);
+
+  await requester.context().setOffline(false);
+
+  await expect(findText(expert, 'Confirm the onset time')).toBeVisible();
 });
 
 test('correcting a provisional identity starts without its invented birth date', async ({

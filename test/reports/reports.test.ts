@@ -43,6 +43,7 @@ const FULL_STROKE: Partial<RequestContent> = {
     bloodPressure: { systolic: 170, diastolic: 95 },
     glucose: { value: 1.1, unit: 'g/L' },
     weightKg: 72,
+    wasClockChanged: true,
   },
 };
 
@@ -164,6 +165,13 @@ test('times are in the language and the time zone of the reader', async () => {
   const bundle = await readBundle(request, { language: 'fr', timeZone: 'Europe/Paris' });
 
   expect(getNarrative(bundle)).toMatch(/vu sans déficit<\/b><br\/>2 juil\. 2025.*00:30 UTC\+2/);
+});
+
+test('an onset from a changed clock has its warning in the narrative and the observation', async () => {
+  const bundle = await readBundle(await sendAnsweredRequest(FULL_STROKE));
+
+  expect(getNarrative(bundle)).toContain('Confirm the onset time');
+  expect(listResources(bundle, 'Observation')[0].note[0].text).toContain('Confirm the onset time');
 });
 
 test('a key image names the patient’s side', async () => {

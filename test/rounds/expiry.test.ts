@@ -6,7 +6,7 @@ import { reportClaims } from '../../app/src/features/attachments/report-claims';
 import { buildSelection } from '../../app/src/features/attachments/selections';
 import { sendDraft } from '../../app/src/features/requests/draft/send-draft';
 import { expireRoundItems } from '../../app/src/features/rounds/expire-round-items';
-import { discardRoundItem, saveRoundItem } from '../../app/src/features/rounds/round-items';
+import { discardRoundItem } from '../../app/src/features/rounds/round-items';
 import {
   downloadAttachment,
   getLocalDatabase,
@@ -16,7 +16,7 @@ import {
 import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';
 import { startRegion, type TestRegion } from '../support/region';
 import { buildRequest } from '../support/requests';
-import { buildRoundItem } from '../support/rounds';
+import { createItemWithPhoto } from '../support/rounds';
 import { signIn, type UserClient } from '../support/user-client';
 import { waitUntil } from '../support/wait-until';
 
@@ -35,12 +35,6 @@ beforeEach(async () => {
 });
 afterEach(() => phone.stop());
 afterAll(() => region.stop());
-
-async function createItemWithPhoto() {
-  const item = buildRoundItem(region.clock.now());
-  await saveRoundItem(phone.session, item);
-  return { item, photo: await savePhoto(phone, item.patient, { roundItemId: item.id }) };
-}
 
 async function disconnectPhone() {
   await phone.waitUntilSynced();
@@ -79,7 +73,7 @@ async function listDiscardedItemIds() {
 
 test('an unused item leaves an offline phone at 72 h and not before', async () => {
   await disconnectPhone();
-  const { item } = await createItemWithPhoto();
+  const { item } = await createItemWithPhoto(phone);
   const { blobs, rows } = getLocalDatabase(phone);
   await advanceClocks(71 * HOUR_MS);
   expect(blobs.size).toBe(1);
@@ -90,9 +84,22 @@ test('an unused item leaves an offline phone at 72 h and not before', async () =
   expect(JSON.stringify([...rows.values()])).not.toContain(item.patient.id);
 });
 
+test('an unsent photo in a draft stays on an offline phone when its item expires', async () => {
+  await disconnectPhone();
+  const { item, photo } = await createItemWithPhoto(phone);
+  await phone.session.store.write([buildSelection(buildRequest(region).id, photo)]);
+  const { blobs, rows } = getLocalDatabase(phone);
+
+  await advanceClocks(73 * HOUR_MS);
+  await waitUntil(() => !JSON.stringify([...rows.values()]).includes(item.note));
+  await phone.restart();
+
+  expect(blobs.size).toBe(1);
+});
+
 test('the discard of an item that never reached the server is audited', async () => {
   await disconnectPhone();
-  const { item } = await createItemWithPhoto();
+  const { item } = await createItemWithPhoto(phone);
   await advanceClocks(73 * HOUR_MS);
 
   phone.setOffline(false);
@@ -102,7 +109,7 @@ test('the discard of an item that never reached the server is audited', async ()
 });
 
 test('the server hides an item at 72 h, and keeps its photo until the phone syncs', async () => {
-  const { item, photo } = await createItemWithPhoto();
+  const { item, photo } = await createItemWithPhoto(phone);
   await disconnectPhone();
 
   await advanceClocks(73 * HOUR_MS);
@@ -113,7 +120,7 @@ test('the server hides an item at 72 h, and keeps its photo until the phone sync
 });
 
 test('the server erases and audits an item once its phone has synced past the deadline', async () => {
-  const { item, photo } = await createItemWithPhoto();
+  const { item, photo } = await createItemWithPhoto(phone);
   await disconnectPhone();
   const { storageKey } = await findPhotoRow(photo.id);
   await advanceClocks(73 * HOUR_MS);
@@ -127,7 +134,7 @@ test('the server erases and audits an item once its phone has synced past the de
 });
 
 test('a photo in an offline draft outlives the deadline', async () => {
-  const { photo } = await createItemWithPhoto();
+  const { photo } = await createItemWithPhoto(phone);
   await disconnectPhone();
   const request = buildRequest(region, { type: 'derm' });
   await phone.session.store.write([buildSelection(request.id, photo)]);
@@ -144,7 +151,7 @@ test('a photo in an offline draft outlives the deadline', async () => {
 });
 
 test('a photo in a draft at the desk survives the discard of its item on the phone', async () => {
-  const { item, photo } = await createItemWithPhoto();
+  const { item, photo } = await createItemWithPhoto(phone);
   await phone.waitUntilSynced();
   await desk.callRoute(attachmentRoutes.claimAttachments, { attachmentIds: [photo.id] });
 
@@ -155,7 +162,7 @@ test('a photo in a draft at the desk survives the discard of its item on the pho
 });
 
 test('revoking the phone erases its expired photos', async () => {
-  const { photo } = await createItemWithPhoto();
+  const { photo } = await createItemWithPhoto(phone);
   await disconnectPhone();
   await advanceClocks(73 * HOUR_MS);
 
@@ -165,7 +172,7 @@ test('revoking the phone erases its expired photos', async () => {
 });
 
 test('the photos of a phone revoked before the deadline are erased at the deadline', async () => {
-  const { photo } = await createItemWithPhoto();
+  const { photo } = await createItemWithPhoto(phone);
   await disconnectPhone();
   await revokePhone(photo.id);
   expect(await findPhotoRow(photo.id)).toBeDefined();

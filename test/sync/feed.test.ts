@@ -147,7 +147,7 @@ describe('the estimated server time', () => {
 
   test('recovers when the clock of a connected device is set forward', async () => {
     const app = await stopAfterTest(startHeadlessApp(region, 'internist'));
-    jest.spyOn(app.device.clock, 'now').mockImplementation(() => Date.now() + 3 * HOUR_MS);
+    app.device.clock.setOffset(3 * HOUR_MS);
 
     await sendRequest(region, gp);
 

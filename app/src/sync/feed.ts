@@ -1,10 +1,10 @@
 import type { FeedCursor } from '@tele/contract/api';
 import { DAY_MS, SECOND_MS } from '@tele/contract/common';
 import { feedRoutes, hasReachedCursor, type FeedPage, type FeedUpdate } from '@tele/contract/feed';
-import { clamp } from 'es-toolkit/math';
 import type { Clock } from '../device/clock';
 import type { ApiClient } from './api-client';
 import type { LocalStore } from './local-store';
+import { ServerClock } from './server-clock';
 import {
   buildRecordChanges,
   defineCacheTable,
@@ -14,33 +14,27 @@ import {
   type RowChange,
 } from './tables';
 
-interface ServerContact {
-  serverTime: string;
-  /** Server time minus device time. */
-  clockOffsetMs: number;
-}
-
 const snapshotTimeTable = defineCacheTable<string>('snapshotTime');
 export const cursorTable = defineCacheTable<FeedCursor>('feedCursor');
 /** Shared documents by name. They hold no patient data, and a snapshot does not replace them. */
 export const documentTable = defineLocalTable<unknown>('sharedDocuments');
 const documentsVersionTable = defineLocalTable<string>('sharedDocumentsVersion');
-export const serverContactTable = defineLocalTable<ServerContact>('serverContact');
 
 /** A snapshot holds only open and recent records, so renewing it keeps the cache bounded. */
 const SNAPSHOT_LIFETIME_MS = 7 * DAY_MS;
-/** Smaller changes of the offset are network jitter. */
-const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
 const MAX_UPDATE_DELAY_MS = 30 * SECOND_MS;
-const ISO_MINUTE_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 
 /** Applies the server's updates to the store, from catch-up calls and from the socket alike. */
 export class Feed {
+  private readonly serverClock: ServerClock;
+
   constructor(
     private readonly store: LocalStore,
     private readonly api: ApiClient,
     private readonly clock: Clock,
-  ) {}
+  ) {
+    this.serverClock = new ServerClock(store, clock);
+  }
 
   getCursor(): FeedCursor | undefined {
     return this.store.getRow(cursorTable, SINGLE_ROW_ID);
@@ -52,7 +46,12 @@ export class Feed {
 
   /** The server's time, estimated from the last contact. Use it for every clinical time. */
   getServerTime(): Date {
-    return new Date(this.clock.now() + this.getClockOffset());
+    return new Date(this.serverClock.getEstimateMs());
+  }
+
+  /** A time that the server has certainly reached. Use it for a deadline that erases work. */
+  getEarliestServerTime(): Date {
+    return new Date(this.serverClock.getLowerBoundMs());
   }
 
   /** New changes come before the renewal of the snapshot, which can be slow: one may be an alert. */
@@ -65,14 +64,11 @@ export class Feed {
   /** Saves the records and the cursor in one write. Rejects when a page is missing. */
   applyUpdate(update: FeedUpdate, requestedAtMs = -Infinity): Promise<void> {
     const { page, serverTime } = update;
-    const contact = {
-      serverTime,
-      clockOffsetMs: this.measureClockOffset(serverTime, requestedAtMs),
-    };
+    const contact = this.serverClock.measureContact(serverTime, requestedAtMs);
     return this.store.writeOrDefer(() => [
       ...(page ? this.buildPageChanges(page, serverTime) : []),
       ...this.buildDocumentChanges(update),
-      ...this.buildContactChanges(contact),
+      ...this.serverClock.buildContactChanges(contact),
     ]);
   }
 
@@ -89,19 +85,6 @@ export class Feed {
     const update = await this.api.callRoute(feedRoutes.readFeed, input, { signal });
     await this.applyUpdate(update, requestedAtMs);
     return update.page;
-  }
-
-  private getClockOffset(): number {
-    return this.store.getRow(serverContactTable, SINGLE_ROW_ID)?.clockOffsetMs ?? 0;
-  }
-
-  /**
-   * The server read its clock between `requestedAtMs` and now, which can be hours apart when the
-   * app was suspended. The offset changes only as far as that interval proves it wrong.
-   */
-  private measureClockOffset(serverTime: string, requestedAtMs: number): number {
-    const serverMs = Date.parse(serverTime);
-    return clamp(this.getClockOffset(), serverMs - this.clock.now(), serverMs - requestedAtMs);
   }
 
   private isSnapshotExpired(): boolean {
@@ -142,14 +125,5 @@ export class Feed {
       ...Object.entries(documents).map(([name, value]) => putRow(documentTable, name, value)),
       putRow(documentsVersionTable, SINGLE_ROW_ID, documentsVersion),
     ];
-  }
-
-  /** Heartbeats are frequent, so the contact is saved only when its minute or offset changes. */
-  private buildContactChanges(contact: ServerContact): RowChange[] {
-    const stored = this.store.getRow(serverContactTable, SINGLE_ROW_ID);
-    const isUnchanged =
-      stored?.serverTime.startsWith(contact.serverTime.slice(0, ISO_MINUTE_LENGTH)) &&
-      Math.abs(stored.clockOffsetMs - contact.clockOffsetMs) < CLOCK_OFFSET_TOLERANCE_MS;
-    return isUnchanged ? [] : [putRow(serverContactTable, SINGLE_ROW_ID, contact)];
   }
 }

@@ -4,8 +4,9 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { createRequiredContext } from '../runtime/required-context';
 import type { ConnectionStatus } from './connection-machine';
-import { cursorTable, documentTable, serverContactTable } from './feed';
+import { cursorTable, documentTable } from './feed';
 import { filterEntriesByRoute, outboxTable, type OutboxEntry } from './outbox/entry';
+import { serverContactTable } from './server-clock';
 import type { Table } from './tables';
 import type { UserSession } from './user-session';
 

@@ -6,7 +6,12 @@ import type { InputShape, ParsedRouteInput, Route } from './route';
 export const feedCursorSchema = z.object({ epoch: idSchema, sequence: z.int().min(0) });
 export type FeedCursor = z.infer<typeof feedCursorSchema>;
 
-const commandEnvelope = { commandId: idSchema, deviceAt: instantSchema };
+const commandEnvelope = {
+  commandId: idSchema,
+  deviceAt: instantSchema,
+  /** The time of this attempt, by the estimate behind the input's times. A repeat may change it. */
+  estimatedServerTime: instantSchema.optional(),
+};
 type CommandEnvelope = typeof commandEnvelope;
 
 const commandResultSchema = z.object({

@@ -58,6 +58,8 @@ export const strokeDetailsSchema = z
       .optional(),
     /** The estimated server time at which the requester pressed Send. */
     sentAt: instantSchema.optional(),
+    /** The sender's clock changed while offline, so `onsetAt` and `sentAt` may be wrong. */
+    wasClockChanged: z.boolean().optional(),
   })
   .refine(({ nihss, nihssScores }) => !nihssScores || computeNihssTotal(nihssScores) === nihss, {
     path: ['nihss'],

@@ -40,6 +40,7 @@ export const englishVocabulary = {
   },
   stroke: {
     onsetKinds: { witnessed: 'Witnessed onset', lastKnownWell: 'Last known well' },
+    clockChanged: 'Confirm the onset time: the sender’s clock may have been wrong.',
     nihss: 'NIHSS (0–42)',
     anticoagulant: 'On anticoagulant',
     anticoagulantStatuses: { yes: 'Yes', no: 'No', unknown: 'Unknown' },

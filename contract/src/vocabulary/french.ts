@@ -42,6 +42,8 @@ export const frenchVocabulary: Vocabulary = {
   },
   stroke: {
     onsetKinds: { witnessed: 'Début constaté', lastKnownWell: 'Dernière fois vu sans déficit' },
+    clockChanged:
+      'Confirmez l’heure de début : l’horloge de l’expéditeur était peut-être déréglée.',
     nihss: 'NIHSS (0–42)',
     anticoagulant: 'Sous anticoagulant',
     anticoagulantStatuses: { yes: 'Oui', no: 'Non', unknown: 'Inconnu' },

@@ -55,6 +55,8 @@ export interface UserWork extends UnitOfWork {
   user: { id: string; establishmentId: string };
   /** The device's clock when the user acted, which can be long before `now`. */
   deviceAt: Date | null;
+  /** Set when the device's clock changed offline: the input's times may be early by this much. */
+  clockErrorMs?: number;
 }
 
 /** Payloads by event name. A feature declares the events that it emits in its `events.ts`. */

@@ -32,7 +32,11 @@ function listStrokeFields(stroke: StrokeDetails, locale: ReportLocale): Optional
   const labels = locale.terms.stroke;
   const { nihssScores, deficitSide, bloodPressure, glucose } = stroke;
   return [
-    { label: labels.onsetKinds[stroke.onsetKind], value: locale.formatInstant(stroke.onsetAt) },
+    {
+      label: labels.onsetKinds[stroke.onsetKind],
+      value: locale.formatInstant(stroke.onsetAt),
+      note: stroke.wasClockChanged ? labels.clockChanged : undefined,
+    },
     { label: labels.nihss, value: String(stroke.nihss) },
     { label: texts.nihssItems, value: nihssScores && formatNihssScores(nihssScores, locale) },
     { label: labels.deficitSide, value: deficitSide && labels.deficitSides[deficitSide] },

@@ -22,7 +22,9 @@ export async function saveRoundItem(
   { item, attachments = [] }: CommandInput<typeof roundRoutes.saveRoundItem>,
 ): Promise<void> {
   const authorId = work.user.id;
-  const createdAt = new Date(Math.min(Date.parse(item.createdAt), work.now.getTime()));
+  // A device clock that fell behind must not shorten the item's life.
+  const latestCreationMs = Date.parse(item.createdAt) + Math.max(0, work.clockErrorMs ?? 0);
+  const createdAt = new Date(Math.min(latestCreationMs, work.now.getTime()));
   const { patient, expiresAt } = await work.db
     .insertInto('roundItems')
     .values({ ...item, authorId, createdAt, expiresAt: getRoundItemExpiry(createdAt) })

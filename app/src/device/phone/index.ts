@@ -1,12 +1,12 @@
 import 'react-native-get-random-values';
 import { Linking, Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';
-import { systemClock } from '../clock';
 import type { Device } from '../device';
 import { createPhoneAlarm } from './alarm';
 import { createPhoneAudio } from './audio';
 import { createPhoneBiometrics } from './biometrics';
 import { createPhoneCamera } from './camera';
+import { createPhoneClock } from './clock';
 import { createPhoneCrashReporter } from './crash-reporter';
 import { createPhoneCredentialStorage } from './credential-storage';
 import { createPhoneDictation } from './dictation';
@@ -25,7 +25,7 @@ export function createPhoneDevice(serverUrl: string): Device {
     description: { kind: 'phone', name },
     languageTags: getLocales().map((locale) => locale.languageTag),
     hasAddressBar: false,
-    clock: systemClock,
+    clock: createPhoneClock(),
     network: createPhoneNetwork(serverUrl),
     preferences: createPhonePreferences(),
     credentialStorage: createPhoneCredentialStorage(),

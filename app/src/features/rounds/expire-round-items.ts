@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@tele/contract/common';
-import type { TimerId } from '../../device/clock';
-import { outboxTable } from '../../sync/outbox/entry';
+import type { RoundItem } from '@tele/contract/rounds';
+import type { Clock, TimerId } from '../../device/clock';
+import { extrapolateServerTime, outboxTable } from '../../sync/outbox/entry';
 import type { SessionService, UserSession } from '../../sync/user-session';
 import {
   buildItemDeletions,
   discardRoundItem,
+  listItemEntries,
   mergeRoundItems,
   roundItemTable,
 } from './round-items';
@@ -15,19 +17,29 @@ export const expireRoundItems: SessionService = (session, { clock }) => {
   function checkDeadlines(): void {
     timer = clock.setTimeout(checkDeadlines, MINUTE_MS);
     // A failed write is repeated at the next check.
-    deleteExpiredItems(session).catch(() => undefined);
+    deleteExpiredItems(session, clock).catch(() => undefined);
   }
   checkDeadlines();
   return () => clock.clearTimeout(timer);
 };
 
-async function deleteExpiredItems(session: UserSession): Promise<void> {
-  const { store, feed } = session;
-  const items = mergeRoundItems(store.listRows(roundItemTable), store.listRows(outboxTable));
-  for (const { id, expiresAt } of items) {
-    if (new Date(expiresAt) > feed.getServerTime()) continue;
+async function deleteExpiredItems(session: UserSession, clock: Clock): Promise<void> {
+  const { store } = session;
+  for (const item of mergeRoundItems(store.listRows(roundItemTable), store.listRows(outboxTable))) {
+    if (!isCertainlyExpired(session, clock, item)) continue;
+    const { id } = item;
     // The server audits the expiry of the items that it holds, and must be told of the others.
     if (store.getRow(roundItemTable, id)) await store.write(() => buildItemDeletions(store, id));
     else await discardRoundItem(session, id, 'expired');
   }
+}
+
+function isCertainlyExpired({ store, feed }: UserSession, clock: Clock, item: RoundItem): boolean {
+  // An unsent item's deadline can come from an estimate that has since been corrected.
+  const entryTimes = listItemEntries(store, item.id).map((entry) =>
+    extrapolateServerTime(entry, clock),
+  );
+  return [feed.getEarliestServerTime(), ...entryTimes].every(
+    (now) => now >= new Date(item.expiresAt),
+  );
 }

@@ -113,7 +113,7 @@ function listUnusedAttachmentIds(store: LocalStore, itemId: string): string[] {
   return filterUnusedAttachments(listKnownAttachments(store), itemId).map(({ id }) => id);
 }
 
-function listItemEntries(store: LocalStore, itemId: string): OutboxEntry[] {
+export function listItemEntries(store: LocalStore, itemId: string): OutboxEntry[] {
   return filterEntriesByRoute(store.listRows(outboxTable), roundRoutes.saveRoundItem).filter(
     ({ input }) => input.item.id === itemId,
   );

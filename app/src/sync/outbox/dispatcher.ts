@@ -1,13 +1,10 @@
 import { SECOND_MS } from '@tele/contract/common';
 import { uniqBy } from 'es-toolkit/array';
 import { createActor, type Actor } from 'xstate';
-import type { Clock, TimerId } from '../../device/clock';
-import type { ApiClient } from '../api-client';
-import type { Connection } from '../connection';
+import type { TimerId } from '../../device/clock';
 import { cursorTable, type Feed } from '../feed';
 import type { LocalStore } from '../local-store';
 import { deleteRow, putRow, type RowChange } from '../tables';
-import type { Uploader } from '../uploads/uploader';
 import { deliveryMachine } from './delivery-machine';
 import {
   isPendingEntry,
@@ -16,15 +13,11 @@ import {
   type DeliveryProgress,
   type OutboxEntry,
 } from './entry';
-import { sendCommand } from './send-command';
+import { sendCommand, type SendDependencies } from './send-command';
 
-export interface OutboxDependencies {
+export interface OutboxDependencies extends SendDependencies {
   store: LocalStore;
-  api: ApiClient;
   feed: Feed;
-  connection: Connection;
-  uploader: Uploader;
-  clock: Clock;
 }
 
 /** The probe covers an outage whose end does not change the connection's status. */

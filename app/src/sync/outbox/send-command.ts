@@ -1,11 +1,19 @@
 import { ApiError, isCommandRoute, type ErrorBody } from '@tele/contract/api';
 import { routeTable } from '@tele/contract/routes';
+import type { Clock } from '../../device/clock';
 import type { ApiClient } from '../api-client';
 import { isUnauthenticatedError } from '../authenticated-client';
 import type { Connection } from '../connection';
 import type { Uploader } from '../uploads/uploader';
 import type { SendResult } from './delivery-machine';
-import type { OutboxEntry } from './entry';
+import { extrapolateServerTime, type OutboxEntry } from './entry';
+
+export interface SendDependencies {
+  api: ApiClient;
+  connection: Connection;
+  uploader: Uploader;
+  clock: Clock;
+}
 
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 /** The next attempt uploads whatever bytes the server lacks. */
@@ -13,7 +21,7 @@ const RETRYABLE_UPLOAD_CODES = ['checksumMismatch', 'uploadIncomplete'];
 const NO_RESPONSE_ERROR: ErrorBody = { code: 'network', message: 'No response', details: {} };
 
 export async function sendCommand(
-  { api, connection, uploader }: { api: ApiClient; connection: Connection; uploader: Uploader },
+  { api, connection, uploader, clock }: SendDependencies,
   entry: OutboxEntry,
   signal: AbortSignal,
 ): Promise<SendResult> {
@@ -24,7 +32,12 @@ export async function sendCommand(
   }
   try {
     await uploader.transferUpload(entry, signal);
-    const input = { ...entry.input, commandId: entry.id, deviceAt: entry.deviceAt };
+    const input = {
+      ...entry.input,
+      commandId: entry.id,
+      deviceAt: entry.deviceAt,
+      estimatedServerTime: extrapolateServerTime(entry, clock).toISOString(),
+    };
     const { cursor } = await api.callRoute(route, input, {
       signal,
       timeout: entry.retryPolicy.attemptTimeoutMs,

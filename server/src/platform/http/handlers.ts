@@ -7,7 +7,7 @@ import type {
   SessionAccess,
 } from '@tele/contract/api';
 import type { FastifyRequest } from 'fastify';
-import { executeCommandOnce } from '../commands';
+import { executeCommandOnce, measureClockError } from '../commands';
 import type { UserWork } from '../context';
 import { readLatestCursor } from '../feed/read-feed';
 import type { Reader } from '../feed/sources';
@@ -81,9 +81,15 @@ export async function runCommand(
   { context, user, input }: UserRouteCall<CommandRoute>,
   execute: (work: CommandWork) => Promise<void>,
 ): Promise<CommandResult> {
-  const command = { name: route.name, input };
+  const { estimatedServerTime, ...repeatedInput } = input;
+  const command = { name: route.name, input: repeatedInput };
   const { receipt, feed } = await runTransaction(context, async (unitOfWork) => {
-    const work = { ...unitOfWork, user, deviceAt: new Date(input.deviceAt) };
+    const work = {
+      ...unitOfWork,
+      user,
+      deviceAt: new Date(input.deviceAt),
+      clockErrorMs: measureClockError(estimatedServerTime, unitOfWork.now),
+    };
     return {
       receipt: await executeCommandOnce(work, command, () => execute(work)),
       feed: work.feed,

@@ -45,7 +45,11 @@ export function addObservations({
 function listStrokeFindings(stroke: StrokeDetails, labels: Vocabulary['stroke']): Finding[] {
   const { deficitSide, bloodPressure, glucose, weightKg, lastDose } = stroke;
   return compact([
-    { code: { text: labels.onsetKinds[stroke.onsetKind] }, valueDateTime: stroke.onsetAt },
+    {
+      code: { text: labels.onsetKinds[stroke.onsetKind] },
+      valueDateTime: stroke.onsetAt,
+      ...(stroke.wasClockChanged && { note: [{ text: labels.clockChanged }] }),
+    },
     { code: buildLoincConcept('nihssTotal', labels.nihss), valueInteger: stroke.nihss },
     {
       code: { text: labels.anticoagulant },

@@ -12,23 +12,28 @@ import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { formatHoursAndMinutes, formatElapsedTime } from '../../requests/stroke/format-duration';
+import { strokeStrings } from '../../requests/stroke/strings';
 import { statusStrings } from './strings';
 
 const LATE_ARRIVAL_THRESHOLD_MS = 30 * SECOND_MS;
 
 export function OnsetClock({ stroke }: { stroke: StrokeDetails }): ReactElement {
   const strings = useStrings(statusStrings);
+  const { clockChanged } = useStrings(strokeStrings);
   const now = useServerTime(SECOND_MS);
   return (
-    <Row role="timer" style={styles.clock}>
-      <Icon icon={Timer} color="danger" />
-      <Text variant="label" style={styles.label}>
-        {strings.since[stroke.onsetKind]}
-      </Text>
-      <Text variant="heading" color="danger" style={styles.digits}>
-        {formatElapsedTime(stroke.onsetAt, now)}
-      </Text>
-    </Row>
+    <>
+      <Row role="timer" style={styles.clock}>
+        <Icon icon={Timer} color="danger" />
+        <Text variant="label" style={styles.label}>
+          {strings.since[stroke.onsetKind]}
+        </Text>
+        <Text variant="heading" color="danger" style={styles.digits}>
+          {formatElapsedTime(stroke.onsetAt, now)}
+        </Text>
+      </Row>
+      {stroke.wasClockChanged && <Banner tone="danger" message={clockChanged} />}
+    </>
   );
 }
 
