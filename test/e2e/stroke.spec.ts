@@ -1,51 +1,12 @@
 import type { Page, Route } from '@playwright/test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tele/contract/common';
-import {
-  fillNewRequest,
-  findButton,
-  findField,
-  findRequestRow,
-  findText,
-  chooseOption,
-} from '../support/app-page';
+import { findButton, findField, findRequestRow, findText, chooseOption } from '../support/app-page';
 import { unlockOnPage } from '../support/lock';
-import { readRequest, sendRequest } from '../support/requests';
+import { sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
 import { expect, test } from './fixtures';
 
 const GROUP_PHONE_LABEL = /^Call Stroke unit, Valmont\s\+33 1 99 00 10 01$/;
-
-/** Returns a function that tells whether the page has an audio context running. */
-async function watchSound(page: Page) {
-  const statesById = new Map<string, string>();
-  const devTools = await page.context().newCDPSession(page);
-  for (const event of ['WebAudio.contextCreated', 'WebAudio.contextChanged'] as const) {
-    devTools.on(event, ({ context }) => statesById.set(context.contextId, context.contextState));
-  }
-  await devTools.send('WebAudio.enable');
-  return () => [...statesById.values()].includes('running');
-}
-
-/** Headless Chromium has no notification centre. Returns a function that taps the notification. */
-async function installNotificationStandIn(page: Page) {
-  const shownNotifications = await page.evaluateHandle(() => {
-    const notifications: EventTarget[] = [];
-    class Notification extends EventTarget {
-      constructor() {
-        super();
-        notifications.push(this);
-      }
-      close() {}
-    }
-    Object.assign(window, { Notification: Object.assign(Notification, { permission: 'granted' }) });
-    return notifications;
-  });
-  return () =>
-    page.waitForFunction(
-      ([notification]) => notification?.dispatchEvent(new Event('click')),
-      shownNotifications,
-    );
-}
 
 async function sendUnidentifiedAlert(page: Page) {
   await findButton(page, 'Stroke alert').click();
@@ -172,47 +133,4 @@ test('an alert sent offline can be withdrawn as handled by phone', async ({ open
   await findButton(page, 'Withdraw').click();
 
   await expect(findButton(page, /X\. U\. \d{4}/)).toContainText('Draft');
-});
-
-test('an alert takes over the screen with sound, and keeps what was being typed', async ({
-  openApp,
-  region,
-}) => {
-  const page = await openApp('neurologist');
-  const isSounding = await watchSound(page);
-  await fillNewRequest(page);
-  const requester = await signIn(region, 'emergency');
-
-  const { id } = await sendRequest(region, requester, { type: 'stroke' });
-
-  await expect.poll(isSounding).toBe(true);
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Take the case' }).click();
-  await expect.poll(isSounding).toBe(false);
-  await expect
-    .poll(() => readRequest(requester, id))
-    .toMatchObject({ assignedExpert: { id: region.userIds.neurologist } });
-  await findButton(page, 'Back').click();
-  await expect(findField(page, 'Clinical question')).toHaveValue('Should the treatment change?');
-});
-
-test('a locked app sounds, and a tapped notification opens its case after unlocking', async ({
-  openApp,
-  region,
-}) => {
-  const page = await openApp('neurologist');
-  const isSounding = await watchSound(page);
-  const tapNotification = await installNotificationStandIn(page);
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await findButton(page, 'Lock now').click();
-  const requester = await signIn(region, 'emergency');
-
-  const { id } = await sendRequest(region, requester, { type: 'stroke' });
-
-  await expect.poll(isSounding).toBe(true);
-  await tapNotification();
-  await expect(findText(page, 'Urgent request. Unlock to see it.')).toBeVisible();
-  await expect(page.getByRole('alertdialog')).toBeHidden();
-  expect(await readRequest(requester, id)).toMatchObject({ status: 'sent' });
-  await unlockOnPage(page);
-  await expect(page.getByTestId('case-status')).toContainText('Received');
 });

@@ -33,3 +33,11 @@ const alertSchema = z.object({
 export type Alert = z.infer<typeof alertSchema>;
 
 export const alertRecordType: RecordType<Alert> = { name: 'alert', schema: alertSchema };
+
+export const alertStatusSchema = z.object({
+  isOnDuty: z.boolean(),
+  /** The latest `ringingSince` of the user's alerts. */
+  ringingSince: instantSchema.nullable(),
+});
+/** No more than a lock screen shows. */
+export type AlertStatus = z.infer<typeof alertStatusSchema>;

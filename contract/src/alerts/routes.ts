@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { defineRoute } from '../api';
+import { opaqueTokenSchema } from '../auth';
 import { instantSchema } from '../common';
+import { alertStatusSchema } from './alert';
 
 // These are not outbox commands: a user must never believe in a duty that the server does not know.
 export const alertRoutes = {
@@ -21,6 +23,16 @@ export const alertRoutes = {
     access: 'clinician',
     input: { isConfirmed: z.boolean().default(false) },
     output: z.object({}),
+  }),
+  getAlertStatus: defineRoute({
+    name: 'getAlertStatus',
+    summary:
+      'Tell a device whose credentials are locked whether to ring; 401 once its session ends',
+    method: 'POST',
+    path: '/api/alerts/status',
+    access: 'public',
+    input: { revocationToken: opaqueTokenSchema },
+    output: alertStatusSchema,
   }),
   sendTestAlert: defineRoute({
     name: 'sendTestAlert',

@@ -2,7 +2,7 @@ import { authRoutes } from '@tele/contract/auth';
 import type { ServerFeature } from '../platform/feature';
 import { handlePublicRoute } from '../platform/http/handlers';
 import { authRetentionJob } from './retention';
-import { isSessionActive, refreshTokens, signOut, type SessionLifetimes } from './sessions';
+import { findSessionUserId, refreshTokens, signOut, type SessionLifetimes } from './sessions';
 import { startSignIn } from './start-sign-in';
 import { verifyCode } from './verify-code';
 
@@ -23,7 +23,7 @@ export function createAuthFeature({ sessionLifetimesMs }: AuthServices): ServerF
         refreshTokens(context, input),
       ),
       handlePublicRoute(authRoutes.checkSession, async ({ context, input }) => ({
-        isActive: await isSessionActive(context, input.revocationToken),
+        isActive: (await findSessionUserId(context, input.revocationToken)) !== undefined,
       })),
       handlePublicRoute(authRoutes.signOut, async ({ context, input }) => {
         await signOut(context, input.revocationToken);

@@ -118,15 +118,16 @@ export async function refreshTokens(
   return { accessToken, refreshToken: nextToken };
 }
 
-export async function isSessionActive(
+/** Resolves to undefined when the session has ended. */
+export async function findSessionUserId(
   { db, clock }: ServerContext,
   revocationToken: string,
-): Promise<boolean> {
+): Promise<string | undefined> {
   const session = await selectActiveSessions(db, clock.now())
-    .select('sessions.id')
+    .select('userId')
     .where('tokenFamilyHash', '=', computeSha256(revocationToken))
     .executeTakeFirst();
-  return session !== undefined;
+  return session?.userId;
 }
 
 export function signOut(context: ServerContext, revocationToken: string): Promise<void> {

@@ -1,6 +1,8 @@
 import { alertRoutes, OPEN_ENDED_DUTY_UNTIL } from '@tele/contract/alerts';
 import type { AccessProbe } from '../scenario';
 
+export const publicRouteNames = ['getAlertStatus'];
+
 export const probes: AccessProbe[] = [
   {
     route: alertRoutes.startDuty,

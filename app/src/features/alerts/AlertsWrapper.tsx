@@ -15,7 +15,7 @@ export function AlertsWrapper({ children }: PropsWithChildren): ReactElement {
   const [ringingAlert, ...otherAlerts] = useRingingAlerts();
   const ringingRecord = useRow(requestTable, ringingAlert?.id ?? '');
   useAlarmSound(ringingAlert !== undefined);
-  useDesktopNotification(ringingAlert);
+  useDesktopNotification(ringingAlert !== undefined, ringingAlert?.id);
   useUnconfirmedReminder();
   const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
   const undeliveredAlert = useUndeliveredAlerts().find(({ key }) => !dismissedKeys.includes(key));

@@ -4,6 +4,7 @@ import { AlertListBanners } from './AlertListBanners';
 import { AlertProfileSections } from './AlertProfileSections';
 import { AlertsWrapper } from './AlertsWrapper';
 import { SignOutDutyNotice } from './duty/DutySection';
+import { LockedStartAlert } from './incoming/LockedStartAlert';
 import { LockScreenAlert } from './incoming/LockScreenAlert';
 import { acknowledgeAlert } from './incoming/ringing-alerts';
 import { CaseAlertBanner } from './status/CaseAlertBanner';
@@ -26,6 +27,7 @@ export const alertsFeature: AppFeature = {
     profileTopSection: AlertProfileSections,
     signOutNotice: SignOutDutyNotice,
     lockScreenNotice: LockScreenAlert,
+    lockedStartNotice: LockedStartAlert,
   },
   notificationTapHandlers: {
     request: openRequest,

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/language';
+import { Slot } from '../../runtime/Slot';
 import { useHasDelayElapsed } from '../../runtime/use-has-delay-elapsed';
 import { SessionProvider } from '../../sync/hooks';
 import { Button } from '../../ui/Button';
@@ -42,6 +43,7 @@ function AuthStateSwitch({ children }: PropsWithChildren): ReactElement {
     case 'locked':
       return (
         <LockedLayout description={strings.lockedHelp}>
+          <Slot name="lockedStartNotice" props={{}} />
           <PasswordUnlockForm onUnlocked={() => auth.restoreVerifiedSession()} />
         </LockedLayout>
       );

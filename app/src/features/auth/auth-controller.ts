@@ -100,7 +100,12 @@ export class AuthController {
 
   /** False after `expireSession`, and a restart too: the server may still alert this device. */
   hasUserSignedOut(): boolean {
-    return this.state.getState().status === 'signedOut' && !this.revoker.hasCurrentSession();
+    return this.state.getState().status === 'signedOut' && !this.getRevocationToken();
+  }
+
+  /** Identifies the session while its credentials are locked. */
+  getRevocationToken(): string {
+    return this.revoker.getCurrentToken();
   }
 
   /** Closes the session and keeps its credentials, as when the app quits. */

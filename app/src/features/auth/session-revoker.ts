@@ -10,7 +10,7 @@ const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /**
  * Reports each sign-out to the server, retrying across restarts until it answers. The tokens are
- * kept outside the credentials, which may be locked or erased, and give access to nothing.
+ * kept outside the credentials, which may be locked or erased, and give access to no record.
  */
 export class SessionRevoker {
   private retryTimer: TimerId | undefined;
@@ -28,20 +28,21 @@ export class SessionRevoker {
   }
 
   revokeCurrentSession(): void {
-    const token = this.device.preferences.getValue(CURRENT_TOKEN_KEY);
+    const token = this.getCurrentToken();
     if (!token) return;
     this.savePendingTokens([...this.readPendingTokens(), token]);
     this.device.preferences.setValue(CURRENT_TOKEN_KEY, '');
     this.start();
   }
 
-  hasCurrentSession(): boolean {
-    return Boolean(this.device.preferences.getValue(CURRENT_TOKEN_KEY));
+  /** Empty after a sign-out. */
+  getCurrentToken(): string {
+    return this.device.preferences.getValue(CURRENT_TOKEN_KEY) ?? '';
   }
 
   /** Resolves to false when the server does not answer. */
   async hasCurrentSessionEnded(): Promise<boolean> {
-    const revocationToken = this.device.preferences.getValue(CURRENT_TOKEN_KEY);
+    const revocationToken = this.getCurrentToken();
     if (!revocationToken) return false;
     return this.api.callRoute(authRoutes.checkSession, { revocationToken }).then(
       ({ isActive }) => !isActive,

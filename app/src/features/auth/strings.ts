@@ -21,8 +21,7 @@ export const authStrings = defineStrings({
     unreachable: 'Cannot reach sign-in, try again',
     sessionExpired: 'Your session has ended. Sign in again: your drafts and unsent work are kept.',
     locked: 'Locked',
-    lockedHelp:
-      'Enter your password to continue, even offline. This browser receives no alerts until you do.',
+    lockedHelp: 'Enter your password to continue, even offline.',
     endSessionTitle: 'End this session?',
     endSession: 'End session',
     endSessionHelp:
@@ -54,8 +53,7 @@ export const authStrings = defineStrings({
     sessionExpired:
       'Votre session a pris fin. Reconnectez-vous : vos brouillons et envois en attente sont conservés.',
     locked: 'Verrouillé',
-    lockedHelp:
-      'Saisissez votre mot de passe pour continuer, même hors ligne. D’ici là, ce navigateur ne reçoit aucune alerte.',
+    lockedHelp: 'Saisissez votre mot de passe pour continuer, même hors ligne.',
     endSessionTitle: 'Fermer cette session ?',
     endSession: 'Fermer la session',
     endSessionHelp:

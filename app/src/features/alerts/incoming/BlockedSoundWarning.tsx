@@ -8,9 +8,13 @@ import { useDutyEnd } from '../duty/use-duty-end';
 import { incomingStrings } from './strings';
 
 export function BlockedSoundWarning(): ReactNode {
-  const { autoplayBlock } = useDevice().alarm;
   const isOnDuty = useDutyEnd() !== undefined;
-  return isOnDuty && autoplayBlock && <AutoplayBanner {...autoplayBlock} />;
+  return isOnDuty && <BlockedSoundBanner />;
+}
+
+export function BlockedSoundBanner(): ReactNode {
+  const { autoplayBlock } = useDevice().alarm;
+  return autoplayBlock && <AutoplayBanner {...autoplayBlock} />;
 }
 
 function AutoplayBanner({ subscribe, isActive }: NonNullable<Alarm['autoplayBlock']>): ReactNode {

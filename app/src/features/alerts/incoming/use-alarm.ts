@@ -1,9 +1,10 @@
-import type { Alert } from '@tele/contract/alerts';
 import { useEffect } from 'react';
 import { useDevice } from '../../../device/context';
 import { useStrings } from '../../../i18n/language';
 import { useIsAppActive } from '../../../runtime/visibility';
 import { incomingStrings } from './strings';
+
+const NOTIFICATION_ID = 'incomingAlert';
 
 /** Sounds while `isRinging`, even under the lock screen. */
 export function useAlarmSound(isRinging: boolean): void {
@@ -16,15 +17,16 @@ export function useAlarmSound(isRinging: boolean): void {
   );
 }
 
-/** A browser has no push, and its window can be behind others. */
-export function useDesktopNotification(alert: Alert | undefined): void {
+/** A browser has no push, and its window can be behind others. A tap opens `requestId`. */
+export function useDesktopNotification(isRinging: boolean, requestId?: string): void {
   const { notifications } = useDevice();
   const { title, openToSee: body } = useStrings(incomingStrings);
-  const subjectId = alert?.id;
   useEffect(() => {
-    if (subjectId === undefined || notifications.push) return undefined;
-    const payload = { kind: 'urgentRequest', subjectId } as const;
-    notifications.scheduleReminder({ id: subjectId, title, body, payload }, 0);
-    return () => notifications.cancelReminder(subjectId);
-  }, [notifications, subjectId, title, body]);
+    if (!isRinging || notifications.push) return undefined;
+    const payload = requestId
+      ? ({ kind: 'urgentRequest', subjectId: requestId } as const)
+      : undefined;
+    notifications.scheduleReminder({ id: NOTIFICATION_ID, title, body, payload }, 0);
+    return () => notifications.cancelReminder(NOTIFICATION_ID);
+  }, [notifications, isRinging, requestId, title, body]);
 }
