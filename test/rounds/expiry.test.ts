@@ -7,12 +7,7 @@ import { buildSelection } from '../../app/src/features/attachments/selections';
 import { sendDraft } from '../../app/src/features/requests/draft/send-draft';
 import { expireRoundItems } from '../../app/src/features/rounds/expire-round-items';
 import { discardRoundItem } from '../../app/src/features/rounds/round-items';
-import {
-  downloadAttachment,
-  getLocalDatabase,
-  readRawObjects,
-  savePhoto,
-} from '../support/attachments';
+import { downloadAttachment, getLocalDatabase, readRawObjects } from '../support/attachments';
 import { startHeadlessApp, type HeadlessApp } from '../support/headless-app';
 import { startRegion, type TestRegion } from '../support/region';
 import { buildRequest } from '../support/requests';
