@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { signInOnPage } from '../support/app-page';
-import { findFreePort } from '../support/program';
+import { findWorkerPort } from '../support/program';
 import { startRegion, type TestRegion } from '../support/region';
 import { ContextPool } from './context-pool';
 import { openAppWithSession } from './stored-session';
@@ -36,8 +36,11 @@ async function openAppAndSignIn(page: Page, region: TestRegion, identifier: stri
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  serverPort: [async ({}, provide) => provide(await findFreePort()), { scope: 'worker' }],
+  serverPort: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, provide, { parallelIndex }) => provide(await findWorkerPort(parallelIndex)),
+    { scope: 'worker' },
+  ],
   contextPool: [
     ({ browser, serverPort }, provide) =>
       provide(new ContextPool(browser, `http://127.0.0.1:${serverPort}`)),

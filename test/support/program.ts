@@ -9,21 +9,28 @@ const MAX_OUTPUT_LENGTH = 200_000;
 
 /** Below the ephemeral range, so that no other socket is given the port before its program binds it. */
 const PORT_RANGE = { min: 20_000, max: 30_000 };
+const PORTS_PER_WORKER = 50;
 const usedPorts = new Set<number>();
 
-export async function findFreePort(): Promise<number> {
-  const port = randomInt(PORT_RANGE.min, PORT_RANGE.max);
-  if (usedPorts.has(port)) return findFreePort();
+export async function findFreePort(range = PORT_RANGE): Promise<number> {
+  const port = randomInt(range.min, range.max);
+  if (usedPorts.has(port)) return findFreePort(range);
   usedPorts.add(port);
   const server = createServer();
   try {
     await once(server.listen(port, '127.0.0.1'), 'listening');
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort(range);
     throw error;
   }
   await once(server.close(), 'close');
   return port;
+}
+
+/** For a port that is unbound between tests, when another worker would find it free. */
+export function findWorkerPort(workerIndex: number) {
+  const min = PORT_RANGE.max + workerIndex * PORTS_PER_WORKER;
+  return findFreePort({ min, max: min + PORTS_PER_WORKER });
 }
 
 export function isUrlAnswering(url: string) {
