@@ -1,5 +1,4 @@
 import { ApiError, type CommandResult } from '@tele/contract/api';
-import { MINUTE_MS } from '@tele/contract/common';
 import type { UserWork } from './context';
 import { computeSha256 } from './crypto';
 import { prepareQuery } from './database/prepared-query';
@@ -8,22 +7,11 @@ import { createWorkQueue, type WorkQueue } from './work-queue';
 
 const POOL_SHARE_OF_COMMANDS = 0.75;
 const MAX_PENDING_COMMANDS = 2000;
-/** Above the time that a call can spend on the network and in the queue. */
-const CLOCK_ERROR_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** A backlog of commands leaves connections free for alerts, the feed and jobs. */
 export function createCommandQueue(poolSize: number): WorkQueue {
   const concurrency = Math.max(1, Math.floor(poolSize * POOL_SHARE_OF_COMMANDS));
   return createWorkQueue('command', { concurrency, maxPendingCount: MAX_PENDING_COMMANDS });
-}
-
-export function measureClockError(
-  estimatedServerTime: string | undefined,
-  now: Date,
-): number | undefined {
-  if (estimatedServerTime === undefined) return undefined;
-  const errorMs = now.getTime() - Date.parse(estimatedServerTime);
-  return Math.abs(errorMs) > CLOCK_ERROR_TOLERANCE_MS ? errorMs : undefined;
 }
 
 const insertReceipt = prepareQuery(

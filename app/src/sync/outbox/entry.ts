@@ -1,6 +1,5 @@
 import type { CommandInput, CommandRoute, ErrorBody, FeedCursor } from '@tele/contract/api';
 import { MINUTE_MS, SECOND_MS } from '@tele/contract/common';
-import type { Clock } from '../../device/clock';
 import { defineLocalTable } from '../tables';
 
 export interface RetryPolicy {
@@ -45,7 +44,7 @@ export interface OutboxEntry<Input = Record<string, unknown>> extends DeliveryPr
   /** Bookkeeping such as a read mark, which is not shown as the user's unsent work. */
   isBackground: boolean;
   deviceAt: string;
-  /** Estimated server time of the user's action. */
+  /** Estimated server time of the user's action, for display. */
   createdAt: string;
   /** Device time of queueing or of the last Retry. */
   queuedAtMs: number;
@@ -59,11 +58,6 @@ export function isPendingEntry({ state }: DeliveryProgress): boolean {
 
 export function isUnsentWork(entry: OutboxEntry): boolean {
   return !entry.isBackground && entry.state !== 'sent';
-}
-
-/** The current server time by the estimate that `entry` was written with, right or wrong. */
-export function extrapolateServerTime(entry: OutboxEntry, clock: Clock): Date {
-  return new Date(Date.parse(entry.createdAt) + clock.now() - Date.parse(entry.deviceAt));
 }
 
 export function sortEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {

@@ -5,7 +5,6 @@ import {
   findRequestRuleErrors,
   type RequestContent,
   type RequestRecord,
-  type StrokeDetails,
 } from '@tele/contract/requests';
 import { linkAttachments } from '../../attachments/link-attachments';
 import { ensurePatient } from '../../patients/commands';
@@ -66,7 +65,6 @@ export async function createRequest(
   await ensurePatient(work, patient);
   const [request] = await insertRequest(work.db, {
     ...content,
-    stroke: flagClockChange(work, content.stroke),
     source,
     requesterId: work.user.id,
     patientId: patient.id,
@@ -80,9 +78,4 @@ export async function createRequest(
     details: { groupName: group.name },
   });
   await emitEvent(work, 'requestCreated', { request });
-}
-
-/** The onset is not corrected, because it is right if it was typed, or picked before the change. */
-function flagClockChange(work: UserWork, stroke: StrokeDetails | null): StrokeDetails | null {
-  return stroke && work.clockErrorMs !== undefined ? { ...stroke, wasClockChanged: true } : stroke;
 }
