@@ -78,59 +78,6 @@ test('an alert sent offline goes when the network returns, and says how late it 
   expect(countMinutesBetween(stroke?.sentAt, createdAt)).toBe(7);
 });
 
-describe('an alert sent offline', () => {
-  let app: HeadlessApp;
-
-  beforeEach(async () => {
-    app = await stopAfterTest(
-      startHeadlessApp(region, 'emergency', { clockOffsetMs: 21 * HOUR_MS }),
-    );
-    app.setOffline(true);
-  });
-
-  async function deliverAlert(requestId: string) {
-    app.setOffline(false);
-    await app.waitUntilSynced();
-    return readRequest(expert, requestId);
-  }
-
-  test('has the right elapsed time after a fast clock was set back', async () => {
-    app.device.clock.setOffset(0);
-
-    const { stroke, createdAt } = await deliverAlert(await sendStrokeFrom(app));
-
-    expect(countMinutesBetween(stroke?.onsetAt, createdAt)).toBe(30);
-  });
-
-  test('is flagged after the clock was set forward', async () => {
-    app.device.clock.setOffset(21 * HOUR_MS + 20 * MINUTE_MS);
-
-    const { stroke } = await deliverAlert(await sendStrokeFrom(app));
-
-    expect(stroke.wasClockChanged).toBe(true);
-  });
-
-  test('is flagged after the clock stopped without power', async () => {
-    region.clock.advanceBy(3 * HOUR_MS);
-    app.device.clock.resetUptime();
-
-    const { stroke } = await deliverAlert(await sendStrokeFrom(app));
-
-    expect(stroke.wasClockChanged).toBe(true);
-  });
-
-  test('is not flagged for being late, or for a clock that was always wrong', async () => {
-    const requestId = await sendStrokeFrom(app);
-    for (const clock of [region.clock, app.device.clock]) clock.advanceBy(3 * HOUR_MS);
-    // Ends the attempt that began before the jump.
-    await app.restart();
-
-    const { stroke } = await deliverAlert(requestId);
-
-    expect(stroke.wasClockChanged).toBeUndefined();
-  });
-});
-
 describe('an alert withdrawn as handled by phone', () => {
   test('alerts nobody, and stays as a draft', async () => {
     const app = await stopAfterTest(startHeadlessApp(region, 'emergency'));

@@ -8,13 +8,17 @@ import { expect, test } from './fixtures';
 
 const GROUP_PHONE_LABEL = /^Call Stroke unit, Valmont\s\+33 1 99 00 10 01$/;
 
-async function sendUnidentifiedAlert(page: Page) {
+async function fillUnidentifiedAlert(page: Page) {
   await findButton(page, 'Stroke alert').click();
   await chooseOption(page, 'Identity unknown? Tap the estimated age', '≈ 70');
   await chooseOption(page, 'Witnessed onset, how long ago?', '30 min');
   await chooseOption(page, 'On anticoagulant', 'Unknown');
   await findField(page, 'NIHSS (0–42)').click();
   await page.keyboard.type('14');
+}
+
+async function sendUnidentifiedAlert(page: Page) {
+  await fillUnidentifiedAlert(page);
   await findButton(page, 'Send').click();
 }
 
@@ -84,9 +88,11 @@ test('the expert is asked to confirm an onset picked after the clock changed off
   await requester.context().setOffline(true);
   await findText(requester, /^Offline/).waitFor();
   await requester.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);
-  await sendUnidentifiedAlert(requester);
+  await fillUnidentifiedAlert(requester);
+  // The socket opens once the app has read the server's time.
+  await Promise.all([requester.waitForEvent('websocket'), requester.context().setOffline(false)]);
 
-  await requester.context().setOffline(false);
+  await findButton(requester, 'Send').click();
 
   await expect(findText(expert, 'Confirm the onset time')).toBeVisible();
 });

@@ -75,7 +75,12 @@ describe('an item created offline after the clock stopped for four days without 
     itemId = (await createItemWithPhoto(phone)).item.id;
   });
 
-  test('gets its whole 72 h from the server', async () => {
+  test.each([
+    ['stays behind', 0],
+    ['is corrected as the network returns', 4 * DAY_MS],
+  ])('gets its whole 72 h when the clock %s', async (_name, correctionMs) => {
+    phone.device.clock.setOffset(correctionMs);
+
     await reconnectPhone();
 
     const { expiresAt } = phone.session.store.getRow(roundItemTable, itemId);

@@ -26,7 +26,7 @@ const MAX_UPDATE_DELAY_MS = 30 * SECOND_MS;
 
 /** Applies the server's updates to the store, from catch-up calls and from the socket alike. */
 export class Feed {
-  private readonly serverClock: ServerClock;
+  readonly serverClock: ServerClock;
 
   constructor(
     private readonly store: LocalStore,
@@ -46,12 +46,7 @@ export class Feed {
 
   /** The server's time, estimated from the last contact. Use it for every clinical time. */
   getServerTime(): Date {
-    return new Date(this.serverClock.getEstimateMs());
-  }
-
-  /** A time that the server has certainly reached. Use it for a deadline that erases work. */
-  getEarliestServerTime(): Date {
-    return new Date(this.serverClock.getLowerBoundMs());
+    return this.serverClock.getEstimate();
   }
 
   /** New changes come before the renewal of the snapshot, which can be slow: one may be an alert. */

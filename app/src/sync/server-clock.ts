@@ -4,6 +4,14 @@ import type { Clock } from '../device/clock';
 import type { LocalStore } from './local-store';
 import { defineLocalTable, putRow, SINGLE_ROW_ID, type RowChange } from './tables';
 
+/** One moment, as read on each clock. */
+export interface Timestamp {
+  /** The estimated server time. */
+  createdAt: string;
+  deviceAt: string;
+  uptimeMs?: number;
+}
+
 interface ServerContact {
   serverTime: string;
   /** Server time minus device time. */
@@ -24,14 +32,32 @@ export class ServerClock {
     private readonly clock: Clock,
   ) {}
 
-  getEstimateMs(): number {
-    return Math.max(this.clock.now() + this.getClockOffsetMs(), this.getLowerBoundMs());
+  getEstimate(): Date {
+    const offsetTimeMs = this.clock.now() + this.getClockOffsetMs();
+    return new Date(Math.max(offsetTimeMs, this.getLowerBound().getTime()));
   }
 
-  /** Exact on a phone that has not restarted since the contact, however its clock was set. */
-  getLowerBoundMs(): number {
+  /** A time that the server has certainly reached. Use it for a deadline that erases work. */
+  getLowerBound(): Date {
     const contact = this.getContact();
-    return contact ? Date.parse(contact.serverTime) + this.getMinimumElapsedMs(contact) : 0;
+    if (!contact) return new Date(0);
+    const elapsedMs = this.measureUptimeSince(contact.uptimeMs) ?? 0;
+    return new Date(Date.parse(contact.serverTime) + elapsedMs);
+  }
+
+  createTimestamp(): Timestamp {
+    return {
+      createdAt: this.getEstimate().toISOString(),
+      deviceAt: new Date(this.clock.now()).toISOString(),
+      uptimeMs: this.clock.getUptimeMs?.(),
+    };
+  }
+
+  /** What the server's time would now be if `createdAt` was right. */
+  extrapolateTimestamp({ createdAt, deviceAt, uptimeMs }: Timestamp): Date {
+    // A phone corrects its clock as the network returns, which would cancel out the error.
+    const elapsedMs = this.measureUptimeSince(uptimeMs) ?? this.clock.now() - Date.parse(deviceAt);
+    return new Date(Date.parse(createdAt) + elapsedMs);
   }
 
   /**
@@ -65,10 +91,11 @@ export class ServerClock {
     return this.getContact()?.clockOffsetMs ?? 0;
   }
 
-  private getMinimumElapsedMs({ uptimeMs: contactUptimeMs }: ServerContact): number {
+  /** The elapsed time, or less if the phone has restarted. Undefined in a browser. */
+  private measureUptimeSince(startUptimeMs: number | undefined): number | undefined {
     const uptimeMs = this.clock.getUptimeMs?.();
-    if (uptimeMs === undefined || contactUptimeMs === undefined) return 0;
-    const hasRestarted = uptimeMs < contactUptimeMs;
-    return hasRestarted ? uptimeMs : uptimeMs - contactUptimeMs;
+    if (uptimeMs === undefined || startUptimeMs === undefined) return undefined;
+    const hasRestarted = uptimeMs < startUptimeMs;
+    return hasRestarted ? uptimeMs : uptimeMs - startUptimeMs;
   }
 }

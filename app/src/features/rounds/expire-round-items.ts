@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@tele/contract/common';
 import type { RoundItem } from '@tele/contract/rounds';
-import type { Clock, TimerId } from '../../device/clock';
-import { extrapolateServerTime, outboxTable } from '../../sync/outbox/entry';
+import type { TimerId } from '../../device/clock';
+import { outboxTable } from '../../sync/outbox/entry';
 import type { SessionService, UserSession } from '../../sync/user-session';
 import {
   buildItemDeletions,
@@ -17,16 +17,16 @@ export const expireRoundItems: SessionService = (session, { clock }) => {
   function checkDeadlines(): void {
     timer = clock.setTimeout(checkDeadlines, MINUTE_MS);
     // A failed write is repeated at the next check.
-    deleteExpiredItems(session, clock).catch(() => undefined);
+    deleteExpiredItems(session).catch(() => undefined);
   }
   checkDeadlines();
   return () => clock.clearTimeout(timer);
 };
 
-async function deleteExpiredItems(session: UserSession, clock: Clock): Promise<void> {
+async function deleteExpiredItems(session: UserSession): Promise<void> {
   const { store } = session;
   for (const item of mergeRoundItems(store.listRows(roundItemTable), store.listRows(outboxTable))) {
-    if (!isCertainlyExpired(session, clock, item)) continue;
+    if (!isCertainlyExpired(session, item)) continue;
     const { id } = item;
     // The server audits the expiry of the items that it holds, and must be told of the others.
     if (store.getRow(roundItemTable, id)) await store.write(() => buildItemDeletions(store, id));
@@ -34,12 +34,12 @@ async function deleteExpiredItems(session: UserSession, clock: Clock): Promise<v
   }
 }
 
-function isCertainlyExpired({ store, feed }: UserSession, clock: Clock, item: RoundItem): boolean {
+function isCertainlyExpired({ store, feed }: UserSession, item: RoundItem): boolean {
   // An unsent item's deadline can come from an estimate that has since been corrected.
   const entryTimes = listItemEntries(store, item.id).map((entry) =>
-    extrapolateServerTime(entry, clock),
+    feed.serverClock.extrapolateTimestamp(entry),
   );
-  return [feed.getEarliestServerTime(), ...entryTimes].every(
+  return [feed.serverClock.getLowerBound(), ...entryTimes].every(
     (now) => now >= new Date(item.expiresAt),
   );
 }

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@tele/contract/common';
 import { uniqBy } from 'es-toolkit/array';
 import { createActor, type Actor } from 'xstate';
-import type { TimerId } from '../../device/clock';
-import { cursorTable, type Feed } from '../feed';
+import type { Clock, TimerId } from '../../device/clock';
+import { cursorTable } from '../feed';
 import type { LocalStore } from '../local-store';
 import { deleteRow, putRow, type RowChange } from '../tables';
 import { deliveryMachine } from './delivery-machine';
@@ -17,7 +17,7 @@ import { sendCommand, type SendDependencies } from './send-command';
 
 export interface OutboxDependencies extends SendDependencies {
   store: LocalStore;
-  feed: Feed;
+  clock: Clock;
 }
 
 /** The probe covers an outage whose end does not change the connection's status. */

@@ -1,5 +1,6 @@
 import type { CommandInput, CommandRoute, ErrorBody, FeedCursor } from '@tele/contract/api';
 import { MINUTE_MS, SECOND_MS } from '@tele/contract/common';
+import type { Timestamp } from '../server-clock';
 import { defineLocalTable } from '../tables';
 
 export interface RetryPolicy {
@@ -32,7 +33,7 @@ export interface DeliveryProgress {
   resultCursor?: FeedCursor;
 }
 
-export interface OutboxEntry<Input = Record<string, unknown>> extends DeliveryProgress {
+export interface OutboxEntry<Input = Record<string, unknown>> extends DeliveryProgress, Timestamp {
   /** The command id, by which the server recognises a repeat. */
   id: string;
   routeName: string;
@@ -43,9 +44,6 @@ export interface OutboxEntry<Input = Record<string, unknown>> extends DeliveryPr
   retryPolicy: RetryPolicy;
   /** Bookkeeping such as a read mark, which is not shown as the user's unsent work. */
   isBackground: boolean;
-  deviceAt: string;
-  /** Estimated server time of the user's action, for display. */
-  createdAt: string;
   /** Device time of queueing or of the last Retry. */
   queuedAtMs: number;
 }

@@ -52,8 +52,7 @@ export class Outbox {
         isBackground,
         state: 'queued',
         attempts: 0,
-        deviceAt: new Date(clock.now()).toISOString(),
-        createdAt: feed.getServerTime().toISOString(),
+        ...feed.serverClock.createTimestamp(),
         queuedAtMs: clock.now(),
       };
       return [

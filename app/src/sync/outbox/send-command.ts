@@ -1,18 +1,18 @@
 import { ApiError, isCommandRoute, type ErrorBody } from '@tele/contract/api';
 import { routeTable } from '@tele/contract/routes';
-import type { Clock } from '../../device/clock';
 import type { ApiClient } from '../api-client';
 import { isUnauthenticatedError } from '../authenticated-client';
 import type { Connection } from '../connection';
+import type { Feed } from '../feed';
 import type { Uploader } from '../uploads/uploader';
 import type { SendResult } from './delivery-machine';
-import { extrapolateServerTime, type OutboxEntry } from './entry';
+import type { OutboxEntry } from './entry';
 
 export interface SendDependencies {
   api: ApiClient;
   connection: Connection;
   uploader: Uploader;
-  clock: Clock;
+  feed: Feed;
 }
 
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
@@ -21,7 +21,7 @@ const RETRYABLE_UPLOAD_CODES = ['checksumMismatch', 'uploadIncomplete'];
 const NO_RESPONSE_ERROR: ErrorBody = { code: 'network', message: 'No response', details: {} };
 
 export async function sendCommand(
-  { api, connection, uploader, clock }: SendDependencies,
+  { api, connection, uploader, feed }: SendDependencies,
   entry: OutboxEntry,
   signal: AbortSignal,
 ): Promise<SendResult> {
@@ -36,7 +36,7 @@ export async function sendCommand(
       ...entry.input,
       commandId: entry.id,
       deviceAt: entry.deviceAt,
-      estimatedServerTime: extrapolateServerTime(entry, clock).toISOString(),
+      estimatedServerTime: feed.serverClock.extrapolateTimestamp(entry).toISOString(),
     };
     const { cursor } = await api.callRoute(route, input, {
       signal,

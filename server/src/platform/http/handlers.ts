@@ -6,8 +6,9 @@ import type {
   RouteOutput,
   SessionAccess,
 } from '@tele/contract/api';
+import { measureClockError } from '@tele/contract/common';
 import type { FastifyRequest } from 'fastify';
-import { executeCommandOnce, measureClockError } from '../commands';
+import { executeCommandOnce } from '../commands';
 import type { UserWork } from '../context';
 import { readLatestCursor } from '../feed/read-feed';
 import type { Reader } from '../feed/sources';
@@ -84,11 +85,12 @@ export async function runCommand(
   const { estimatedServerTime, ...repeatedInput } = input;
   const command = { name: route.name, input: repeatedInput };
   const { receipt, feed } = await runTransaction(context, async (unitOfWork) => {
+    const { now } = unitOfWork;
     const work = {
       ...unitOfWork,
       user,
       deviceAt: new Date(input.deviceAt),
-      clockErrorMs: measureClockError(estimatedServerTime, unitOfWork.now),
+      clockErrorMs: measureClockError(new Date(estimatedServerTime ?? now), now),
     };
     return {
       receipt: await executeCommandOnce(work, command, () => execute(work)),

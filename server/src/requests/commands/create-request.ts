@@ -14,6 +14,7 @@ import { createValidationError } from '../../platform/errors';
 import { emitEvent } from '../../platform/transaction';
 import { addTimelineEvent, markRequestRead } from '../request-changes';
 import { REQUEST_COLUMNS } from '../tables';
+import { applyClockError } from './apply-clock-error';
 import { requireTargetGroup } from './guards';
 
 interface NewRequestRow extends Omit<RequestContent, 'patient'> {
@@ -54,7 +55,8 @@ export async function createRequest(
   input: { request: RequestContent; attachments?: AttachmentDescriptor[] },
   source: RequestRecord['source'],
 ): Promise<void> {
-  const ruleErrors = findRequestRuleErrors(input.request, work.now);
+  const stroke = input.request.stroke && applyClockError(work, input.request.stroke);
+  const ruleErrors = findRequestRuleErrors({ ...input.request, stroke }, work.now);
   if (Object.keys(ruleErrors).length > 0) throw createValidationError(ruleErrors);
   const { patient, ...content } = input.request;
   const group = await requireTargetGroup(work, content.targetGroupId);
@@ -65,6 +67,7 @@ export async function createRequest(
   await ensurePatient(work, patient);
   const [request] = await insertRequest(work.db, {
     ...content,
+    stroke,
     source,
     requesterId: work.user.id,
     patientId: patient.id,

@@ -19,7 +19,6 @@ const LATE_ARRIVAL_THRESHOLD_MS = 30 * SECOND_MS;
 
 export function OnsetClock({ stroke }: { stroke: StrokeDetails }): ReactElement {
   const strings = useStrings(statusStrings);
-  const { clockChanged } = useStrings(strokeStrings);
   const now = useServerTime(SECOND_MS);
   return (
     <>
@@ -32,9 +31,14 @@ export function OnsetClock({ stroke }: { stroke: StrokeDetails }): ReactElement 
           {formatElapsedTime(stroke.onsetAt, now)}
         </Text>
       </Row>
-      {stroke.wasClockChanged && <Banner tone="danger" message={clockChanged} />}
+      <ClockChangeBanner stroke={stroke} />
     </>
   );
+}
+
+export function ClockChangeBanner({ stroke }: { stroke: StrokeDetails }): ReactNode {
+  const { clockChanged } = useStrings(strokeStrings);
+  return stroke.wasClockChanged && <Banner tone="danger" message={clockChanged} />;
 }
 
 export function LateArrivalBanner({ record }: { record: RequestRecord }): ReactNode {

@@ -18,6 +18,7 @@ import { Screen } from '../../../ui/Screen';
 import { useExpertGroups } from '../../directory/expert-groups';
 import { requestStrings } from '../strings';
 import { findDefaultStrokeGroupId } from '../stroke/default-group';
+import { flagClockChange } from '../stroke/flag-clock-change';
 import { useRequestNavigation } from '../use-request-navigation';
 import { DraftFields } from './DraftFields';
 import { parseDraft, type RequestDraft } from './request-draft';
@@ -57,7 +58,8 @@ export function DraftForm({ initialDraft }: { initialDraft: RequestDraft }): Rea
   const sending = useAsyncAction(async (values: RequestDraft) => {
     const request = parseDraft(values, session.feed.getServerTime()).value;
     if (!request) return;
-    await autosave.finishWith(() => sendDraft(session, request));
+    const checkedRequest = flagClockChange(request, values.stroke, session.feed.serverClock);
+    await autosave.finishWith(() => sendDraft(session, checkedRequest));
     showRequest(request.id, 'sent');
   });
   const saving = useAsyncAction(async () => {

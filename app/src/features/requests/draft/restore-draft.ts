@@ -1,4 +1,5 @@
 import { requestRoutes, type RequestContent } from '@tele/contract/requests';
+import { pick } from 'es-toolkit/object';
 import { v4 as generateUuid } from 'uuid';
 import { filterEntriesByRoute, outboxTable } from '../../../sync/outbox/entry';
 import { deleteRow, putRow, type RowChange } from '../../../sync/tables';
@@ -37,8 +38,10 @@ export function buildDraftRestoration(
   // An attempt can have reached the server with its response lost, and an id is accepted once.
   const mayBeOnServer = !rejection || rejection.code === 'duplicateRequest';
   const content = mayBeOnServer ? replaceIds(request) : request;
+  const form = convertRequestToDraft(content, feed.getServerTime());
   const draft = {
-    ...convertRequestToDraft(content, feed.getServerTime()),
+    ...form,
+    stroke: { ...form.stroke, onsetTimestamp: pick(entry, ['createdAt', 'deviceAt', 'uptimeMs']) },
     history: texts.filter(Boolean).join('\n\n'),
     rejection,
   };

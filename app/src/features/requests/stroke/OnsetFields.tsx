@@ -40,7 +40,8 @@ export function OnsetFields(): ReactElement {
       choice === 'typed'
         ? { onsetTime: '' }
         : buildPickedOnset(subMinutes(feed.getServerTime(), choice));
-    void helpers.setValue({ ...form, ...time, onsetKind });
+    const onsetTimestamp = feed.serverClock.createTimestamp();
+    void helpers.setValue({ ...form, ...time, onsetKind, onsetTimestamp });
   }
 
   function findSelectedChoice(kind: OnsetKind): OnsetChoice | undefined {

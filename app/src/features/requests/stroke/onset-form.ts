@@ -3,6 +3,7 @@ import { isFutureOnset, type StrokeDetails } from '@tele/contract/requests';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
+import type { Timestamp } from '../../../sync/server-clock';
 
 export type OnsetKind = StrokeDetails['onsetKind'];
 
@@ -12,6 +13,8 @@ export interface OnsetFormValues {
   onsetTime: string;
   /** The instant that the two texts were filled from. It applies until either one is edited. */
   pickedOnset?: { onsetAt: string; onsetDate: string; onsetTime: string };
+  /** When the onset was chosen, to tell at Send whether the clock was wrong then. */
+  onsetTimestamp?: Timestamp;
 }
 
 export function formatOnsetDate(date: Date): string {
