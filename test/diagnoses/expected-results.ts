@@ -16,4 +16,9 @@ export const EXPECTED_FIRST_RESULTS = [
   ['psoriasys', 'EA90'],
   ['bcc', '2C32'],
   ['intracerebral ha', '8B00'],
+  ['escarre', 'EH90'],
+  ['escarre stade 3', 'EH90.2'],
+  ['shingles', '1E91'],
+  ['afib', 'BC81.3'],
+  ['carcinome spinocellulaire', '2C31'],
 ];
