@@ -6,6 +6,8 @@ import { readRequest, sendRequest } from '../support/requests';
 import { signIn } from '../support/user-client';
 import { expect, test } from './fixtures';
 
+const OFFLINE_WARNING = 'Offline. Alerts may not reach this device.';
+
 /** Returns a function that tells whether the page has an audio context running. */
 async function watchSound(page: Page) {
   const statesById = new Map<string, string>();
@@ -80,6 +82,15 @@ test('a locked app sounds, and a tapped notification opens its case after unlock
   await expect(page.getByTestId('case-status')).toContainText('Received');
 });
 
+test('the lock screen tells an expert on duty that it is offline', async ({ openApp }) => {
+  const page = await openApp('neurologist');
+  await lockOnPage(page);
+
+  await page.context().setOffline(true);
+
+  await expect(findText(page, OFFLINE_WARNING)).toBeVisible();
+});
+
 test.describe('a browser reloaded while locked', () => {
   let page: Page;
 
@@ -111,6 +122,12 @@ test.describe('a browser reloaded while locked', () => {
     region.clock.advanceBy(ALERT_REPEAT_INTERVAL_MS);
 
     await expect.poll(isSounding).toBe(true);
+  });
+
+  test('says when it is offline', async () => {
+    await page.context().setOffline(true);
+
+    await expect(findText(page, OFFLINE_WARNING)).toBeVisible();
   });
 
   test('says when its session ends, since alerts then stop', async ({ region }) => {

@@ -1,16 +1,20 @@
 import Siren from 'lucide-react-native/icons/siren';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../../i18n/language';
-import { useSession } from '../../../sync/hooks';
+import { useConnectionStatus, useSession } from '../../../sync/hooks';
 import { Banner } from '../../../ui/Banner';
-import { BlockedSoundWarning } from './BlockedSoundWarning';
+import { useDutyEnd } from '../duty/use-duty-end';
+import { BlockedSoundBanner } from './BlockedSoundWarning';
 import { acknowledgeAlert, useRingingAlerts } from './ringing-alerts';
 import { incomingStrings } from './strings';
 
 export function LockScreenAlert(): ReactNode {
   const session = useSession();
   const alerts = useRingingAlerts();
-  if (alerts.length === 0) return <BlockedSoundWarning />;
+  const isOnDuty = useDutyEnd() !== undefined;
+  const isOffline = useConnectionStatus() === 'offline';
+  if (alerts.length === 0) return isOnDuty && <CannotRingBanner isOffline={isOffline} />;
 
   function silenceAlerts(): void {
     for (const alert of alerts) acknowledgeAlert(session, alert.id);
@@ -28,4 +32,10 @@ export function UnlockToSeeBanner({ onSilence }: { onSilence: () => void }): Rea
       action={{ label: strings.silence, onPress: onSilence }}
     />
   );
+}
+
+export function CannotRingBanner({ isOffline }: { isOffline: boolean }): ReactElement {
+  const strings = useStrings(incomingStrings);
+  if (isOffline) return <Banner tone="warning" icon={WifiOff} message={strings.offline} />;
+  return <BlockedSoundBanner />;
 }
