@@ -4,7 +4,7 @@ import { synthesizeAlarmSound } from '../app/src/device/alarm-waveform';
 
 const OUTPUT_DIRECTORY = path.resolve(
   import.meta.dirname,
-  '../app/modules/alerts/android/src/main/res/raw',
+  '../app/modules/android/src/main/res/raw',
 );
 const SAMPLE_RATE = 8000;
 const BYTES_PER_SAMPLE = 2;

@@ -1,4 +1,4 @@
-import NativeAlerts from '@tele/alerts';
+import NativeAlerts from '@tele/modules/NativeAlerts';
 import { Vibration } from 'react-native';
 import { createAlarm, type Alarm } from '../alarm';
 

@@ -1,4 +1,4 @@
-import NativeUptime from '@tele/uptime';
+import NativeUptime from '@tele/modules/NativeUptime';
 import { systemClock, type Clock } from '../clock';
 
 export function createPhoneClock(): Clock {

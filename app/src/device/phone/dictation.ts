@@ -1,5 +1,5 @@
 import type { Language } from '@tele/contract/common';
-import NativeDictation from '@tele/dictation';
+import NativeDictation from '@tele/modules/NativeDictation';
 import { memoize } from 'es-toolkit/function';
 import { Platform } from 'react-native';
 import { getLocales } from 'react-native-localize';

@@ -1,4 +1,4 @@
-import NativeAlerts from '@tele/alerts';
+import NativeAlerts from '@tele/modules/NativeAlerts';
 import { notificationPayloadSchema, type NotificationPayload } from '@tele/contract/notifications';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';

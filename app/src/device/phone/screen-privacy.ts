@@ -1,4 +1,4 @@
-import NativeScreenPrivacy from '@tele/screen-privacy';
+import NativeScreenPrivacy from '@tele/modules/NativeScreenPrivacy';
 import type { ScreenPrivacy } from '../screen-privacy';
 
 export function createPhoneScreenPrivacy(): ScreenPrivacy {
