@@ -41,7 +41,13 @@ export function OnsetFields(): ReactElement {
         ? { onsetTime: '' }
         : buildPickedOnset(subMinutes(feed.getServerTime(), choice));
     const onsetTimestamp = feed.serverClock.createTimestamp();
-    void helpers.setValue({ ...form, ...time, onsetKind, onsetTimestamp });
+    void helpers.setValue({
+      ...form,
+      ...time,
+      onsetKind,
+      onsetTimestamp,
+      wasClockChanged: undefined,
+    });
   }
 
   function findSelectedChoice(kind: OnsetKind): OnsetChoice | undefined {

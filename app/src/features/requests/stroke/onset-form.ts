@@ -15,6 +15,8 @@ export interface OnsetFormValues {
   pickedOnset?: { onsetAt: string; onsetDate: string; onsetTime: string };
   /** When the onset was chosen, to tell at Send whether the clock was wrong then. */
   onsetTimestamp?: Timestamp;
+  /** Restored from a flagged alert. It applies until the onset is chosen again. */
+  wasClockChanged?: boolean;
 }
 
 export function formatOnsetDate(date: Date): string {

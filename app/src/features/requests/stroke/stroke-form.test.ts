@@ -104,3 +104,9 @@ test('every optional value survives the return of an alert to a draft', () => {
   });
   expect(parseStrokeForm(convertStrokeToForm(stroke), NOW).value).toEqual(stroke);
 });
+
+test('a form restored from a flagged alert keeps the flag', () => {
+  const form = convertStrokeToForm({ ...parseWith({}).value, wasClockChanged: true });
+
+  expect(parseStrokeForm(form, NOW).value.wasClockChanged).toBe(true);
+});

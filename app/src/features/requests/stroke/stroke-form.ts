@@ -54,6 +54,7 @@ export function convertStrokeToForm(stroke: StrokeDetails): StrokeFormValues {
   return {
     ...buildPickedOnset(new Date(stroke.onsetAt)),
     onsetKind: stroke.onsetKind,
+    wasClockChanged: stroke.wasClockChanged,
     nihssMethod: nihssScores ? 'items' : 'total',
     nihss: String(stroke.nihss),
     nihssScores: nihssScores ?? {},
@@ -75,6 +76,7 @@ export function parseStrokeForm(form: StrokeFormValues, now: Date): ParsedForm<S
   const result = strokeDetailsSchema.safeParse({
     onsetAt: parseOnset(form, now),
     onsetKind: form.onsetKind,
+    wasClockChanged: form.wasClockChanged,
     ...(nihssMethod === 'items'
       ? { nihss: computeNihssTotal(nihssScores), nihssScores }
       : { nihss: parseTypedNumber(form.nihss) }),
